@@ -1,0 +1,69 @@
+import type { FieldErrors } from './wire/errors';
+import type { Order, OrderStatus } from './wire/orders';
+
+const NEXT_STATUSES: Record<OrderStatus, readonly OrderStatus[]> = {
+  draft: ['scheduled', 'cancelled'],
+  scheduled: ['assigned', 'cancelled'],
+  assigned: ['scheduled', 'in_progress', 'cancelled'],
+  in_progress: ['scheduled', 'completed', 'cancelled'],
+  completed: ['scheduled'],
+  cancelled: ['scheduled'],
+};
+
+export function canMove(from: OrderStatus, to: OrderStatus): boolean {
+  return NEXT_STATUSES[from].includes(to);
+}
+
+/** A driver has the order and has yet to complete it. */
+export function isWithDriver(status: OrderStatus): boolean {
+  return status === 'assigned' || status === 'in_progress';
+}
+
+/** A closed order is edited only after reopening. */
+export function isClosed(status: OrderStatus): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
+/** Editing one of these changes what the driver has to do; a note, date or stop number does not. */
+export const WORK_FIELDS = ['site_id', 'type', 'container_type_id'] as const;
+
+export function workChangedSince(version: number, order: Pick<Order, 'work_version'>): boolean {
+  return version < order.work_version;
+}
+
+const NEEDED_TO_SCHEDULE = {
+  customer_id: 'Choose a customer',
+  site_id: 'Choose a site',
+  type: 'Choose an order type',
+  container_type_id: 'Choose a container type',
+  date: 'Choose a date',
+} as const;
+
+export type Schedule = Pick<Order, keyof typeof NEEDED_TO_SCHEDULE | 'window_start' | 'window_end'>;
+
+/** What any order past its draft must have. */
+export function scheduleErrors(order: Schedule): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const [field, message] of Object.entries(NEEDED_TO_SCHEDULE)) {
+    if (!order[field as keyof Schedule]) errors[field] = message;
+  }
+  if (order.window_start && order.window_end && order.window_end <= order.window_start) {
+    errors.window_end = 'The window must end after it starts';
+  }
+  return errors;
+}
+
+/** Applies when scheduling or changing the date, so that an overdue order can still be edited. */
+export function pastDateErrors(date: string | null, today: string): FieldErrors {
+  return date && date < today ? { date: "The date can't be in the past" } : {};
+}
+
+/** Stop order: by day, then stop number, with unnumbered stops last. */
+export function compareStops(
+  a: Pick<Order, 'date' | 'sequence' | 'number'>,
+  b: Pick<Order, 'date' | 'sequence' | 'number'>,
+): number {
+  const last = Number.MAX_SAFE_INTEGER;
+  if (a.date !== b.date) return (a.date ?? '') < (b.date ?? '') ? -1 : 1;
+  return (a.sequence ?? last) - (b.sequence ?? last) || a.number - b.number;
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { blankable, email, id, line, optionalNote, phone, searchText } from './fields';
+import { pageQuerySchema } from './lists';
+
+export const siteSchema = z.object({
+  id: z.string(),
+  customer_id: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  access_notes: z.string().nullable(),
+});
+export type Site = z.infer<typeof siteSchema>;
+
+export const customerSchema = z.object({
+  id: z.string(),
+  company_id: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  archived: z.boolean(),
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+export const customerDetailSchema = customerSchema.extend({
+  sites: z.array(siteSchema),
+  has_orders: z.boolean(),
+});
+export type CustomerDetail = z.infer<typeof customerDetailSchema>;
+
+export const newCustomerSchema = z.object({
+  name: line("Enter the customer's name"),
+  phone,
+  email: blankable(email),
+});
+export type NewCustomer = z.infer<typeof newCustomerSchema>;
+
+export const customerChangesSchema = newCustomerSchema.extend({ archived: z.boolean() }).partial();
+export type CustomerChanges = z.infer<typeof customerChangesSchema>;
+
+export const customerQuerySchema = pageQuerySchema.extend({
+  q: searchText.optional(),
+  archived: z.stringbool().default(false),
+});
+export type CustomerQuery = z.infer<typeof customerQuerySchema>;
+
+export const newSiteSchema = z.object({
+  customer_id: id,
+  address: line('Enter the address', limits.addressLength),
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
+  access_notes: optionalNote,
+});
+export type NewSite = z.infer<typeof newSiteSchema>;
+
+export const siteChangesSchema = newSiteSchema.omit({ customer_id: true }).partial();
+export type SiteChanges = z.infer<typeof siteChangesSchema>;
+
+export const siteQuerySchema = pageQuerySchema.extend({ customer_id: id.optional() });
+export type SiteQuery = z.infer<typeof siteQuerySchema>;

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { userSchema } from './accounts';
+import { blankable, counter, day, id, optionalLine, optionalNote, searchText, timeOfDay } from './fields';
+import { pageQuerySchema } from './lists';
+
+export const orderTypeSchema = z.enum(
+  ['delivery', 'exchange', 'pickup', 'empty_return'],
+  'Choose an order type',
+);
+export type OrderType = z.infer<typeof orderTypeSchema>;
+
+/** In the order in which a list groups them. */
+export const orderStatusSchema = z.enum([
+  'draft',
+  'scheduled',
+  'assigned',
+  'in_progress',
+  'completed',
+  'cancelled',
+]);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+const text = z.string().nullable();
+
+/** An order with the names of what it refers to, so that a list needs no further calls. */
+export const orderSchema = z.object({
+  id: z.string(),
+  company_id: z.string(),
+  number: z.number(),
+  version: z.number(),
+  /** The version at which the work last changed, or the order was last reopened. */
+  work_version: z.number(),
+  status: orderStatusSchema,
+  type: orderTypeSchema.nullable(),
+  customer_id: text,
+  customer_name: text,
+  customer_phone: text,
+  site_id: text,
+  site_address: text,
+  access_notes: text,
+  container_type_id: text,
+  container_type_name: text,
+  material: text,
+  date: text,
+  window_start: text,
+  window_end: text,
+  notes: text,
+  /** Never sent to a driver. */
+  price_note: text.optional(),
+  driver_id: text,
+  driver_name: text,
+  sequence: z.number().nullable(),
+  cancel_reason: text,
+  placed_container_id: text,
+  placed_number: text,
+  collected_container_id: text,
+  collected_number: text,
+  weight_note: text,
+  problem: text,
+  completed_at: text,
+  /** Why the driver could not do the job, until it is completed, moved or given to someone else. */
+  failed_attempt: text,
+  needs_attention: z.boolean(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderFieldsSchema = z.object({
+  customer_id: blankable(id),
+  site_id: blankable(id),
+  type: orderTypeSchema.nullish(),
+  container_type_id: blankable(id),
+  material: optionalLine,
+  date: blankable(day),
+  window_start: blankable(timeOfDay),
+  window_end: blankable(timeOfDay),
+  notes: optionalNote,
+  price_note: optionalNote,
+});
+export type OrderFields = z.infer<typeof orderFieldsSchema>;
+
+const assignment = { driver_id: blankable(id), sequence: counter.nullish() };
+
+export const newOrderSchema = orderFieldsSchema.extend({
+  ...assignment,
+  status: z.enum(['draft', 'scheduled']).default('draft'),
+});
+export type NewOrder = z.infer<typeof newOrderSchema>;
+
+export const orderChangesSchema = orderFieldsSchema.extend({
+  ...assignment,
+  version: counter,
+  status: z.enum(['scheduled', 'cancelled']).optional(),
+  cancel_reason: optionalNote,
+});
+export type OrderChanges = z.infer<typeof orderChangesSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend({
+  status: orderStatusSchema.optional(),
+  date: day.optional(),
+  driver_id: id.optional(),
+  customer_id: id.optional(),
+  type: orderTypeSchema.optional(),
+  attention: z.stringbool().optional(),
+  q: searchText.optional(),
+});
+export type OrderQuery = z.infer<typeof orderQuerySchema>;
+
+export const planQuerySchema = z.object({ date: day });
+
+/** `GET /planning`: the day's orders and, from today on, the unfinished ones that are overdue. */
+export const dayPlanSchema = z.object({
+  date: z.string(),
+  drivers: z.array(userSchema),
+  orders: z.array(orderSchema),
+});
+export type DayPlan = z.infer<typeof dayPlanSchema>;
+
+/** `POST /planning/stops` numbers these orders of one driver from 1. */
+export const stopOrderSchema = z.object({
+  driver_id: id,
+  order_ids: z.array(id).min(1).max(limits.stopsPerDay),
+});
+export type StopOrder = z.infer<typeof stopOrderSchema>;

@@ -1,0 +1,51 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/test/**', 'e2e/**'];
+
+/** Each level of a workspace may import only from the levels after it. */
+function layers(root, levels) {
+  return levels.slice(1).map((level, index) => ({
+    target: `${root}/${level}`,
+    from: levels.slice(0, index + 1).map((above) => `${root}/${above}`),
+  }));
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      // The type checker covers these.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layers('.', ['app/src', 'sync/src', 'domain/src']),
+            ...layers('./app/src', ['screens', 'store', 'features', 'components', 'services', 'utils']),
+            ...layers('./server/src', ['features', 'services', 'db']),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...tests, '*.config.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Fastify plugins are async by contract, whether or not they wait for anything.
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+);
