@@ -28,7 +28,14 @@ export default defineConfig(
         {
           zones: [
             ...layers('.', ['app/src', 'sync/src', 'domain/src']),
-            ...layers('./app/src', ['screens', 'store', 'features', 'components', 'services', 'utils']),
+            ...layers('./app/src', [
+              'screens',
+              'store',
+              'features',
+              'components',
+              'services',
+              'utils',
+            ]),
             ...layers('./server/src', ['features', 'services', 'db']),
           ],
         },

@@ -43,7 +43,11 @@ export function completionErrors(
       errors[`${slot}_number`] = `Enter the number of the container you ${slot}`;
     }
   }
-  if (slots.length > 1 && report.placed_number && report.placed_number === report.collected_number) {
+  if (
+    slots.length > 1 &&
+    report.placed_number &&
+    report.placed_number === report.collected_number
+  ) {
     errors.collected_number = "The same container can't be both placed and collected";
   }
   if (report.photos.length === 0) errors.photos = messages.photoRequired;

@@ -27,7 +27,11 @@ export const containerStateLabels: Record<ContainerState, string> = {
   retired: 'Retired',
 };
 
-export const roleLabels: Record<Role, string> = { admin: 'Admin', staff: 'Staff', driver: 'Driver' };
+export const roleLabels: Record<Role, string> = {
+  admin: 'Admin',
+  staff: 'Staff',
+  driver: 'Driver',
+};
 
 export const userStatusLabels: Record<UserStatus, string> = {
   invited: 'Invited',

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { blankable, email, line, newPassword, password, phone, secretToken, timeZone } from './fields';
+import {
+  blankable,
+  email,
+  line,
+  newPassword,
+  password,
+  phone,
+  secretToken,
+  timeZone,
+} from './fields';
 
 export const roleSchema = z.enum(['admin', 'staff', 'driver'], 'Choose a role');
 export type Role = z.infer<typeof roleSchema>;

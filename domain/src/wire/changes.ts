@@ -14,6 +14,8 @@ export type JobMessage = z.infer<typeof jobMessageSchema>;
 
 export const changesQuerySchema = z.object({
   after: z.coerce.number<number>().int().nonnegative().optional(),
+  /** False answers at once, which tells a client that is back in signal that it is. */
+  wait: z.stringbool().default(true),
 });
 
 /**
@@ -28,7 +30,10 @@ export type Changes = z.infer<typeof changesSchema>;
 
 const platformSchema = z.enum(['ios', 'android', 'web']);
 
-export const newDeviceTokenSchema = z.object({ platform: platformSchema, token: line('Send a token') });
+export const newDeviceTokenSchema = z.object({
+  platform: platformSchema,
+  token: line('Send a token'),
+});
 export type NewDeviceToken = z.infer<typeof newDeviceTokenSchema>;
 
 export const deviceTokenSchema = z.object({

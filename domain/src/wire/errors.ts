@@ -35,7 +35,9 @@ export const errorReplySchema = z.object({
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 /** The first complaint about each field. */
-export function fieldErrorsOf(issues: readonly Pick<z.core.$ZodIssue, 'path' | 'message'>[]): FieldErrors {
+export function fieldErrorsOf(
+  issues: readonly Pick<z.core.$ZodIssue, 'path' | 'message'>[],
+): FieldErrors {
   const errors: FieldErrors = {};
   for (const { path, message } of issues) errors[String(path[0] ?? 'body')] ??= message;
   return errors;

@@ -39,7 +39,10 @@ export const email = line('Enter an e-mail address', 254).pipe(
   z
     .string()
     .toLowerCase()
-    .regex(/^[^\s@<>,;:"()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, 'Enter a valid e-mail address'),
+    .regex(
+      /^[^\s@<>,;:"()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
+      'Enter a valid e-mail address',
+    ),
 );
 
 export const phone = blankable(line('Enter a phone number', 40));

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { userSchema } from './accounts';
-import { blankable, counter, day, id, optionalLine, optionalNote, searchText, timeOfDay } from './fields';
+import {
+  blankable,
+  counter,
+  day,
+  id,
+  optionalLine,
+  optionalNote,
+  searchText,
+  timeOfDay,
+} from './fields';
 import { pageQuerySchema } from './lists';
 
 export const orderTypeSchema = z.enum(

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { messages } from '../messages';
 import { errorCodeSchema } from './errors';
-import { blankable, containerNumber, counter, instant, optionalLine, optionalNote, paragraph } from './fields';
+import {
+  blankable,
+  containerNumber,
+  counter,
+  instant,
+  optionalLine,
+  optionalNote,
+  paragraph,
+} from './fields';
 import { orderSchema, orderStatusSchema } from './orders';
 import { photoReferenceSchema, photoSchema } from './photos';
 
@@ -28,7 +36,10 @@ export type StartRequest = z.infer<typeof startRequestSchema>;
 const declaredPhotos = z
   .array(photoReferenceSchema)
   .max(limits.photosPerReport, messages.tooManyPhotos)
-  .refine((photos) => new Set(photos.map(({ id }) => id)).size === photos.length, 'A photo is listed twice')
+  .refine(
+    (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
+    'A photo is listed twice',
+  )
   .default([]);
 
 /** What the order's type needs is checked later, so that a cancelled order says so first. */

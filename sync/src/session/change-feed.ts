@@ -1,0 +1,54 @@
+import { CHANGES_WAIT, changesSchema, SECOND, type JobMessage } from '@dispatch/domain';
+import type { Clock, Stop } from '../device';
+import type { Connection } from './connection';
+
+const RETRY_DELAY = 2 * SECOND;
+const PATIENCE = CHANGES_WAIT + 10 * SECOND;
+
+/**
+ * Long-polls the server for changes. The listener is called when something changed, and also on
+ * first contact and after any gap, since something may have.
+ */
+export class ChangeFeed {
+  private revision: number | undefined;
+  private stopWaiting: Stop | undefined;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly clock: Clock,
+    private readonly listener: (messages: JobMessage[]) => void,
+  ) {}
+
+  /** Call it again when the network changes: the request under way may hang on a dead link. */
+  start(): void {
+    this.stop();
+    void this.poll(true);
+  }
+
+  stop(): void {
+    this.stopWaiting?.();
+  }
+
+  private async poll(afterGap: boolean): Promise<void> {
+    const request = new AbortController();
+    this.stopWaiting = () => request.abort();
+    const changes = await this.connection
+      .call({
+        url: '/changes',
+        params: { after: this.revision, ...(afterGap && { wait: false }) },
+        expect: changesSchema,
+        timeout: PATIENCE,
+        signal: request.signal,
+      })
+      .catch(() => null);
+    if (request.signal.aborted) return;
+    if (!changes) {
+      this.stopWaiting = this.clock.after(RETRY_DELAY, () => void this.poll(true));
+      return;
+    }
+    const changed = afterGap || changes.revision !== this.revision;
+    this.revision = changes.revision;
+    void this.poll(false);
+    if (changed) this.listener(changes.messages);
+  }
+}

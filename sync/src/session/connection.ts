@@ -1,0 +1,137 @@
+import {
+  companyDay,
+  identitySchema,
+  sessionSchema,
+  type Identity,
+  type User,
+} from '@dispatch/domain';
+import type { Clock, Device } from '../device';
+import { Watched } from '../watched';
+import type { Ending, SignIn } from './sign-in';
+import { NoAnswer, Refusal, Transport, type Call } from './transport';
+
+interface SignInKeeper {
+  save(signIn: SignIn): void;
+  end(reason: Ending): void;
+}
+
+/**
+ * One sign-in's line to its server. It never carries another sign-in's token, so work that was
+ * handed a connection cannot go out under the next user of the device.
+ */
+export class Connection {
+  /** Whether the last request got an answer from our server. */
+  readonly reachable = new Watched(true);
+  private readonly transport: Transport;
+  private readonly clock: Clock;
+  private renewal: Promise<void> | null = null;
+  private closed = false;
+
+  constructor(
+    device: Device,
+    readonly serverUrl: string,
+    private signIn: SignIn,
+    private readonly keeper: SignInKeeper,
+  ) {
+    this.transport = new Transport(device, serverUrl);
+    this.clock = device.clock;
+  }
+
+  get user(): User {
+    return this.signIn.user;
+  }
+
+  get signInId(): string {
+    return this.signIn.id;
+  }
+
+  /** The server's time, carried forward on the device's clock. */
+  now(): number {
+    const { server, device } = this.signIn.sighting;
+    return server + Math.max(0, this.clock.now() - device);
+  }
+
+  today(): string {
+    return companyDay(this.now(), this.signIn.company.time_zone);
+  }
+
+  /** Resolves with the reply, or throws a Refusal or NoAnswer. Renews an expired token on the way. */
+  async call<Reply>(call: Call<Reply>): Promise<Reply> {
+    const token = this.signIn.access_token;
+    try {
+      return await this.send(call, token);
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.reply.code !== 'unauthorized') throw error;
+      if (this.signIn.access_token === token) await this.renewToken(call.timeout);
+      return this.send(call, this.signIn.access_token);
+    }
+  }
+
+  /** Whether the server answers right now. Also picks up a new name, role or time zone. */
+  async checkIn(timeout?: number): Promise<boolean> {
+    try {
+      this.learn(await this.call({ url: '/me', expect: identitySchema, timeout }));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  /** Takes note of what a reply says about the time, the user and the company. */
+  learn({ server_time, user, company }: Partial<Identity> & Pick<Identity, 'server_time'>): void {
+    this.signIn = {
+      ...this.signIn,
+      user: user ?? this.signIn.user,
+      company: company ?? this.signIn.company,
+      sighting: { server: Date.parse(server_time), device: this.clock.now() },
+    };
+    this.keeper.save(this.signIn);
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  private async send<Reply>(call: Call<Reply>, accessToken?: string): Promise<Reply> {
+    if (this.closed) throw new NoAnswer();
+    try {
+      const reply = await this.transport.send(call, accessToken);
+      this.reachable.set(true);
+      return reply;
+    } catch (error) {
+      if (!call.signal?.aborted) this.reachable.set(error instanceof Refusal);
+      if (error instanceof Refusal && error.reply.code === 'deactivated') this.end('deactivated');
+      throw error;
+    }
+  }
+
+  /** Calls that find the token expired together share one renewal. */
+  private renewToken(timeout?: number): Promise<void> {
+    const body = { refresh_token: this.signIn.refresh_token };
+    this.renewal ??= this.send({
+      method: 'POST',
+      url: '/auth/refresh',
+      body,
+      expect: sessionSchema,
+      timeout,
+    })
+      .then(
+        ({ access_token, refresh_token, ...identity }) => {
+          this.signIn = { ...this.signIn, access_token, refresh_token };
+          this.learn(identity);
+        },
+        (error: unknown) => {
+          if (error instanceof Refusal && error.reply.code === 'unauthorized') this.end('expired');
+          // Whatever went wrong, it is no verdict on the call that is waiting.
+          throw error instanceof Refusal && error.isFinal ? new NoAnswer(error) : error;
+        },
+      )
+      .finally(() => (this.renewal = null));
+    return this.renewal;
+  }
+
+  private end(reason: Ending): void {
+    this.close();
+    this.keeper.end(reason);
+  }
+}

@@ -1,0 +1,102 @@
+import { produce, type Draft } from 'immer';
+import type { z } from 'zod';
+import type { DeviceStorage, Stop } from './device';
+import { Watched } from './watched';
+
+/** What is stored is damaged, or was written by a later release. */
+export class UnreadableRecord extends Error {
+  constructor(cause: unknown) {
+    super("The work saved on this device can't be read. It has been left as it is.", { cause });
+  }
+}
+
+export class NotSaved extends Error {
+  constructor(cause: unknown) {
+    super("Couldn't save to this device. Free some storage and try again.", { cause });
+  }
+}
+
+interface RecordFormat<Value> {
+  schema: z.ZodType<Value>;
+  empty: Value;
+  /** A record that the server can supply again starts afresh when it is unreadable. */
+  replaceable: boolean;
+}
+
+/**
+ * One JSON value under one storage key. A change is a single write, so a crash leaves all of it or
+ * none, and listeners hear of it only once it is on disk.
+ */
+export class StoredRecord<Value> {
+  readonly state: Watched<Value>;
+  private text: string | null = null;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    private readonly key: string,
+    private readonly format: RecordFormat<Value>,
+  ) {
+    this.state = new Watched(format.empty);
+  }
+
+  get value(): Value {
+    return this.state.value;
+  }
+
+  load(): Promise<Value> {
+    return this.storage.exclusive(this.key, () => this.read());
+  }
+
+  /** Keeps up with other browser tabs. A failure shows at the next change, which reads again. */
+  follow(): Stop {
+    return this.storage.onWriteElsewhere((key) => {
+      if (key === this.key) this.load().catch(() => undefined);
+    });
+  }
+
+  /** Changes what is on disk now, which another tab may have written since this one last looked. */
+  change(recipe: (draft: Draft<Value>) => void): Promise<{ before: Value; after: Value }> {
+    return this.storage.exclusive(this.key, async () => {
+      const before = await this.read();
+      const after = produce<Value>(before, (draft) => void recipe(draft));
+      if (after !== before) await this.write(after);
+      return { before, after };
+    });
+  }
+
+  /** Moves an unreadable value to a key of its own, where it can still be rescued, and starts empty. */
+  setAside(label: string): Promise<void> {
+    return this.storage.exclusive(this.key, async () => {
+      const text = await this.storage.read(this.key);
+      if (text === null || text === this.text) return;
+      await this.storage.write(`${this.key}/set-aside/${label}`, text);
+      await this.write(this.format.empty);
+    });
+  }
+
+  private async read(): Promise<Value> {
+    try {
+      const text = await this.storage.read(this.key);
+      if (text !== this.text) {
+        const { schema, empty } = this.format;
+        this.show(text, text === null ? empty : schema.parse(JSON.parse(text)));
+      }
+    } catch (cause) {
+      if (!this.format.replaceable) throw new UnreadableRecord(cause);
+    }
+    return this.value;
+  }
+
+  private async write(value: Value): Promise<void> {
+    const text = JSON.stringify(value);
+    await this.storage.write(this.key, text).catch((cause: unknown) => {
+      throw new NotSaved(cause);
+    });
+    this.show(text, value);
+  }
+
+  private show(text: string | null, value: Value): void {
+    this.text = text;
+    this.state.set(value);
+  }
+}
