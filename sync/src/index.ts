@@ -6,3 +6,25 @@ export type { AccountRecord, Ending } from './session/sign-in';
 export { NoAnswer, Refusal, Transport, type Call } from './session/transport';
 export { NotSaved, UnreadableRecord } from './stored-record';
 export type { Watched } from './watched';
+export { DriverSync, type StorageTrouble } from './driver-sync';
+export type { JobActions } from './job-actions';
+export { checkCompletion } from './outbox/form-checks';
+export { BLANK_ENTRIES } from './outbox/forms';
+export {
+  isPhoto,
+  photoFileName,
+  type Basis,
+  type FormEntries,
+  type Notice,
+  type PendingAction,
+  type PendingPhoto,
+  type ReportForm,
+} from './outbox/outbox';
+export { agendaOf, countUnsent, historyOf, type Agenda } from './workday/agenda';
+export {
+  adviseOnNumber,
+  expectedContainers,
+  type KnownContainer,
+  type NumberAdvice,
+} from './workday/inventory';
+export type { JobView, Receipt, Stock, WorkView } from './workday/overlay';

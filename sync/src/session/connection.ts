@@ -62,15 +62,15 @@ export class Connection {
       return await this.send(call, token);
     } catch (error) {
       if (!(error instanceof Refusal) || error.reply.code !== 'unauthorized') throw error;
-      if (this.signIn.access_token === token) await this.renewToken(call.timeout);
+      if (this.signIn.access_token === token) await this.renewToken(call.signal);
       return this.send(call, this.signIn.access_token);
     }
   }
 
   /** Whether the server answers right now. Also picks up a new name, role or time zone. */
-  async checkIn(timeout?: number): Promise<boolean> {
+  async checkIn(patience?: Pick<Call, 'timeout' | 'signal'>): Promise<boolean> {
     try {
-      this.learn(await this.call({ url: '/me', expect: identitySchema, timeout }));
+      this.learn(await this.call({ url: '/me', expect: identitySchema, ...patience }));
       return true;
     } catch {
       return false;
@@ -106,14 +106,14 @@ export class Connection {
   }
 
   /** Calls that find the token expired together share one renewal. */
-  private renewToken(timeout?: number): Promise<void> {
+  private renewToken(signal?: AbortSignal): Promise<void> {
     const body = { refresh_token: this.signIn.refresh_token };
     this.renewal ??= this.send({
       method: 'POST',
       url: '/auth/refresh',
       body,
       expect: sessionSchema,
-      timeout,
+      signal,
     })
       .then(
         ({ access_token, refresh_token, ...identity }) => {

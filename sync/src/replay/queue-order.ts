@@ -1,0 +1,34 @@
+import {
+  isPhoto,
+  isStep,
+  type PendingAction,
+  type PendingPhoto,
+  type PendingStep,
+} from '../outbox/outbox';
+
+/** After this many failures a step no longer holds back the later steps of its job. */
+const FAILURES_BEFORE_OVERTAKING = 3;
+
+/** The oldest step that has not failed in this round and is next in line for its job. */
+export function nextStep(
+  actions: readonly PendingAction[],
+  failed: ReadonlySet<string>,
+): PendingStep | undefined {
+  const heldBack = new Set<string>();
+  for (const step of actions.filter(isStep)) {
+    if (heldBack.has(step.order_id)) continue;
+    if (!failed.has(step.id)) return step;
+    if (step.attempts < FAILURES_BEFORE_OVERTAKING) heldBack.add(step.order_id);
+  }
+  return undefined;
+}
+
+/** Oldest first. A photo waits until the report that declares it has been answered. */
+export function photosToSend(actions: readonly PendingAction[]): PendingPhoto[] {
+  const undeclared = new Set(
+    actions
+      .flatMap((action) => ('photos' in action.payload ? action.payload.photos : []))
+      .map(({ id }) => id),
+  );
+  return actions.filter(isPhoto).filter(({ id, failure }) => !failure && !undeclared.has(id));
+}
