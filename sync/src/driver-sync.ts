@@ -98,11 +98,10 @@ export class DriverSync {
       // Completions have the link first, and would only outdate a list that was read beside them.
       await this.replay.stepsTried();
       const { answers } = await cache.load();
-      const { jobs, stock, ...identity } = await this.connection.call({
+      const { jobs, stock } = await this.connection.call({
         url: '/workday',
         expect: workdaySchema,
       });
-      this.connection.learn(identity);
       try {
         const { before } = await cache.change((draft) => {
           if (draft.answers !== answers) return;

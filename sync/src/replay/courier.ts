@@ -69,8 +69,7 @@ export class Courier {
       await this.records.changeOutbox((outbox) => refuseStep(outbox, step, refusal, stillToDo));
       return 'refused';
     }
-    const { order, server_time } = reply;
-    this.connection.learn({ server_time });
+    const { order } = reply;
     await cache.change((draft) => {
       takeInOrder(draft, asSent, order);
       draft.moves.push(...movesOf(step));

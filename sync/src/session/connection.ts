@@ -1,14 +1,10 @@
-import {
-  companyDay,
-  identitySchema,
-  sessionSchema,
-  type Identity,
-  type User,
-} from '@dispatch/domain';
+import { companyDay, identitySchema, sessionSchema, type User } from '@dispatch/domain';
 import type { Clock, Device } from '../device';
 import { Watched } from '../watched';
 import type { Ending, SignIn } from './sign-in';
 import { NoAnswer, Refusal, Transport, type Call } from './transport';
+
+const newsSchema = sessionSchema.partial();
 
 interface SignInKeeper {
   save(signIn: SignIn): void;
@@ -24,7 +20,7 @@ export class Connection {
   readonly reachable = new Watched(true);
   private readonly transport: Transport;
   private readonly clock: Clock;
-  private renewal: Promise<void> | null = null;
+  private renewal: Promise<unknown> | null = null;
   private closed = false;
 
   constructor(
@@ -70,22 +66,11 @@ export class Connection {
   /** Whether the server answers right now. Also picks up a new name, role or time zone. */
   async checkIn(patience?: Pick<Call, 'timeout' | 'signal'>): Promise<boolean> {
     try {
-      this.learn(await this.call({ url: '/me', expect: identitySchema, ...patience }));
+      await this.call({ url: '/me', expect: identitySchema, ...patience });
       return true;
     } catch {
       return false;
     }
-  }
-
-  /** Takes note of what a reply says about the time, the user and the company. */
-  learn({ server_time, user, company }: Partial<Identity> & Pick<Identity, 'server_time'>): void {
-    this.signIn = {
-      ...this.signIn,
-      user: user ?? this.signIn.user,
-      company: company ?? this.signIn.company,
-      sighting: { server: Date.parse(server_time), device: this.clock.now() },
-    };
-    this.keeper.save(this.signIn);
   }
 
   close(): void {
@@ -94,9 +79,11 @@ export class Connection {
 
   private async send<Reply>(call: Call<Reply>, accessToken?: string): Promise<Reply> {
     if (this.closed) throw new NoAnswer();
+    const sentAt = this.clock.now();
     try {
       const reply = await this.transport.send(call, accessToken);
       this.reachable.set(true);
+      this.learnFrom(reply, sentAt);
       return reply;
     } catch (error) {
       if (!call.signal?.aborted) this.reachable.set(error instanceof Refusal);
@@ -105,8 +92,22 @@ export class Connection {
     }
   }
 
+  /** Takes note of what a reply says about the time, the tokens, the user and the company. */
+  private learnFrom(reply: unknown, sentAt: number): void {
+    const { server_time, ...news } = newsSchema.safeParse(reply).data ?? {};
+    if (!server_time) return;
+    // The reply may have lain around for its whole round trip, say while the app was suspended.
+    // So it corrects our estimate only as far as it proves it wrong.
+    const device = this.clock.now();
+    const earliest = Date.parse(server_time);
+    const latest = earliest + Math.max(0, device - sentAt);
+    const server = Math.min(Math.max(this.now(), earliest), latest);
+    this.signIn = { ...this.signIn, ...news, sighting: { server, device } };
+    this.keeper.save(this.signIn);
+  }
+
   /** Calls that find the token expired together share one renewal. */
-  private renewToken(signal?: AbortSignal): Promise<void> {
+  private renewToken(signal?: AbortSignal): Promise<unknown> {
     const body = { refresh_token: this.signIn.refresh_token };
     this.renewal ??= this.send({
       method: 'POST',
@@ -115,17 +116,11 @@ export class Connection {
       expect: sessionSchema,
       signal,
     })
-      .then(
-        ({ access_token, refresh_token, ...identity }) => {
-          this.signIn = { ...this.signIn, access_token, refresh_token };
-          this.learn(identity);
-        },
-        (error: unknown) => {
-          if (error instanceof Refusal && error.reply.code === 'unauthorized') this.end('expired');
-          // Whatever went wrong, it is no verdict on the call that is waiting.
-          throw error instanceof Refusal && error.isFinal ? new NoAnswer(error) : error;
-        },
-      )
+      .catch((error: unknown) => {
+        if (error instanceof Refusal && error.reply.code === 'unauthorized') this.end('expired');
+        // Whatever went wrong, it is no verdict on the call that is waiting.
+        throw error instanceof Refusal && error.isFinal ? new NoAnswer(error) : error;
+      })
       .finally(() => (this.renewal = null));
     return this.renewal;
   }
