@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { radius, space, useAppTheme } from './theme';
+
+interface CardProps {
+  title?: string;
+  subtitle?: string | null;
+  /** Stands at the top right: a status pill or a small action. */
+  corner?: ReactNode;
+  /** Buttons at the foot, outside the part that `onPress` covers. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card(props: CardProps): ReactElement {
+  const { title, subtitle, corner, actions, onPress, children, style, testID } = props;
+  const { colors } = useAppTheme();
+  const body = (
+    <View style={styles.body}>
+      {title !== undefined && (
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <Text variant="titleMedium" role={onPress ? undefined : 'heading'}>
+              {title}
+            </Text>
+            {!!subtitle && <QuietText>{subtitle}</QuietText>}
+          </View>
+          {corner}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+  const skin = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <View style={[styles.card, skin, style]} testID={testID}>
+      {onPress ? (
+        <TouchableRipple role="button" onPress={onPress}>
+          {body}
+        </TouchableRipple>
+      ) : (
+        body
+      )}
+      {!!actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+/** A label and its value. Without a value there is no row. */
+export function Fact({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement | null {
+  if (children === null || children === undefined || children === '') return null;
+  return (
+    <View style={styles.fact}>
+      <QuietText>{label}</QuietText>
+      <Text variant="bodyMedium" style={styles.value}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function QuietText({
+  children,
+  lines,
+}: {
+  children: ReactNode;
+  lines?: number;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Text variant="bodyMedium" numberOfLines={lines} style={{ color: colors.onSurfaceVariant }}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
+  body: { padding: space.l, gap: space.s },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
+  titles: { flex: 1 },
+  actions: { padding: space.l, paddingTop: 0, gap: space.s },
+  fact: { flexDirection: 'row', columnGap: space.l },
+  value: { flex: 1, textAlign: 'right', fontWeight: '600' },
+});

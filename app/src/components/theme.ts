@@ -1,0 +1,125 @@
+import { useWindowDimensions } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+
+export type Tone = 'neutral' | 'info' | 'accent' | 'success' | 'warning' | 'danger';
+
+export interface Theme extends MD3Theme {
+  /** A fill and the text that goes on it. `text` also reads on a card or the page. */
+  tones: Record<Tone, { fill: string; text: string }>;
+}
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+export const radius = { control: 8, card: 12 } as const;
+export const touch = { least: 44, main: 56 } as const;
+export const pageWidth = { form: 760, wide: 1240 } as const;
+
+const accent = { fill: '#05E6F2', text: '#04282B' };
+
+interface Palette {
+  page: string;
+  card: string;
+  raised: string;
+  border: string;
+  fieldBorder: string;
+  text: string;
+  quietText: string;
+  link: string;
+  tones: Theme['tones'];
+}
+
+function themeOf(base: MD3Theme, palette: Palette): Theme {
+  const { page, card, raised, tones } = palette;
+  const { titleLarge, titleMedium, labelLarge, headlineSmall } = base.fonts;
+  return {
+    ...base,
+    tones,
+    // Paper multiplies this by three for a card and by five for a button.
+    roundness: 2,
+    fonts: {
+      ...base.fonts,
+      headlineSmall: { ...headlineSmall, fontWeight: '700' },
+      titleLarge: { ...titleLarge, fontWeight: '700' },
+      titleMedium: { ...titleMedium, fontWeight: '700', fontSize: 17 },
+      labelLarge: { ...labelLarge, fontWeight: '600' },
+    },
+    colors: {
+      ...base.colors,
+      // Paper draws text in its primary colour, so on light ground that cannot be the cyan.
+      primary: palette.link,
+      onPrimary: base.dark ? accent.text : card,
+      primaryContainer: accent.fill,
+      onPrimaryContainer: accent.text,
+      secondaryContainer: accent.fill,
+      onSecondaryContainer: accent.text,
+      tertiaryContainer: accent.fill,
+      onTertiaryContainer: accent.text,
+      background: page,
+      onBackground: palette.text,
+      surface: card,
+      onSurface: palette.text,
+      surfaceVariant: tones.neutral.fill,
+      onSurfaceVariant: palette.quietText,
+      outline: palette.fieldBorder,
+      outlineVariant: palette.border,
+      error: tones.danger.text,
+      errorContainer: tones.danger.fill,
+      onErrorContainer: tones.danger.text,
+      backdrop: 'rgba(0, 0, 0, 0.55)',
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: raised,
+        level3: card,
+        level4: raised,
+        level5: raised,
+      },
+    },
+  };
+}
+
+export const lightTheme = themeOf(MD3LightTheme, {
+  page: '#F9F9F9',
+  card: '#FFFFFF',
+  raised: '#FFFFFF',
+  border: '#DCDFE1',
+  fieldBorder: '#7C858A',
+  text: '#14181A',
+  quietText: '#484F53',
+  link: '#005259',
+  tones: {
+    accent,
+    neutral: { fill: '#ECEEEF', text: '#363C40' },
+    info: { fill: '#DCEAFE', text: '#173E8C' },
+    success: { fill: '#D7F5E1', text: '#0B5128' },
+    warning: { fill: '#FEF0C3', text: '#673C00' },
+    danger: { fill: '#FDE3E1', text: '#8F1710' },
+  },
+});
+
+export const darkTheme = themeOf(MD3DarkTheme, {
+  page: '#121212',
+  card: '#1E1E1E',
+  raised: '#2A2C2D',
+  border: '#383B3D',
+  fieldBorder: '#868E93',
+  text: '#F2F4F5',
+  quietText: '#B9C0C4',
+  link: accent.fill,
+  tones: {
+    accent,
+    neutral: { fill: '#303335', text: '#DDE1E3' },
+    info: { fill: '#172F5C', text: '#BCD6FF' },
+    success: { fill: '#11381F', text: '#9BE8B4' },
+    warning: { fill: '#42300A', text: '#FFD979' },
+    danger: { fill: '#4A1714', text: '#FFBDB7' },
+  },
+});
+
+export function useAppTheme(): Theme {
+  return useTheme<Theme>();
+}
+
+/** Whether there is room for two columns. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= pageWidth.form;
+}

@@ -1,0 +1,63 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useAppTheme } from '../components/theme';
+import { SignedInContext, useAccount } from '../features/account/use-account';
+import { SignInScreen } from '../screens/access/sign-in-screen';
+import { DriverNavigator, driverPaths, type DriverRoutes } from './driver-navigator';
+import { OfficeNavigator, officePaths, type OfficeRoutes } from './office-navigator';
+
+type RootRoutes = {
+  SignIn: undefined;
+  Office: NavigatorScreenParams<OfficeRoutes>;
+  Driver: NavigatorScreenParams<DriverRoutes>;
+};
+
+const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    path: Platform.select({ web: 'app' }),
+    screens: { SignIn: 'sign-in', Office: officePaths, Driver: driverPaths },
+  },
+};
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** A role's screens exist only while that role is signed in, so no link can reach the others. */
+export function RootNavigator(): ReactElement {
+  const { dark, colors } = useAppTheme();
+  const { signedIn, lastSignInId } = useAccount();
+  const role = signedIn?.user.role;
+  return (
+    <SignedInContext value={signedIn}>
+      <NavigationContainer
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        theme={{
+          ...DefaultTheme,
+          dark,
+          colors: { ...DefaultTheme.colors, background: colors.background },
+        }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Group navigationKey={lastSignInId ?? 'nobody'}>
+            {!role ? (
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+            ) : role === 'driver' ? (
+              <Stack.Screen name="Driver" component={DriverNavigator} />
+            ) : (
+              <Stack.Screen name="Office" component={OfficeNavigator} />
+            )}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SignedInContext>
+  );
+}

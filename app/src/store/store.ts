@@ -1,0 +1,13 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { accountChanged, accountSlice } from '../features/account/account-slice';
+import { account } from '../services/account';
+import { api } from '../services/api';
+
+export const store = configureStore({
+  reducer: combineSlices(api, accountSlice),
+  middleware: (defaults) => defaults().concat(api.middleware),
+});
+
+// Nothing that one user loaded is left for the next.
+account.connection.onChange(() => store.dispatch(api.util.resetApiState()));
+account.record.onChange((record) => store.dispatch(accountChanged(record)));
