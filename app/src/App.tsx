@@ -3,12 +3,29 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppearanceProvider } from './components/appearance';
+import { NewVersionBanner } from './components/new-version-banner';
 import { ToastHost } from './components/toasts';
 import { RootNavigator } from './navigation/root-navigator';
+import { NeedsHttpsScreen } from './screens/access/needs-https-screen';
 import { account } from './services/account';
+import { webApp } from './services/web-app';
 import { store } from './store/store';
 
 export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <AppearanceProvider>
+            {webApp?.isSecure === false ? <NeedsHttpsScreen /> : <Workplace />}
+          </AppearanceProvider>
+        </SafeAreaProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Workplace(): ReactElement {
   const [accountLoaded, setAccountLoaded] = useState(false);
 
   useEffect(() => {
@@ -16,15 +33,10 @@ export function App(): ReactElement {
   }, []);
 
   return (
-    <GestureHandlerRootView>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <AppearanceProvider>
-            {accountLoaded && <RootNavigator />}
-            <ToastHost />
-          </AppearanceProvider>
-        </SafeAreaProvider>
-      </Provider>
-    </GestureHandlerRootView>
+    <>
+      <NewVersionBanner />
+      {accountLoaded && <RootNavigator />}
+      <ToastHost />
+    </>
   );
 }

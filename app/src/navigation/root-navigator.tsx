@@ -9,12 +9,16 @@ import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useAppTheme } from '../components/theme';
+import { linkPaths } from '../features/access/link-frame';
 import { SignedInContext, useAccount } from '../features/account/use-account';
+import { InvitationScreen } from '../screens/access/invitation-screen';
+import { MagicLinkScreen } from '../screens/access/magic-link-screen';
+import { SetupScreen } from '../screens/access/setup-screen';
 import { SignInScreen } from '../screens/access/sign-in-screen';
 import { DriverNavigator, driverPaths, type DriverRoutes } from './driver-navigator';
 import { OfficeNavigator, officePaths, type OfficeRoutes } from './office-navigator';
 
-type RootRoutes = {
+type RootRoutes = Record<keyof typeof linkPaths, object> & {
   SignIn: undefined;
   Office: NavigatorScreenParams<OfficeRoutes>;
   Driver: NavigatorScreenParams<DriverRoutes>;
@@ -24,7 +28,7 @@ const linking: LinkingOptions<RootRoutes> = {
   prefixes: [createURL('/')],
   config: {
     path: Platform.select({ web: 'app' }),
-    screens: { SignIn: 'sign-in', Office: officePaths, Driver: driverPaths },
+    screens: { SignIn: 'sign-in', Office: officePaths, Driver: driverPaths, ...linkPaths },
   },
 };
 
@@ -47,6 +51,7 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {/* A new sign-in closes every screen, the link that led to it included. */}
           <Stack.Group navigationKey={lastSignInId ?? 'nobody'}>
             {!role ? (
               <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -55,6 +60,9 @@ export function RootNavigator(): ReactElement {
             ) : (
               <Stack.Screen name="Office" component={OfficeNavigator} />
             )}
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen name="Invitation" component={InvitationScreen} />
+            <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>

@@ -1,0 +1,16 @@
+import type { Stop } from '@dispatch/sync';
+
+/** What only a page in a browser has. */
+export interface WebApp {
+  /** The server that served the page, which is the only one that it talks to. */
+  serverUrl: string;
+  /** False on plain HTTP away from localhost, where a browser withholds what offline work needs. */
+  isSecure: boolean;
+  /** Stores the app for starts without signal, and tells when a newer version has been stored. */
+  keepOffline(onNewVersion: () => void): void;
+  restart(): void;
+  /** Has the browser ask before the page is closed or reloaded. */
+  askBeforeClosing(): Stop;
+}
+
+export const webApp = null as WebApp | null;

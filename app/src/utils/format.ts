@@ -1,0 +1,35 @@
+import type { Order } from '@dispatch/domain';
+
+const dayFormat = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+
+/** "Wed 6 Jan 2027". A day has no time zone, so the device's own must not shift it. */
+export function formatDay(day: string): string {
+  return dayFormat.format(Date.parse(day)).replace(',', '');
+}
+
+/** "6 Jan 2027, 14:05" on the company's clock. */
+export function formatInstant(instant: string, timeZone: string): string {
+  return new Date(instant).toLocaleString('en-GB', {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
+}
+
+export function formatWindow(order: Pick<Order, 'window_start' | 'window_end'>): string | null {
+  const { window_start: start, window_end: end } = order;
+  if (start && end) return `${start}–${end}`;
+  if (start) return `from ${start}`;
+  return end && `until ${end}`;
+}
+
+/** The parts that are there, with a dot between them. */
+export function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
