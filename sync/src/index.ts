@@ -8,8 +8,8 @@ export { NotSaved, UnreadableRecord } from './stored-record';
 export type { Watched } from './watched';
 export { DriverSync, type StorageTrouble } from './driver-sync';
 export type { JobActions } from './job-actions';
-export { checkCompletion } from './outbox/form-checks';
-export { BLANK_ENTRIES } from './outbox/forms';
+export { checkAttempt, checkCompletion } from './outbox/form-checks';
+export { blankForm } from './outbox/forms';
 export {
   isPhoto,
   photoFileName,
@@ -20,7 +20,7 @@ export {
   type PendingPhoto,
   type ReportForm,
 } from './outbox/outbox';
-export { agendaOf, countUnsent, historyOf, type Agenda } from './workday/agenda';
+export { agendaOf, countUnsent, hasUnsentWork, historyOf, type Agenda } from './workday/agenda';
 export {
   adviseOnNumber,
   expectedContainers,

@@ -49,9 +49,13 @@ const watchReach = (listener: () => void): (() => void) =>
   account.connection.value?.reachable.onChange(listener) ?? (() => undefined);
 const isOffline = (): boolean => account.connection.value?.reachable.value === false;
 
-/** Shows while the server's last request went unanswered. */
+/** Whether the last request to the server went unanswered. */
+export function useIsOffline(): boolean {
+  return useSyncExternalStore(watchReach, isOffline);
+}
+
 export function OfflineBanner({ message }: { message: string }): ReactElement | null {
-  if (!useSyncExternalStore(watchReach, isOffline)) return null;
+  if (!useIsOffline()) return null;
   return <Banner tone="warning" icon="cloud-off-outline" message={message} style={styles.strip} />;
 }
 

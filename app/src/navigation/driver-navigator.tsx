@@ -1,29 +1,57 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PathConfig } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../components/buttons';
-import { Screen } from '../components/screen';
-import { account } from '../services/account';
+import type { DriverRoutes, DriverTabRoutes } from '../features/jobs/driver-routes';
+import { ShiftProvider } from '../features/workday/shift-provider';
+import { AttemptScreen } from '../screens/driver/attempt-screen';
+import { CompletionScreen } from '../screens/driver/completion-screen';
+import { HistoryScreen } from '../screens/driver/history-screen';
+import { JobScreen } from '../screens/driver/job-screen';
+import { ProfileScreen } from '../screens/driver/profile-screen';
+import { TodayScreen } from '../screens/driver/today-screen';
+import { UnsentScreen } from '../screens/driver/unsent-screen';
 import { TabBar, tabWith } from './tab-bar';
 
-export type DriverRoutes = { Profile: undefined };
+export type { DriverRoutes };
 
-export const driverPaths: PathConfig<DriverRoutes> = { screens: { Profile: 'profile' } };
+export const driverPaths: PathConfig<DriverRoutes> = {
+  initialRouteName: 'DriverTabs',
+  screens: {
+    DriverTabs: { screens: { Today: 'today', History: 'history', Profile: 'profile' } },
+    Job: 'jobs/:id',
+    Completion: 'jobs/:id/complete',
+    Attempt: 'jobs/:id/cannot-do',
+    Unsent: 'unsent',
+  },
+};
 
-const Tabs = createBottomTabNavigator<DriverRoutes>();
+const Tabs = createBottomTabNavigator<DriverTabRoutes>();
+const Stack = createNativeStackNavigator<DriverRoutes>();
 
-function ProfileScreen(): ReactElement {
+function DriverTabs(): ReactElement {
   return (
-    <Screen title="Profile">
-      <ActionButton label="Sign out" onPress={() => account.signOut()} />
-    </Screen>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Today" component={TodayScreen} options={tabWith('truck-outline')} />
+      <Tabs.Screen name="History" component={HistoryScreen} options={tabWith('history')} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} options={tabWith('account-outline')} />
+    </Tabs.Navigator>
   );
 }
 
+/** A link to another job opens a screen of its own, and so never inherits this one's typing. */
+const perJob = ({ params }: { params: { id: string } }): string => params.id;
+
 export function DriverNavigator(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={tabWith('account-outline')} />
-    </Tabs.Navigator>
+    <ShiftProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="DriverTabs" component={DriverTabs} />
+        <Stack.Screen name="Job" component={JobScreen} getId={perJob} />
+        <Stack.Screen name="Completion" component={CompletionScreen} getId={perJob} />
+        <Stack.Screen name="Attempt" component={AttemptScreen} getId={perJob} />
+        <Stack.Screen name="Unsent" component={UnsentScreen} />
+      </Stack.Navigator>
+    </ShiftProvider>
   );
 }

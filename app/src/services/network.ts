@@ -9,15 +9,15 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
  * Calls back when it is worth trying the server at once: the link came, went or changed, or the app
  * returned to the foreground. It is a hint, and says nothing about whether the server will answer.
  */
-export function onNetworkHint(listener: () => void): Stop {
+export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Stop {
   let link: string | undefined;
   const stopLink = NetInfo.addEventListener(({ type, isConnected }) => {
     const previous = link;
     link = `${type} ${isConnected}`;
-    if (previous && previous !== link) listener();
+    if (previous && previous !== link) listener('link');
   });
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
+    if (state === 'active') listener('foreground');
   });
   return () => {
     stopLink();

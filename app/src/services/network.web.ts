@@ -1,11 +1,13 @@
 import type { Stop } from '@dispatch/sync';
 
 /** NetInfo ignores these events wherever `navigator.connection` exists, and so misses reconnects. */
-export function onNetworkHint(listener: () => void): Stop {
+export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Stop {
   const listening = new AbortController();
   const { signal } = listening;
-  window.addEventListener('online', () => listener(), { signal });
-  window.addEventListener('offline', () => listener(), { signal });
-  document.addEventListener('visibilitychange', () => document.hidden || listener(), { signal });
+  window.addEventListener('online', () => listener('link'), { signal });
+  window.addEventListener('offline', () => listener('link'), { signal });
+  document.addEventListener('visibilitychange', () => document.hidden || listener('foreground'), {
+    signal,
+  });
   return () => listening.abort();
 }

@@ -1,4 +1,4 @@
-import type { PhotoFiles } from '@dispatch/sync';
+import type { PhotoFiles, Stop } from '@dispatch/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 
 const folder = (): Directory => new Directory(Paths.document, 'photos');
@@ -18,3 +18,10 @@ export const photoFiles: PhotoFiles = {
     if (file.exists) file.delete();
   },
 };
+
+/** Gives `show` an address that an Image can load until stopped, or null if the file is gone. */
+export function lendPhotoUri(name: string, show: (uri: string | null) => void): Stop {
+  const file = new File(folder(), name);
+  show(file.exists ? file.uri : null);
+  return () => undefined;
+}

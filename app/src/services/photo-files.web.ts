@@ -1,4 +1,4 @@
-import type { PhotoFiles } from '@dispatch/sync';
+import type { PhotoFiles, Stop } from '@dispatch/sync';
 import { del, get, set } from 'idb-keyval';
 import { durableStore } from './browser-store';
 
@@ -15,3 +15,16 @@ export const photoFiles: PhotoFiles = {
   },
   remove: (name) => del(name, photos),
 };
+
+export function lendPhotoUri(name: string, show: (uri: string | null) => void): Stop {
+  let stopped = false;
+  const lent = get<Blob>(name, photos).then(
+    (photo) => (photo ? URL.createObjectURL(photo) : null),
+    () => null,
+  );
+  void lent.then((uri) => stopped || show(uri));
+  return () => {
+    stopped = true;
+    void lent.then((uri) => uri && URL.revokeObjectURL(uri));
+  };
+}

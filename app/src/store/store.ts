@@ -1,10 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { accountChanged, accountSlice } from '../features/account/account-slice';
+import { workdaySlice } from '../features/workday/workday-slice';
 import { account } from '../services/account';
 import { api } from '../services/api';
 
 export const store = configureStore({
-  reducer: combineSlices(api, accountSlice),
+  reducer: combineSlices(api, accountSlice, workdaySlice),
   middleware: (defaults) => defaults().concat(api.middleware),
 });
 

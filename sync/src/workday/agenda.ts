@@ -42,9 +42,13 @@ export function historyOf(jobs: readonly JobView[], today: string): JobView[] {
     .sort((a, b) => Date.parse(b.job.completed_at ?? '') - Date.parse(a.job.completed_at ?? ''));
 }
 
+export function hasUnsentWork({ unsent, hasDraft }: JobView): boolean {
+  return unsent.length > 0 || hasDraft;
+}
+
 /** What would wait on this device if the driver signed out now. */
 export function countUnsent(jobs: readonly JobView[]): { jobs: number; photos: number } {
-  const unsent = jobs.filter((view) => view.unsent.length > 0 || view.hasDraft);
+  const unsent = jobs.filter(hasUnsentWork);
   const photos = unsent.flatMap(({ unsent, form }) => [
     ...unsent.filter(({ kind }) => kind === 'photo'),
     ...(form?.photos.filter(({ queued }) => !queued) ?? []),

@@ -1,0 +1,25 @@
+import { isWithDriver, orderTypeLabels, type Job, type Slot } from '@dispatch/domain';
+import type { JobView } from '@dispatch/sync';
+
+export const SLOT_LABELS: Record<Slot, string> = {
+  placed: 'Container placed',
+  collected: 'Container collected',
+};
+
+/** "Pickup #12" */
+export function jobName({ type, number }: Job): string {
+  return `${orderTypeLabels[type]} #${number}`;
+}
+
+export function isToDo({ job, withdrawn }: JobView): boolean {
+  return !withdrawn && isWithDriver(job.status);
+}
+
+export function countOf(count: number, thing: 'job' | 'photo'): string {
+  return `${count} ${thing}${count === 1 ? '' : 's'}`;
+}
+
+/** "2 jobs and 5 photos" */
+export function describeUnsent({ jobs, photos }: { jobs: number; photos: number }): string {
+  return countOf(jobs, 'job') + (photos > 0 ? ` and ${countOf(photos, 'photo')}` : '');
+}

@@ -1,0 +1,57 @@
+import { MINUTE, SECOND } from '@dispatch/domain';
+import type { Connection, DriverSync, Stop } from '@dispatch/sync';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { device } from '../../services/device';
+import { onNetworkHint } from '../../services/network';
+import type { PushService } from '../../services/push';
+import { workdayChanged, workdayClosed } from './workday-slice';
+
+const REREAD_AFTER_FAILURE = 15 * SECOND;
+
+/** Keeps the store equal to the queue, and its day equal to the company's. */
+export function mirrorWorkday(sync: DriverSync, connection: Connection, dispatch: Dispatch): Stop {
+  let today = '';
+  let stopTimer: Stop;
+
+  function mirror(): void {
+    today = connection.today();
+    dispatch(workdayChanged({ ...sync.view.value, trouble: sync.trouble.value, today }));
+  }
+
+  // Midnight falls on a full minute in every time zone.
+  function watchForMidnight(): void {
+    if (today !== connection.today()) mirror();
+    stopTimer = device.clock.after(MINUTE - (connection.now() % MINUTE), watchForMidnight);
+  }
+
+  const stops = [sync.view.onChange(mirror), sync.trouble.onChange(mirror), () => stopTimer()];
+  watchForMidnight();
+  return () => {
+    stops.forEach((stop) => stop());
+    dispatch(workdayClosed());
+  };
+}
+
+/** Syncs now, and whenever there is a reason to think that it would bring something. */
+export function keepInSync(sync: DriverSync, push: PushService): Stop {
+  let stopped = false;
+  let stopRetry: Stop | undefined;
+
+  function retryUnless(arrived: boolean): void {
+    stopRetry?.();
+    if (!arrived && !stopped) stopRetry = device.clock.after(REREAD_AFTER_FAILURE, refresh);
+  }
+  const refresh = (): void => void sync.refresh().then(retryUnless);
+  const reconnect = (): void => void sync.reconnect().then(retryUnless);
+
+  const stops = [
+    onNetworkHint((hint) => (hint === 'link' ? reconnect() : refresh())),
+    push.onMessage(refresh),
+  ];
+  refresh();
+  return () => {
+    stopped = true;
+    stopRetry?.();
+    stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import type { DriverScreenProps } from '../../features/jobs/driver-routes';
+import { MissingJob } from '../../features/jobs/missing-job';
+import { AttemptForm } from '../../features/report/attempt-form';
+import { CompletedJob } from '../../features/report/completed-job';
+import { useJob } from '../../features/workday/use-workday';
+
+export function AttemptScreen({ navigation, route }: DriverScreenProps<'Attempt'>): ReactElement {
+  const view = useJob(route.params.id);
+  if (!view) return <MissingJob />;
+  if (view.job.status === 'completed') return <CompletedJob view={view} />;
+  return <AttemptForm view={view} onSent={() => navigation.popToTop()} />;
+}

@@ -1,0 +1,25 @@
+import { companyDay, limits } from '@dispatch/domain';
+import { historyOf, type JobView } from '@dispatch/sync';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/screen';
+import { useSignedIn } from '../../features/account/use-account';
+import { JobList, rowsByDay } from '../../features/jobs/job-list';
+import { useRefresh } from '../../features/workday/use-refresh';
+import { useWorkday } from '../../features/workday/use-workday';
+import { DriverOfflineBanner } from '../../features/workday/work-banners';
+
+const EMPTY = [{ empty: `Jobs that you complete stay here for ${limits.historyDays} days.` }];
+
+export function HistoryScreen(): ReactElement {
+  const { time_zone } = useSignedIn().company;
+  const { jobs, today } = useWorkday();
+  const refresh = useRefresh();
+  const dayDone = ({ job }: JobView): string =>
+    job.completed_at ? companyDay(Date.parse(job.completed_at), time_zone) : job.date;
+  const rows = rowsByDay(historyOf(jobs, today), dayDone);
+  return (
+    <Screen title="History" banner={<DriverOfflineBanner />} onRefresh={refresh}>
+      {(scroll) => <JobList {...scroll} rows={rows.length > 0 ? rows : EMPTY} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { hasUnsentWork } from '@dispatch/sync';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Screen } from '../../components/screen';
+import { EmptyState } from '../../components/states';
+import { UnsentCard } from '../../features/unsent/unsent-card';
+import { useRefresh } from '../../features/workday/use-refresh';
+import { useWorkday } from '../../features/workday/use-workday';
+import { DriverOfflineBanner } from '../../features/workday/work-banners';
+
+export function UnsentScreen(): ReactElement {
+  const { jobs } = useWorkday();
+  const refresh = useRefresh();
+  return (
+    <Screen title="Unsent work" banner={<DriverOfflineBanner />} onRefresh={refresh}>
+      {(scroll) => (
+        <FlatList
+          {...scroll}
+          data={jobs.filter(hasUnsentWork)}
+          keyExtractor={({ job }) => job.id}
+          renderItem={({ item }) => <UnsentCard view={item} />}
+          ListEmptyComponent={
+            <EmptyState icon="cloud-check-outline" message="The office has all your work." />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
