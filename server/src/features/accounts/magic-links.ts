@@ -1,0 +1,56 @@
+import { isoTime, MINUTE, type RedeemRequest, type Session } from '@dispatch/domain';
+import { appLink } from '../../services/app-links';
+import { Refusal } from '../../services/refusal';
+import { hashToken, newSecretToken } from '../../services/secrets';
+import type { Services } from '../../services/services';
+import { closeAllSessions, openSession } from './sessions';
+
+const LIFETIME_MINUTES = 30;
+
+/** Does nothing for an address that cannot sign in. */
+export async function mailMagicLink(services: Services, email: string): Promise<void> {
+  const { db, clock, mailer, publicUrl } = services;
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (!user) return;
+
+  const { token, token_hash } = newSecretToken();
+  const expires_at = isoTime(clock() + LIFETIME_MINUTES * MINUTE);
+  await db.insertInto('magic_links').values({ token_hash, user_id: user.id, expires_at }).execute();
+  await mailer.send({
+    to: email,
+    subject: 'Your sign-in link for Container Service Dispatch',
+    text: [
+      'Open this link to sign in, or to choose a new password:',
+      appLink(publicUrl(), 'magic', token),
+      `It works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
+    ].join('\n\n'),
+  });
+}
+
+export function redeemMagicLink(
+  services: Services,
+  { token, password }: RedeemRequest,
+): Promise<Session> {
+  return services.db.transaction().execute(async (db) => {
+    const link = await db
+      .deleteFrom('magic_links')
+      .where('token_hash', '=', hashToken(token))
+      .where('expires_at', '>', isoTime(services.clock()))
+      .returning('user_id')
+      .executeTakeFirst();
+    if (!link) {
+      throw new Refusal('expired', 'This sign-in link is no longer valid. Ask for a new one.');
+    }
+    if (password) {
+      const password_hash = await services.passwords.hash(password);
+      await db.updateTable('users').set({ password_hash }).where('id', '=', link.user_id).execute();
+      await closeAllSessions(db, link.user_id);
+    }
+    return openSession({ ...services, db }, link.user_id);
+  });
+}

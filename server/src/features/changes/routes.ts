@@ -1,0 +1,46 @@
+import {
+  CHANGES_WAIT,
+  changesQuerySchema,
+  changesSchema,
+  deviceTokenSchema,
+  newDeviceTokenSchema,
+} from '@dispatch/domain';
+import { byId, noContent, route, type Routes } from '../../http/api';
+import { awaitChanges } from './changes';
+import { forgetDevice, registerDevice } from './device-tokens';
+
+export const changeRoutes: Routes = async (api) => {
+  api.get(
+    '/changes',
+    route('signed-in', 'Wait for something to change', {
+      querystring: changesQuerySchema,
+      response: { 200: changesSchema },
+    }),
+    async ({ scope, query }, reply) => {
+      const patience = new AbortController();
+      const giveUp = (): void => patience.abort();
+      const deadline = setTimeout(giveUp, CHANGES_WAIT);
+      reply.raw.once('close', giveUp);
+      try {
+        return await awaitChanges(scope, query.after, patience.signal);
+      } finally {
+        clearTimeout(deadline);
+      }
+    },
+  );
+
+  api.post(
+    '/device-tokens',
+    route('signed-in', 'Register this device for job messages', {
+      body: newDeviceTokenSchema,
+      response: { 201: deviceTokenSchema },
+    }),
+    ({ scope, body }) => registerDevice(scope, body),
+  );
+
+  api.delete(
+    '/device-tokens/:id',
+    route('signed-in', 'Forget a device', { params: byId, response: noContent }),
+    ({ scope, params }) => forgetDevice(scope, params.id),
+  );
+};

@@ -1,0 +1,16 @@
+import type { Company, CompanyChanges } from '@dispatch/domain';
+import { isEmpty } from '../../services/records';
+import type { Write } from '../../services/scope';
+
+export async function updateCompany(
+  { db, company }: Write,
+  changes: CompanyChanges,
+): Promise<Company> {
+  if (isEmpty(changes)) return company;
+  return db
+    .updateTable('companies')
+    .set(changes)
+    .where('id', '=', company.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,94 @@
+import { isClosed, isoTime, type NewOrder, type Order, type OrderChanges } from '@dispatch/domain';
+import { randomUUID } from 'node:crypto';
+import { isEmpty, requireRecord } from '../../services/records';
+import { inWrite, type Scope, type Write } from '../../services/scope';
+import { planEdit } from './edit-plan';
+import { tellDrivers, unfinishedJobs } from './job-messages';
+import { listKey } from './list-key';
+import { conflict, readOrder, type OrderRow } from './order-views';
+import { reviseOrder, type Revision } from './revisions';
+
+/** A new order is a blank draft and its first edit, so both follow one set of rules. */
+export async function addOrder(write: Write, { status, ...fields }: NewOrder): Promise<Order> {
+  const { db, company } = write;
+  const { number } = await db
+    .updateTable('companies')
+    .set((eb) => ({ last_order_number: eb('last_order_number', '+', 1) }))
+    .where('id', '=', company.id)
+    .returning('last_order_number as number')
+    .executeTakeFirstOrThrow();
+  const blank = await db
+    .insertInto('orders')
+    .values({
+      id: randomUUID(),
+      company_id: company.id,
+      number,
+      list_key: listKey('draft', number),
+      status: 'draft',
+      version: 0,
+      work_version: 1,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const edit = status === 'scheduled' ? { ...fields, status } : fields;
+  await saveEdit(write, blank, await planEdit(write, blank, edit));
+  return readOrder(write, blank.id);
+}
+
+export async function editOrder(
+  write: Write,
+  id: string,
+  { version, ...edit }: OrderChanges,
+): Promise<Order> {
+  const order = await requireRecord(write, 'orders', id);
+  if (version !== order.version) throw await conflict(write, id, 'stale');
+  if (isClosed(order.status) && edit.status !== 'scheduled') {
+    throw await conflict(
+      write,
+      id,
+      'wrong_status',
+      `This order is ${order.status}. Reopen it first.`,
+    );
+  }
+  const plan = await planEdit(write, order, edit);
+  if (plan.steps.length > 0 || !isEmpty(plan.changes)) await saveEdit(write, order, plan);
+  return readOrder(write, id);
+}
+
+/** Returns a driver's unfinished jobs to scheduled. */
+export async function releaseJobsOf(write: Write, driverId: string): Promise<void> {
+  for (const job of await unfinishedJobs(write, 'driver_id', driverId)) {
+    await saveEdit(write, job, await planEdit(write, job, { driver_id: null }));
+  }
+}
+
+export async function deleteDraft(scope: Scope, id: string): Promise<void> {
+  const photos = await inWrite(scope, async (write) => {
+    const { status } = await requireRecord(write, 'orders', id);
+    if (status !== 'draft') {
+      throw await conflict(write, id, 'wrong_status', 'Only a draft can be deleted');
+    }
+    const removed = await write.db
+      .deleteFrom('photos')
+      .where('order_id', '=', id)
+      .returning('storage_path')
+      .execute();
+    await write.db.deleteFrom('orders').where('id', '=', id).execute();
+    return removed;
+  });
+  for (const { storage_path } of photos) {
+    if (storage_path) await scope.photoFiles.remove(storage_path);
+  }
+}
+
+export async function saveEdit(write: Write, before: OrderRow, revision: Revision): Promise<void> {
+  const after = await reviseOrder(write, before, revision);
+  if (after.driver_id && after.driver_id !== before.driver_id) {
+    await write.db
+      .insertInto('assignments')
+      .values({ order_id: after.id, driver_id: after.driver_id, first_at: isoTime(write.now) })
+      .onConflict((earlier) => earlier.doNothing())
+      .execute();
+  }
+  await tellDrivers(write, before, after);
+}

@@ -1,0 +1,50 @@
+import { photoReferenceSchema, photoSchema } from '@dispatch/domain';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { byId, route, type Routes } from '../../http/api';
+import { sendPhoto } from './downloads';
+import { readUploadForm, uploadLimits } from './upload-form';
+import { receivePhoto, requireUploadTarget } from './uploads';
+
+/** A link that lacks its pass, or has a mangled one, is refused like any other that is not genuine. */
+const passSchema = z.object({
+  expires: z.coerce.number<number>().catch(0),
+  signature: z.string().catch(''),
+});
+
+export const photoRoutes: Routes = async (api, { services }) => {
+  await api.register(multipart, { limits: uploadLimits });
+
+  api.post(
+    '/orders/:id/photos',
+    {
+      ...route('signed-in', 'Upload a photo. Safe to repeat with the same id', {
+        params: byId,
+        consumes: ['multipart/form-data'],
+        body: photoReferenceSchema.extend({ file: z.file() }),
+        response: { 200: photoSchema },
+      }),
+      // The form is a stream, which the handler reads and checks once the caller has been let in.
+      attachValidation: true,
+    },
+    async (request) => {
+      if (request.validationError?.validationContext === 'params') throw request.validationError;
+      const target = await requireUploadTarget(request.scope, request.params.id);
+      return receivePhoto(request.scope, target, await readUploadForm(request));
+    },
+  );
+
+  const downloads = { original: '/photos/:id', thumbnail: '/photos/:id/thumbnail' };
+  for (const size of ['original', 'thumbnail'] as const) {
+    api.get(
+      downloads[size],
+      route('public', `Read a photo's ${size} through a signed link`, {
+        params: byId,
+        querystring: passSchema,
+        produces: ['image/*'],
+        response: { 200: z.unknown() },
+      }),
+      ({ params: { id }, query: pass }, reply) => sendPhoto(services, reply, { id, size, pass }),
+    );
+  }
+};

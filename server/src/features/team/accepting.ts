@@ -1,0 +1,56 @@
+import {
+  isoTime,
+  messages,
+  type AcceptInviteRequest,
+  type InvitationPreview,
+  type Session,
+} from '@dispatch/domain';
+import { Refusal } from '../../services/refusal';
+import { inWrite } from '../../services/scope';
+import { hashToken } from '../../services/secrets';
+import type { Services } from '../../services/services';
+import { requireFreeAddress } from '../accounts/accounts';
+import { openSession, scopeOf } from '../accounts/sessions';
+
+export async function requireOpenInvitation(
+  { db, clock }: Services,
+  token: string,
+): Promise<InvitationPreview & { user_id: string }> {
+  const invitation = await db
+    .selectFrom('invitations')
+    .innerJoin('users', 'users.id', 'invitations.user_id')
+    .innerJoin('companies', 'companies.id', 'invitations.company_id')
+    .select(['user_id', 'email', 'role', 'companies.name as company_name'])
+    .where('token_hash', '=', hashToken(token))
+    .where('expires_at', '>', isoTime(clock()))
+    .where('accepted_at', 'is', null)
+    .where('users.status', '=', 'invited')
+    .executeTakeFirst();
+  if (!invitation) throw new Refusal('expired', messages.invitationExpired);
+  return invitation;
+}
+
+export async function acceptInvitation(
+  services: Services,
+  { token, password, ...profile }: AcceptInviteRequest,
+): Promise<Session> {
+  const { user_id, email } = await requireOpenInvitation(services, token);
+  const password_hash = await services.passwords.hash(password);
+  return inWrite(await scopeOf(services, user_id), async (write) => {
+    const { db, now } = write;
+    // Asked again under the lock: of two submissions at once, only one may pass.
+    await requireOpenInvitation(write, token);
+    await requireFreeAddress(db, email);
+    await db
+      .updateTable('invitations')
+      .set({ accepted_at: isoTime(now) })
+      .where('user_id', '=', user_id)
+      .execute();
+    await db
+      .updateTable('users')
+      .set({ ...profile, password_hash, status: 'active' })
+      .where('id', '=', user_id)
+      .execute();
+    return openSession(write, user_id);
+  });
+}

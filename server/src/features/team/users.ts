@@ -1,0 +1,62 @@
+import type { Role, User, UserChanges, UserStatus } from '@dispatch/domain';
+import type { Row } from '../../db/schema';
+import { changedFields, exists, requireRecord, updateRecord } from '../../services/records';
+import { invalid, Refusal } from '../../services/refusal';
+import type { Scope, Write } from '../../services/scope';
+import { requireFreeAddress } from '../accounts/accounts';
+import { releaseJobsOf } from '../orders/order-edits';
+
+/** Staff manage drivers. Only an admin manages staff and admins. */
+export function requireAuthorityOver({ user }: Scope, role: Role): void {
+  if (user.role === 'admin' || (user.role === 'staff' && role === 'driver')) return;
+  const who =
+    role === 'driver' ? 'the office can manage drivers' : 'an admin can manage the office';
+  throw new Refusal('forbidden', `Only ${who}`);
+}
+
+export function listUsers({ db, company }: Scope, role?: Role): Promise<User[]> {
+  const users = db.selectFrom('users').selectAll().where('company_id', '=', company.id);
+  return (role ? users.where('role', '=', role) : users).orderBy('name').orderBy('email').execute();
+}
+
+export async function readUser(scope: Scope, id: string): Promise<Row<'users'>> {
+  if (scope.user.role === 'driver' && id !== scope.user.id) {
+    throw new Refusal('forbidden', 'A driver can see only their own account');
+  }
+  return requireRecord(scope, 'users', id);
+}
+
+export async function updateUser(write: Write, id: string, wanted: UserChanges): Promise<User> {
+  const user = await readUser(write, id);
+  const changes = changedFields(user, { ...wanted, status: statusFor(user, wanted.status) });
+  if (user.id !== write.user.id || changes.status) requireAuthorityOver(write, user.role);
+  if (changes.role && write.user.role !== 'admin') {
+    throw new Refusal('forbidden', 'Only an admin can change roles');
+  }
+  if (changes.status === 'active') await requireFreeAddress(write.db, user.email);
+
+  const leavesPost = changes.role !== undefined || changes.status === 'deactivated';
+  if (leavesPost && user.role === 'admin' && !(await hasOtherAdmin(write, user.id))) {
+    const message = 'The last admin must stay. Make someone else an admin first.';
+    throw invalid({ [changes.role ? 'role' : 'status']: message });
+  }
+  if (leavesPost && user.role === 'driver') await releaseJobsOf(write, user.id);
+  return updateRecord(write, 'users', user, changes);
+}
+
+/** Reactivating someone who never accepted their invitation makes them invited again. */
+function statusFor(user: Row<'users'>, wanted: UserChanges['status']): UserStatus | undefined {
+  return wanted === 'active' && !user.password_hash ? 'invited' : wanted;
+}
+
+function hasOtherAdmin({ db, company }: Write, userId: string): Promise<boolean> {
+  return exists(
+    db
+      .selectFrom('users')
+      .select('id')
+      .where('company_id', '=', company.id)
+      .where('role', '=', 'admin')
+      .where('status', '=', 'active')
+      .where('id', '!=', userId),
+  );
+}

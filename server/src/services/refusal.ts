@@ -1,0 +1,19 @@
+import type { ErrorCode, ErrorReply, FieldErrors } from '@dispatch/domain';
+
+/** The server's own "no". Thrown anywhere, it rolls back the write and becomes the reply. */
+export class Refusal extends Error {
+  readonly reply: ErrorReply;
+
+  constructor(code: ErrorCode, message: string, details?: Pick<ErrorReply, 'fields' | 'order'>) {
+    super(message);
+    this.reply = { code, message, ...details };
+  }
+}
+
+export function notFound(what: string): Refusal {
+  return new Refusal('not_found', `This ${what} does not exist`);
+}
+
+export function invalid(fields: FieldErrors): Refusal {
+  return new Refusal('invalid', Object.values(fields)[0] ?? 'Check the form', { fields });
+}

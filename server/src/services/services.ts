@@ -1,0 +1,28 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../db/schema';
+import type { AccessTokens } from './access-tokens';
+import type { BackgroundWork } from './background-work';
+import type { ChangeFeed } from './change-feed';
+import type { Mailer } from './mailer';
+import type { Passwords } from './passwords';
+import type { PhotoFiles } from './photo-files';
+import type { PhotoLinks } from './photo-links';
+
+/** Milliseconds since 1970. The server reads the time from nowhere else. */
+export type Clock = () => number;
+
+/** All that a feature may use of the world outside it. */
+export interface Services {
+  db: Db;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  mailer: Mailer;
+  passwords: Passwords;
+  accessTokens: AccessTokens;
+  photoFiles: PhotoFiles;
+  photoLinks: PhotoLinks;
+  changeFeed: ChangeFeed;
+  background: BackgroundWork;
+  /** Where users reach this server. Never taken from a request, whose Host header anyone can set. */
+  publicUrl: () => string;
+}
