@@ -1,0 +1,160 @@
+import { HOUR, messages, SECOND } from '@dispatch/domain';
+import { expect, test } from 'vitest';
+import { agendaOf } from '../src';
+import { doJob, workingDay } from './support/working-day';
+
+const begin = workingDay();
+
+/** The driver completes a job offline while the office does something else to it. */
+async function completeDespite(officeChanges) {
+  const day = await begin();
+  const [order] = day.orders;
+  day.phone.goOffline();
+  for (const changes of await officeChanges(day)) await day.yard.editOrder(order, changes);
+  const photos = await doJob(day.phone.app, day.phone, order, { photos: 2 });
+  day.timeline.sleep(HOUR);
+  day.phone.goOnline();
+  await day.pass(5 * SECOND);
+  return { ...day, order, photos };
+}
+
+test.each([
+  ['cancelled', 'cancelled', async () => [{ status: 'cancelled', cancel_reason: 'Not needed' }]],
+  ['reassigned', 'assigned', async ({ yard }) => [{ driver_id: (await yard.addDriver()).id }]],
+])(
+  '%s meanwhile: one notice that stays, and the office gets the report with its photos',
+  async (code, status, changes) => {
+    const { phone, yard, order, photos } = await completeDespite(changes);
+    expect(await yard.readOrder(order)).toMatchObject({
+      status,
+      needs_attention: true,
+      reports: [{ refusal: code, placed_number: `AB-${order.number}` }],
+    });
+    expect(await yard.photosOf(order)).toEqual(photos);
+    expect(await yard.container(`AB-${order.number}`)).toMatchObject({ state: 'in_yard' });
+
+    const app = await phone.restart();
+    const today = app.account.connection.value.today();
+    expect(agendaOf(app.view.jobs, today, yard.timeZone).withdrawn).toMatchObject([
+      { notice: { about: 'complete', code }, form: null },
+    ]);
+    await app.actions.dismissNotice(order.id);
+    expect(agendaOf(app.view.jobs, today, yard.timeZone).withdrawn).toEqual([]);
+  },
+);
+
+test('the work changed meanwhile: the form comes back filled, and is resent with its first time', async () => {
+  const { phone, yard, order, photos, pass } = await completeDespite(async () => [
+    { type: 'exchange' },
+  ]);
+  const { actions } = phone.app;
+  expect(phone.app.job(order.id)).toMatchObject({
+    job: { status: 'in_progress', type: 'exchange' },
+    notice: { code: 'stale', reason: messages.staleOrder },
+    form: { placed_number: `AB-${order.number}`, photos: [{}, {}] },
+    changedFrom: { type: 'delivery' },
+  });
+  expect(phone.files.size).toBe(2);
+  expect(Object.keys(await actions.complete(order.id))).toEqual(['work', 'collected_number']);
+
+  await actions.acceptChange(order.id);
+  expect(await actions.complete(order.id, { collected_number: 'old-1' })).toBeNull();
+  await pass(SECOND);
+  const { status, completed_at, reports } = await yard.readOrder(order);
+  expect(status).toBe('completed');
+  expect(reports.map(({ at }) => at)).toEqual([completed_at, completed_at]);
+  expect(await yard.photosOf(order)).toEqual(photos);
+  expect(phone.link.requests('photos')).toHaveLength(2);
+  expect(phone.app.job(order.id)).toMatchObject({
+    notice: null,
+    form: null,
+    receipt: { state: 'sent' },
+  });
+  expect(phone.files.size).toBe(0);
+});
+
+test('cancelled, reopened and given back meanwhile: the completion is stale', async () => {
+  const { phone, order } = await completeDespite(async ({ driver }) => [
+    { status: 'cancelled', cancel_reason: 'By mistake' },
+    { status: 'scheduled' },
+    { driver_id: driver.id },
+  ]);
+  expect(phone.app.job(order.id)).toMatchObject({ notice: { code: 'stale' }, hasDraft: true });
+});
+
+test.each([
+  [
+    'a new note, window and stop number',
+    async () => [{ notes: 'Mind the dog', window_start: '08:00', sequence: 4 }],
+  ],
+  [
+    'taking the job away and giving it back',
+    async ({ driver }) => [{ driver_id: null }, { driver_id: driver.id }],
+  ],
+])('%s refuses nothing', async (_, changes) => {
+  const { phone, yard, order } = await completeDespite(changes);
+  expect((await yard.readOrder(order)).status).toBe('completed');
+  expect(phone.app.job(order.id).notice).toBeNull();
+});
+
+test('a saved form outlives its job, and can still be sent or discarded', async () => {
+  const { phone, yard, orders, pass, timeline } = await begin({ jobs: 2 });
+  for (const order of orders) await doJob(phone.app, phone, order, { submit: false });
+  await pass(SECOND);
+  for (const order of orders) await yard.editOrder(order, { driver_id: null });
+  await timeline.settle(phone.app.sync.refresh());
+  const app = await phone.restart();
+  expect(app.view.jobs).toMatchObject(orders.map(() => ({ withdrawn: true, hasDraft: true })));
+
+  await app.actions.complete(orders[0].id);
+  await app.actions.discardForm(orders[1].id);
+  await pass(SECOND);
+  expect((await yard.readOrder(orders[0])).reports).toMatchObject([{ refusal: 'reassigned' }]);
+  expect(app.view.jobs.map(({ job }) => job.id)).toEqual([orders[0].id]);
+  expect(phone.files.size).toBe(0);
+});
+
+test('a refresh that changes the work under an open form holds Complete until the driver has seen it', async () => {
+  const { phone, yard, orders, pass, timeline } = await begin();
+  const [order] = orders;
+  await doJob(phone.app, phone, order, { submit: false });
+  await pass(SECOND);
+  await yard.editOrder(order, {
+    site_id: yard.sites[1].id,
+    customer_id: yard.sites[1].customer_id,
+  });
+  await timeline.settle(phone.app.sync.refresh());
+  expect(phone.app.job(order.id).changedFrom).toMatchObject({
+    site_address: yard.sites[0].address,
+  });
+  expect(await phone.app.actions.complete(order.id)).toHaveProperty('work');
+
+  await phone.app.actions.acceptChange(order.id);
+  await phone.app.actions.complete(order.id);
+  await pass(SECOND);
+  await yard.expectCompletedOnce(order);
+});
+
+test('"Can\'t do this job" travels like a completion and changes nothing', async () => {
+  const { phone, yard, orders, pass } = await begin();
+  const [order] = orders;
+  phone.goOffline();
+  const photos = await doJob(phone.app, phone, order, { submit: false });
+  expect(await phone.app.actions.reportAttempt(order.id, '  ')).toEqual({
+    problem: messages.problemRequired,
+  });
+  await phone.app.actions.reportAttempt(order.id, 'Drive blocked');
+  phone.goOnline();
+  await pass(2 * SECOND);
+
+  expect(await yard.readOrder(order)).toMatchObject({
+    status: 'in_progress',
+    needs_attention: true,
+    reports: [{ kind: 'attempt', problem: 'Drive blocked', refusal: null }],
+  });
+  expect(await yard.photosOf(order)).toEqual(photos);
+  expect(phone.app.job(order.id)).toMatchObject({
+    job: { failed_attempt: 'Drive blocked' },
+    receipt: { state: 'sent' },
+  });
+});
