@@ -19,7 +19,7 @@ import { teamRoutes } from './features/team/routes';
 import { workdayRoutes } from './features/workday/routes';
 import { guardRoutes } from './http/access';
 import { sendError } from './http/errors';
-import { loggerOptions, logRequests, type LogSettings } from './http/logging';
+import { loggerOptions, type LogSettings } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { enforceSchemas } from './http/schemas';
 import { securityHeaders } from './http/security-headers';
@@ -73,7 +73,6 @@ const FEATURES = [
 export async function buildApp(options: AppOptions): Promise<App> {
   const app = fastify({
     logger: options.log && loggerOptions(options.log),
-    disableRequestLogging: true,
     trustProxy: options.trustProxy,
     bodyLimit: limits.bodyBytes,
     // Longer than any pause in a phone's replay, and than a reverse proxy keeps its connections.
@@ -88,7 +87,6 @@ export async function buildApp(options: AppOptions): Promise<App> {
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
-  logRequests(app);
   await app.register(helmet, securityHeaders);
   if (options.webRoot) await app.register(serveWebApp, { root: options.webRoot });
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { backUp, restore } from './commands/backup';
+import { demo } from './commands/demo';
 import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setup-link';
 import { readSettings } from './settings';
@@ -24,6 +25,7 @@ async function run([command, folder, ...extra]: string[]): Promise<void> {
   if (command === 'help' || command === '--help' || command === '-h') return console.log(USAGE);
   if (folder === undefined) {
     if (command === 'serve') return serve(settings(), webRoot);
+    if (command === 'demo') return demo(process.env, webRoot);
     if (command === 'setup-link') return printSetupLink(settings());
   } else if (extra.length === 0 && !folder.startsWith('-')) {
     if (command === 'backup') return backUp(settings(), folder);

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { FastifyError, FastifyServerOptions } from 'fastify';
 
 export interface LogSettings {
   level: string;
@@ -19,11 +19,4 @@ export function loggerOptions(settings: LogSettings): FastifyServerOptions['logg
       }),
     },
   };
-}
-
-export function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', (req, reply, done) => {
-    req.log.info({ req, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'Answered');
-    done();
-  });
 }

@@ -1,7 +1,7 @@
 import { companyChangesSchema, companySchema } from '@dispatch/domain';
 import { route, type Routes } from '../../http/api';
-import { updateCompany } from './company';
 import { inWrite } from '../../services/scope';
+import { updateCompany } from './company';
 
 export const companyRoutes: Routes = async (api) => {
   api.get(
