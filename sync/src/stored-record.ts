@@ -5,8 +5,8 @@ import { Watched } from './watched';
 
 /** What is stored is damaged, or was written by a later release. */
 export class UnreadableRecord extends Error {
-  constructor(cause: unknown) {
-    super("The work saved on this device can't be read. It has been left as it is.", { cause });
+  constructor() {
+    super("The work saved on this device can't be read. It has been left as it is.");
   }
 }
 
@@ -68,23 +68,35 @@ export class StoredRecord<Value> {
   setAside(label: string): Promise<void> {
     return this.storage.exclusive(this.key, async () => {
       const text = await this.storage.read(this.key);
-      if (text === null || text === this.text) return;
+      if (text === null || this.takeIn(text)) return;
       await this.storage.write(`${this.key}/set-aside/${label}`, text);
       await this.write(this.format.empty);
     });
   }
 
   private async read(): Promise<Value> {
-    try {
-      const text = await this.storage.read(this.key);
-      if (text !== this.text) {
-        const { schema, empty } = this.format;
-        this.show(text, text === null ? empty : schema.parse(JSON.parse(text)));
-      }
-    } catch (cause) {
-      if (!this.format.replaceable) throw new UnreadableRecord(cause);
-    }
+    const { replaceable } = this.format;
+    const text = await this.storage.read(this.key).catch((cause: unknown) => {
+      if (replaceable) return this.text;
+      throw new Error("Couldn't read this device's storage. Close the app and open it again.", {
+        cause,
+      });
+    });
+    if (!this.takeIn(text) && !replaceable) throw new UnreadableRecord();
     return this.value;
+  }
+
+  /** Makes stored text the current value. False if it is not in this record's format. */
+  private takeIn(text: string | null): boolean {
+    if (text === this.text) return true;
+    let value = this.format.empty;
+    try {
+      if (text !== null) value = this.format.schema.parse(JSON.parse(text));
+    } catch {
+      return false;
+    }
+    this.show(text, value);
+    return true;
   }
 
   private async write(value: Value): Promise<void> {

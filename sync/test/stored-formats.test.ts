@@ -1,0 +1,64 @@
+import { SECOND } from '@dispatch/domain';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { workingDay } from './support/working-day';
+import { hashOf } from './support/yard';
+
+// What a released app stored. Never edit it: a later release must open it as it is.
+const FIXTURE = join(import.meta.dirname, 'fixtures/phone-0.1.0');
+
+const begin = workingDay();
+
+test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", async () => {
+  const { phone, yard, driver, orders, pass } = await begin({ jobs: 5 });
+  phone.app.kill();
+  phone.disk.clear();
+  phone.goOffline();
+
+  // The stored driver and jobs take the ids of this server's, so that it accepts their work.
+  let text = readFileSync(join(FIXTURE, 'storage.json'), 'utf8');
+  const stored = JSON.parse(text);
+  const storedDriverId = stored.account.sign_in.user.id;
+  text = text.replaceAll(storedDriverId, driver.id);
+  for (const { id, number } of stored[`driver/${storedDriverId}/workday`].jobs) {
+    text = text.replaceAll(id, orders[number - 1].id);
+  }
+  for (const [key, value] of Object.entries(JSON.parse(text)))
+    phone.disk.set(key, JSON.stringify(value));
+  for (const name of readdirSync(join(FIXTURE, 'photos'))) {
+    phone.files.set(name, readFileSync(join(FIXTURE, 'photos', name)));
+  }
+
+  const app = await phone.launch();
+  expect(app.view.cameraOrderId).toBe(orders[4].id);
+  expect(orders.map(({ id }) => app.job(id))).toMatchObject([
+    { receipt: { state: 'not_uploaded' }, notice: { code: 'too_large' } },
+    { notice: { code: 'stale' }, form: { placed_number: 'AB-2', photos: [{ queued: true }] } },
+    { job: { status: 'completed' }, receipt: { state: 'pending' } },
+    { job: { failed_attempt: 'Drive blocked' }, receipt: { state: 'pending' } },
+    {
+      job: { status: 'in_progress' },
+      form: { placed_number: ' ab-5', photos: [{ queued: false }] },
+    },
+  ]);
+  const queuedPhotos = ({ id }) =>
+    app
+      .job(id)
+      .unsent.filter(({ kind }) => kind === 'photo')
+      .map((photo) => hashOf(phone.files.get(`${photo.id}.jpg`)));
+  const waiting = [orders[2], orders[3]].map(queuedPhotos);
+  expect(waiting.flat()).toHaveLength(3);
+
+  phone.goOnline();
+  await phone.signIn(driver);
+  await pass(5 * SECOND);
+  expect(await yard.readOrder(orders[2])).toMatchObject({
+    status: 'completed',
+    placed_number: 'AB-3',
+    weight_note: '2,4 t',
+    problem: 'Lid is bent',
+  });
+  expect((await yard.readOrder(orders[3])).failed_attempt).toBe('Drive blocked');
+  expect([await yard.photosOf(orders[2]), await yard.photosOf(orders[3])]).toEqual(waiting);
+});
