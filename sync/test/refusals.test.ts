@@ -73,6 +73,16 @@ test('the work changed meanwhile: the form comes back filled, and is resent with
   expect(phone.files.size).toBe(0);
 });
 
+test('a form that comes back a second time still has its photos', async () => {
+  const { phone, yard, order, pass } = await completeDespite(async () => [{ type: 'exchange' }]);
+  await phone.app.actions.acceptChange(order.id);
+  await yard.editOrder(order, { type: 'pickup' });
+  await phone.app.actions.complete(order.id, { collected_number: 'old-1' });
+  await pass(SECOND);
+  expect(phone.app.job(order.id).form.photos).toHaveLength(2);
+  expect(phone.files.size).toBe(2);
+});
+
 test('cancelled, reopened and given back meanwhile: the completion is stale', async () => {
   const { phone, order } = await completeDespite(async ({ driver }) => [
     { status: 'cancelled', cancel_reason: 'By mistake' },

@@ -121,8 +121,16 @@ export function photoFileName(photoId: string): string {
   return `${photoId}.jpg`;
 }
 
-/** The photos whose files must stay: those that wait to be uploaded, or that a form shows. */
+/** The photos that the queued completions and attempts list. */
+export function declaredPhotoIds(actions: readonly PendingAction[]): string[] {
+  return actions.flatMap(({ payload }) =>
+    'photos' in payload ? payload.photos.map(({ id }) => id) : [],
+  );
+}
+
+/** The photos whose files must stay: not yet uploaded, in a form, or in one that may come back. */
 export function photosInUse({ actions, jobs }: Outbox): Set<string> {
   const inForms = Object.values(jobs).flatMap(({ form }) => form?.photos ?? []);
-  return new Set([...actions.filter(isPhoto), ...inForms].map(({ id }) => id));
+  const shownOrWaiting = [...inForms, ...actions.filter(isPhoto)].map(({ id }) => id);
+  return new Set([...shownOrWaiting, ...declaredPhotoIds(actions)]);
 }

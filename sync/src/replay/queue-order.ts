@@ -1,4 +1,5 @@
 import {
+  declaredPhotoIds,
   isPhoto,
   isStep,
   type PendingAction,
@@ -25,10 +26,6 @@ export function nextStep(
 
 /** Oldest first. A photo waits until the report that declares it has been answered. */
 export function photosToSend(actions: readonly PendingAction[]): PendingPhoto[] {
-  const undeclared = new Set(
-    actions
-      .flatMap((action) => ('photos' in action.payload ? action.payload.photos : []))
-      .map(({ id }) => id),
-  );
+  const undeclared = new Set(declaredPhotoIds(actions));
   return actions.filter(isPhoto).filter(({ id, failure }) => !failure && !undeclared.has(id));
 }
