@@ -19,7 +19,7 @@ export const changeRoutes: Routes = async (api) => {
     async ({ scope, query }, reply) => {
       const patience = new AbortController();
       const giveUp = (): void => patience.abort();
-      const deadline = setTimeout(giveUp, CHANGES_WAIT);
+      const deadline = setTimeout(giveUp, query.wait ? CHANGES_WAIT : 0);
       reply.raw.once('close', giveUp);
       try {
         return await awaitChanges(scope, query.after, patience.signal);
