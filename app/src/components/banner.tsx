@@ -54,8 +54,14 @@ export function useIsOffline(): boolean {
   return useSyncExternalStore(watchReach, isOffline);
 }
 
-export function OfflineBanner({ message }: { message: string }): ReactElement | null {
-  if (!useIsOffline()) return null;
+interface OfflineBannerProps {
+  message: string;
+  /** The screen's own read failed, whatever became of other requests. */
+  outdated?: boolean;
+}
+
+export function OfflineBanner({ message, outdated }: OfflineBannerProps): ReactElement | null {
+  if (!useIsOffline() && !outdated) return null;
   return <Banner tone="warning" icon="cloud-off-outline" message={message} style={styles.strip} />;
 }
 

@@ -1,29 +1,81 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PathConfig } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../components/buttons';
-import { Screen } from '../components/screen';
-import { account } from '../services/account';
+import type { OfficeRoutes, OfficeTabs } from '../features/office/routes';
+import { useChangeFeed } from '../features/office/use-change-feed';
+import { ContainerDetailScreen } from '../screens/office/container-detail-screen';
+import { CustomerScreen } from '../screens/office/customer-screen';
+import { CustomersScreen } from '../screens/office/customers-screen';
+import { InventoryScreen } from '../screens/office/inventory-screen';
+import { OfficeSettingsScreen } from '../screens/office/office-settings-screen';
+import { EditOrderScreen, NewOrderScreen } from '../screens/office/order-editor-screens';
+import { OrderScreen } from '../screens/office/order-screen';
+import { OrdersScreen } from '../screens/office/orders-screen';
+import { PlanningScreen } from '../screens/office/planning-screen';
+import { TeamScreen } from '../screens/office/team-screen';
 import { TabBar, tabWith } from './tab-bar';
 
-export type OfficeRoutes = { Settings: undefined };
+export const officePaths: PathConfig<OfficeRoutes> = {
+  // Back has somewhere to go after a reload.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Orders: 'orders',
+        Planning: 'planning',
+        Containers: 'containers',
+        Customers: 'customers',
+        Team: 'team',
+      },
+    },
+    NewOrder: 'orders/new',
+    Order: 'orders/:id',
+    EditOrder: 'orders/:id/edit',
+    Container: 'containers/:id',
+    Customer: 'customers/:id',
+    Settings: 'settings',
+  },
+};
 
-export const officePaths: PathConfig<OfficeRoutes> = { screens: { Settings: 'settings' } };
+const Tabs = createBottomTabNavigator<OfficeTabs>();
+const Stack = createNativeStackNavigator<OfficeRoutes>();
 
-const Tabs = createBottomTabNavigator<OfficeRoutes>();
-
-function CompanyScreen(): ReactElement {
+function TabScreens(): ReactElement {
   return (
-    <Screen title="Settings">
-      <ActionButton label="Sign out" onPress={() => account.signOut()} />
-    </Screen>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={tabWith('clipboard-text-outline')}
+      />
+      <Tabs.Screen
+        name="Planning"
+        component={PlanningScreen}
+        options={tabWith('calendar-month-outline')}
+      />
+      <Tabs.Screen
+        name="Containers"
+        component={InventoryScreen}
+        options={tabWith('package-variant-closed')}
+      />
+      <Tabs.Screen name="Customers" component={CustomersScreen} options={tabWith('domain')} />
+      <Tabs.Screen name="Team" component={TeamScreen} options={tabWith('account-group-outline')} />
+    </Tabs.Navigator>
   );
 }
 
 export function OfficeNavigator(): ReactElement {
+  useChangeFeed();
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Settings" component={CompanyScreen} options={tabWith('account-outline')} />
-    </Tabs.Navigator>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabScreens} />
+      <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+      <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="EditOrder" component={EditOrderScreen} />
+      <Stack.Screen name="Container" component={ContainerDetailScreen} />
+      <Stack.Screen name="Customer" component={CustomerScreen} />
+      <Stack.Screen name="Settings" component={OfficeSettingsScreen} />
+    </Stack.Navigator>
   );
 }

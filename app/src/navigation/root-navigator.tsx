@@ -11,12 +11,13 @@ import { Platform } from 'react-native';
 import { useAppTheme } from '../components/theme';
 import { linkPaths } from '../features/access/link-frame';
 import { SignedInContext, useAccount } from '../features/account/use-account';
+import type { OfficeRoutes } from '../features/office/routes';
 import { InvitationScreen } from '../screens/access/invitation-screen';
 import { MagicLinkScreen } from '../screens/access/magic-link-screen';
 import { SetupScreen } from '../screens/access/setup-screen';
 import { SignInScreen } from '../screens/access/sign-in-screen';
 import { DriverNavigator, driverPaths, type DriverRoutes } from './driver-navigator';
-import { OfficeNavigator, officePaths, type OfficeRoutes } from './office-navigator';
+import { OfficeNavigator, officePaths } from './office-navigator';
 
 type RootRoutes = Record<keyof typeof linkPaths, object> & {
   SignIn: undefined;

@@ -1,11 +1,12 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { accountChanged, accountSlice } from '../features/account/account-slice';
+import { revisionSlice } from '../features/office/revision-slice';
 import { workdaySlice } from '../features/workday/workday-slice';
 import { account } from '../services/account';
 import { api } from '../services/api';
 
 export const store = configureStore({
-  reducer: combineSlices(api, accountSlice, workdaySlice),
+  reducer: combineSlices(api, accountSlice, revisionSlice, workdaySlice),
   middleware: (defaults) => defaults().concat(api.middleware),
 });
 

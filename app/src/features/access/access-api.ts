@@ -6,9 +6,8 @@ import {
   type MagicLinkReply,
 } from '@dispatch/domain';
 import { Refusal, Transport } from '@dispatch/sync';
-import { api } from '../../services/api';
+import { api, outcomeOf } from '../../services/api';
 import { device } from '../../services/device';
-import { failureOf } from '../../services/failure';
 
 // These calls are made without any token: the address may have come from a stranger's link.
 const visit = (serverUrl: string): Transport => new Transport(device, serverUrl);
@@ -36,17 +35,14 @@ export const { useInvitationPreviewQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     invitationPreview: build.query<InvitationPreview, { serverUrl: string; token: string }>({
       queryFn: ({ serverUrl, token }) =>
-        visit(serverUrl)
-          .send({
+        outcomeOf(
+          visit(serverUrl).send({
             method: 'POST',
             url: '/auth/invitation',
             body: { token },
             expect: invitationPreviewSchema,
-          })
-          .then(
-            (data) => ({ data }),
-            (error: unknown) => ({ error: failureOf(error) }),
-          ),
+          }),
+        ),
     }),
   }),
 });

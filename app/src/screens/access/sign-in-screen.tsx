@@ -51,7 +51,7 @@ export function SignInScreen(): ReactElement {
           {...inputKinds.url}
           name="server"
           label="Server address"
-          hint="It is in your invitation mail"
+          hint="Or paste any link that your office sent you"
         />
       )}
       <FormText {...field} {...inputKinds.ownEmail} name="email" label="E-mail" />

@@ -1,0 +1,128 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { failureOf } from '../services/failure';
+import { Banner } from './banner';
+import { ActionButton } from './buttons';
+import { ConfirmDialog, Dialog } from './dialog';
+import { FormFailure, type CheckedForm } from './form';
+import { toast } from './toasts';
+
+interface FormDialogProps<Typed extends FieldValues, Clean> {
+  title: string;
+  form: CheckedForm<Typed, Clean>;
+  saveLabel?: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  onSave: (values: Clean) => Promise<unknown>;
+  /** Called after a save too. */
+  onClose: () => void;
+  /** Is handed the props that tie a text field to this form. */
+  children: (field: {
+    control: CheckedForm<Typed, Clean>['control'];
+    onSubmitEditing: () => void;
+  }) => ReactNode;
+}
+
+/** Stays open when a save fails, and asks before it throws typed text away. */
+export function FormDialog<Typed extends FieldValues, Clean>(
+  props: FormDialogProps<Typed, Clean>,
+): ReactElement {
+  const { title, form, saveLabel = 'Save', cancelLabel = 'Cancel', onSave, onClose } = props;
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const [asking, setAsking] = useState(false);
+  const submit = (): void => void form.save((values) => onSave(values).then(onClose));
+  const leave = (): void => (isDirty ? setAsking(true) : onClose());
+  return (
+    <Dialog
+      title={title}
+      onClose={leave}
+      pinned={<FormFailure control={control} />}
+      actions={
+        <>
+          <ActionButton label={cancelLabel} onPress={leave} />
+          <ActionButton
+            label={saveLabel}
+            look={props.destructive ? 'danger' : 'accent'}
+            busy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {props.children({ control, onSubmitEditing: submit })}
+      {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
+    </Dialog>
+  );
+}
+
+interface DiscardDialogProps {
+  onDiscard: () => void;
+  onClose: () => void;
+}
+
+export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): ReactElement {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="What you entered has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      destructive
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
+}
+
+export interface Attempt {
+  run: (work: () => Promise<unknown>) => Promise<void>;
+  busy: boolean;
+  /** Why the last run failed. */
+  complaint: ReactElement | null;
+}
+
+/** The state of a write that has no form. */
+export function useAttempt(): Attempt {
+  const [busy, setBusy] = useState(false);
+  const [message, setMessage] = useState<string>();
+
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    if (busy) return;
+    setBusy(true);
+    setMessage(undefined);
+    await work().catch((error: unknown) => {
+      const failure = failureOf(error);
+      setMessage(Object.values(failure.fields ?? {})[0] ?? failure.message);
+    });
+    setBusy(false);
+  }
+
+  return { run, busy, complaint: message ? <Banner tone="danger" message={message} /> : null };
+}
+
+interface WriteDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  write: () => Promise<unknown>;
+  doneMessage: string;
+  onClose: () => void;
+}
+
+/** Asks, writes, and closes only if the write went through. */
+export function WriteDialog({ write, doneMessage, ...dialog }: WriteDialogProps): ReactElement {
+  const { run, busy, complaint } = useAttempt();
+  const confirm = (): Promise<void> =>
+    run(async () => {
+      await write();
+      toast.done(doneMessage);
+      dialog.onClose();
+    });
+  return (
+    <ConfirmDialog {...dialog} busy={busy} onConfirm={confirm}>
+      {complaint}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { joinParts } from '../utils/format';
+import { Card, QuietText } from './card';
+import { Icon, type IconName } from './icon';
+import { space, useIsWide } from './theme';
+
+export interface Cell {
+  icon: IconName;
+  /** Without text the cell only keeps its place in the table. */
+  text: string | null;
+  detail?: string | null;
+}
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  cells: Cell[];
+  pills?: ReactNode;
+  onPress?: () => void;
+}
+
+/** One record of a list: a row of a table on a tablet, and a card on a phone. */
+export function RecordRow({ title, subtitle, cells, pills, onPress }: Props): ReactElement {
+  if (!useIsWide()) {
+    const corner = <View style={styles.pills}>{pills}</View>;
+    return (
+      <Card title={title} subtitle={subtitle} corner={corner} onPress={onPress}>
+        {cells.map(
+          ({ icon, text, detail }) =>
+            !!text && <IconLine key={icon} icon={icon} text={joinParts(text, detail)} />,
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text variant="titleMedium" numberOfLines={1}>
+            {title}
+          </Text>
+          {!!subtitle && <QuietText lines={1}>{subtitle}</QuietText>}
+        </View>
+        {cells.map((cell) => (
+          <View key={cell.icon} style={styles.cell}>
+            {!!cell.text && <IconLine {...cell} />}
+          </View>
+        ))}
+        <View style={[styles.pills, styles.pillColumn]}>{pills}</View>
+      </View>
+    </Card>
+  );
+}
+
+export function IconLine({ icon, text, detail }: Cell): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} />
+      <View style={styles.words}>
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {text}
+        </Text>
+        {!!detail && <QuietText lines={1}>{detail}</QuietText>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.l, marginVertical: -space.xs },
+  titles: { flex: 5 },
+  cell: { flex: 3 },
+  line: { flexDirection: 'row', gap: space.s },
+  words: { flex: 1 },
+  pills: { gap: space.xs },
+  pillColumn: { width: 150 },
+});

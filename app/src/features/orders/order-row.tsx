@@ -1,0 +1,50 @@
+import { orderTypeLabels, type Order } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { OrderStatusPill, Pill } from '../../components/pill';
+import { RecordRow } from '../../components/record-row';
+import { formatDay, formatWindow, joinParts } from '../../utils/format';
+import { useOfficeNavigation } from '../office/routes';
+import { useCompanyTime } from '../office/use-company-time';
+import { isOverdue, orderTitle } from './order-words';
+
+export function OrderRow({ order }: { order: Order }): ReactElement {
+  const navigation = useOfficeNavigation();
+  return (
+    <RecordRow
+      title={orderTitle(order)}
+      subtitle={order.site_address}
+      cells={[
+        {
+          icon: 'truck-outline',
+          text: order.type && orderTypeLabels[order.type],
+          detail: order.container_type_name,
+        },
+        {
+          icon: 'calendar-blank-outline',
+          text: order.date && formatDay(order.date),
+          detail: formatWindow(order),
+        },
+        {
+          icon: 'account-outline',
+          text: order.driver_name,
+          detail: joinParts(order.placed_number, order.collected_number),
+        },
+      ]}
+      pills={<OrderPills order={order} />}
+      onPress={() => navigation.push('Order', { id: order.id })}
+    />
+  );
+}
+
+export function OrderPills({ order }: { order: Order }): ReactElement {
+  const { today } = useCompanyTime();
+  return (
+    <>
+      <OrderStatusPill status={order.status} />
+      {isOverdue(order, today) && <Pill label="Overdue" tone="danger" />}
+      {order.needs_attention && (
+        <Pill label="Needs attention" tone="warning" icon="alert-outline" />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  containerWarningLabels,
+  MINUTE,
+  type ErrorCode,
+  type Photo,
+  type Report,
+} from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/banner';
+import { ActionButton } from '../../components/buttons';
+import { Card, Fact, QuietText } from '../../components/card';
+import { useAttempt } from '../../components/form-dialog';
+import { Pill } from '../../components/pill';
+import { joinParts } from '../../utils/format';
+import { useCompanyTime } from '../office/use-company-time';
+import { PhotoGrid } from '../photos/photo-grid';
+import { useChangeReportMutation } from './orders-api';
+
+const refusals: Partial<Record<ErrorCode, string>> = {
+  cancelled: 'The order had been cancelled',
+  reassigned: 'The order had been taken from this driver',
+  stale: 'The order had been changed',
+  wrong_status: 'The order was no longer open',
+  invalid: 'The report lacked something that the order needs',
+};
+
+interface Props {
+  report: Report;
+  photos: Photo[];
+  renewLinks: () => unknown;
+}
+
+/** What a driver sent, whether or not it could be applied. */
+export function ReportCard({ report, photos, renewLinks }: Props): ReactElement {
+  const { id, kind, refusal, at, received_at, handled_at, needs_attention } = report;
+  const { showInstant } = useCompanyTime();
+  const [changeReport] = useChangeReportMutation();
+  const { run, busy, complaint } = useAttempt();
+  const markHandled = (handled: boolean): Promise<void> =>
+    run(() => changeReport({ id, body: { handled } }).unwrap());
+
+  const received = photos.filter(({ uploaded }) => uploaded).length;
+  const cameLater = Date.parse(received_at) - Date.parse(at) > 5 * MINUTE;
+  const doubts = report.warnings.map(
+    ({ number, warning }) => `${number}: ${containerWarningLabels[warning]}`,
+  );
+  if (report.time_adjusted) doubts.push("The phone's clock was off, so the time is an estimate.");
+
+  return (
+    <Card
+      testID="report"
+      title={kind === 'attempt' ? "Couldn't do the job" : 'Completion'}
+      subtitle={joinParts(report.by_name, showInstant(at))}
+      corner={
+        refusal ? (
+          <Pill label="Refused" tone="danger" />
+        ) : (
+          handled_at && <Pill label="Handled" tone="success" />
+        )
+      }
+      actions={
+        (needs_attention || handled_at) && (
+          <ActionButton
+            label={handled_at ? 'Mark as not handled' : 'Mark handled'}
+            look={handled_at ? 'plain' : 'accent'}
+            busy={busy}
+            onPress={() => markHandled(!handled_at)}
+          />
+        )
+      }
+    >
+      {refusal && (
+        <Banner
+          tone="danger"
+          title={refusals[refusal] ?? 'The report could not be applied'}
+          message="Neither the order nor the inventory was changed. Check what is really on site."
+        />
+      )}
+      {report.problem !== null && (
+        <Banner tone="warning" title="Problem" message={report.problem} />
+      )}
+      {doubts.length > 0 && <Banner tone="warning" message={doubts.join('\n')} />}
+      <Fact label="Placed">{report.placed_number}</Fact>
+      <Fact label="Collected">{report.collected_number}</Fact>
+      <Fact label="Weight note">{report.weight_note}</Fact>
+      <Fact label="Reached the office">{cameLater ? showInstant(received_at) : null}</Fact>
+      <PhotoGrid photos={photos} renewLinks={renewLinks} />
+      {photos.length > 0 && (
+        <QuietText>{`${received} of ${photos.length} ${photos.length === 1 ? 'photo' : 'photos'} received`}</QuietText>
+      )}
+      {complaint}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  orderFieldsSchema,
+  pastDateErrors,
+  scheduleErrors,
+  type Order,
+  type OrderFields,
+  type Schedule,
+} from '@dispatch/domain';
+import { Refusal } from '@dispatch/sync';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { useCheckedForm, type CheckedForm } from '../../components/form';
+import { failureOf } from '../../services/failure';
+import { changedFields } from '../../utils/changed-fields';
+import { useCompanyTime } from '../office/use-company-time';
+import { useSaveOrderMutation } from './orders-api';
+
+type Typed = z.input<typeof orderFieldsSchema>;
+
+export type Notice =
+  | { kind: 'kept as draft'; order: Order }
+  | { kind: 'stale'; order: Order; before: Order }
+  | { kind: 'perhaps created' };
+
+interface OrderForm {
+  form: CheckedForm<Typed, OrderFields>;
+  /** The order as the server last gave it to this form. */
+  saved: Order | undefined;
+  notice: Notice | undefined;
+  submit: (intent: 'save' | 'schedule') => Promise<void>;
+}
+
+function typedValues(order: Partial<Order>): Typed {
+  return {
+    customer_id: order.customer_id ?? null,
+    site_id: order.site_id ?? null,
+    type: order.type ?? null,
+    container_type_id: order.container_type_id ?? null,
+    date: order.date ?? null,
+    material: order.material ?? '',
+    window_start: order.window_start ?? '',
+    window_end: order.window_end ?? '',
+    notes: order.notes ?? '',
+    price_note: order.price_note ?? '',
+  };
+}
+
+export function useOrderForm(
+  start: { order?: Order; customerId?: string },
+  onDone: (order: Order) => void,
+): OrderForm {
+  const [saved, setSaved] = useState(start.order);
+  const [notice, setNotice] = useState<Notice>();
+  const form = useCheckedForm(
+    orderFieldsSchema,
+    typedValues(saved ?? { customer_id: start.customerId }),
+  );
+  const [saveOrder] = useSaveOrderMutation();
+  const { today } = useCompanyTime();
+
+  /** Puts the other person's changes into the form, except where this user has typed. */
+  function reload(before: Order, order: Order): void {
+    const typed = changedFields(typedValues(before), form.getValues());
+    form.reset(typedValues(order));
+    form.reset({ ...typedValues(order), ...typed }, { keepDefaultValues: true });
+    setSaved(order);
+    setNotice({ kind: 'stale', order, before });
+  }
+
+  /** Resolves with nothing if the order had changed meanwhile. */
+  async function write(values: OrderFields, status?: 'scheduled'): Promise<Order | undefined> {
+    const body = saved
+      ? { ...changedFields(saved, values), status, version: saved.version }
+      : { ...values, status: status ?? ('draft' as const) };
+    try {
+      return await saveOrder({ id: saved?.id, body }).unwrap();
+    } catch (error) {
+      const { code, order } = failureOf(error);
+      if (!saved && !code) setNotice({ kind: 'perhaps created' });
+      if (!saved || code !== 'stale' || !order) throw error;
+      reload(saved, order);
+    }
+  }
+
+  async function schedule(values: OrderFields): Promise<Order | undefined> {
+    const fields = {
+      ...pastDateErrors(values.date ?? null, today),
+      ...scheduleErrors(values as Schedule),
+    };
+    if (Object.keys(fields).length === 0) return write(values, 'scheduled');
+    // What was typed is worth a draft, but an empty form is not worth an order number.
+    const draft = Object.values(values).some(Boolean) && (await write(values));
+    if (draft) {
+      form.reset(typedValues(draft), { keepValues: true, keepIsSubmitted: true });
+      setSaved(draft);
+      setNotice({ kind: 'kept as draft', order: draft });
+    }
+    throw new Refusal({ code: 'invalid', message: 'Not scheduled', fields });
+  }
+
+  const submit: OrderForm['submit'] = (intent) =>
+    form.save(async (values) => {
+      setNotice(undefined);
+      const order = await (intent === 'schedule' ? schedule(values) : write(values));
+      if (order) onDone(order);
+    });
+
+  return { form, saved, notice, submit };
+}

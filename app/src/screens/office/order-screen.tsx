@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { TwoColumns } from '../../components/layout';
+import { Loaded } from '../../features/office/loaded';
+import { OfficeScreen } from '../../features/office/office-screen';
+import type { RecordScreenProps } from '../../features/office/routes';
+import { OrderCard } from '../../features/orders/order-card';
+import { OtherPhotos, Reports, StatusHistory } from '../../features/orders/order-records';
+import { useOrder } from '../../features/orders/orders-api';
+
+export function OrderScreen({ route }: RecordScreenProps): ReactElement {
+  const source = useOrder(route.params.id);
+  return (
+    <OfficeScreen title={source.data ? `Order #${source.data.number}` : 'Order'} source={source}>
+      <Loaded source={source}>
+        {(order) => (
+          <TwoColumns
+            left={<OrderCard order={order} />}
+            right={
+              <>
+                <Reports order={order} renewLinks={source.refresh} />
+                <OtherPhotos order={order} renewLinks={source.refresh} />
+                <StatusHistory order={order} />
+              </>
+            }
+          />
+        )}
+      </Loaded>
+    </OfficeScreen>
+  );
+}

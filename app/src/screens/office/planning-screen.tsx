@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { Loaded } from '../../features/office/loaded';
+import { OfficeScreen } from '../../features/office/office-screen';
+import { useCompanyTime } from '../../features/office/use-company-time';
+import { DayStepper } from '../../features/planning/day-stepper';
+import { PlanBoard } from '../../features/planning/plan-board';
+import { usePlan } from '../../features/planning/planning-api';
+
+export function PlanningScreen(): ReactElement {
+  const { today } = useCompanyTime();
+  // Left unset on today, so that a tablet that stays open overnight moves on to the new day.
+  const [otherDay, setOtherDay] = useState<string>();
+  const day = otherDay ?? today;
+  const source = usePlan(day);
+  return (
+    <OfficeScreen title="Planning" source={source}>
+      <DayStepper
+        day={day}
+        today={today}
+        onChange={(chosen) => setOtherDay(chosen === today ? undefined : chosen)}
+      />
+      <Loaded source={source}>{(plan) => <PlanBoard plan={plan} />}</Loaded>
+    </OfficeScreen>
+  );
+}
