@@ -6,7 +6,7 @@ import {
   createJsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 /** Records that many routes share are described once, under these names. */
 const SHARED = {
@@ -23,7 +23,7 @@ export async function describeRoutes(api: FastifyInstance): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Container Service Dispatch', version },
+      info: { title: 'Container Service Dispatch', version: manifest.version },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: createJsonSchemaTransform({ schemaRegistry }),
