@@ -51,9 +51,9 @@ export function tokenRegistry(
   };
 }
 
-/** With no vendor to issue a token, the device makes up one for each user and keeps it. */
-async function ownToken(userId: string): Promise<string> {
-  const key = `driver/${userId}/device-token`;
+/** With no vendor to issue a token, the device makes one up and keeps it. */
+async function ownToken(): Promise<string> {
+  const key = 'device-token';
   const stored = await device.storage.read(key);
   if (stored) return stored;
   const token = device.newId();
