@@ -1,16 +1,32 @@
 // npm run test:simulation -- [runs] [seed]
-import { simulate } from './simulate';
+import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 
-const [runs = 10_000, seed = Date.now() % 2 ** 31] = process.argv.slice(2).map(Number);
-// A fresh server for each batch keeps the photo folder small, and names a short way to a failure.
+const [runs = 10_000, firstSeed = Date.now() % 2 ** 30] = process.argv.slice(2).map(Number);
+// Each batch has a process and a seed of its own, so a failure can be replayed on its own.
 const BATCH = 250;
 
+const batches = Array.from({ length: Math.ceil(runs / BATCH) }, (_, index) => ({
+  runs: Math.min(BATCH, runs - index * BATCH),
+  seed: firstSeed + index,
+}));
 const totals = {};
-for (let batch = 0; batch * BATCH < runs; batch += 1) {
-  const size = Math.min(BATCH, runs - batch * BATCH);
-  console.log(`${size} runs from seed ${seed + batch}`);
-  for (const [name, count] of Object.entries(await simulate({ seed: seed + batch, runs: size }))) {
-    totals[name] = (totals[name] ?? 0) + count;
+
+async function work() {
+  for (let batch; (batch = batches.shift());) {
+    const command = [
+      ...process.execArgv,
+      join(import.meta.dirname, 'one-batch.ts'),
+      JSON.stringify(batch),
+    ];
+    const { stdout } = await promisify(execFile)(process.execPath, command);
+    for (const [name, count] of Object.entries(JSON.parse(stdout)))
+      totals[name] = (totals[name] ?? 0) + count;
+    console.log(`${batch.runs} runs from seed ${batch.seed} kept every promise`);
   }
 }
+
+await Promise.all(Array.from({ length: availableParallelism() }, work));
 console.table(totals);

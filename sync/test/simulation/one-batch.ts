@@ -1,0 +1,3 @@
+import { simulate } from './simulate';
+
+console.log(JSON.stringify(await simulate(JSON.parse(process.argv[2]))));
