@@ -8,8 +8,13 @@ export interface Target {
   times?: number;
 }
 
-type Effect =
-  { kind: 'fail'; status: number } | { kind: 'delay'; ms: number } | { kind: 'drop-reply' };
+interface Answer {
+  status: number;
+  type: string;
+  body: string;
+}
+
+type Effect = ({ kind: 'fail' } & Answer) | { kind: 'delay'; ms: number } | { kind: 'drop-reply' };
 
 /** The stand-in's switch. The shipped server has none. */
 export class Faults {
@@ -20,7 +25,7 @@ export class Faults {
       const delay = this.#take('delay', request);
       if (delay) await sleep(delay.ms, undefined, { ref: false });
       const failure = this.#take('fail', request);
-      if (failure) await reply.code(failure.status).type('text/plain').send('Switched off');
+      if (failure) await reply.code(failure.status).type(failure.type).send(failure.body);
     });
     app.addHook('onSend', (request, reply, _payload, done) => {
       if (this.#take('drop-reply', request)) reply.raw.destroy();
@@ -28,9 +33,10 @@ export class Faults {
     });
   }
 
-  /** Answers with an error page that is not ours, without handling the request. */
-  fail({ status = 503, ...target }: Target & { status?: number } = {}): void {
-    this.#add({ kind: 'fail', status }, target);
+  /** Answers without handling the request: by default, with an error page that is not ours. */
+  fail({ match, times, ...answer }: Target & Partial<Answer> = {}): void {
+    const page = { status: 503, type: 'text/plain', body: 'Switched off' };
+    this.#add({ kind: 'fail', ...page, ...answer }, { match, times });
   }
 
   delay(ms: number, target: Target = {}): void {

@@ -1,12 +1,13 @@
 import { SLOTS_OF, type Job } from '@dispatch/domain';
 import { expectedContainers, type JobView } from '@dispatch/sync';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/buttons';
 import { Card, Fact, QuietText } from '../../components/card';
 import { toast } from '../../components/toasts';
 import { openInMaps } from '../../services/maps';
+import { dialLink } from '../../utils/dial-link';
 import { formatDay, formatInstant, formatWindow } from '../../utils/format';
 import { useSignedIn } from '../account/use-account';
 import { useStock } from '../workday/use-workday';
@@ -16,20 +17,18 @@ import { isToDo, SLOT_LABELS } from './job-words';
 function Note({ label, text }: { label: string; text: string | null }): ReactElement | null {
   if (!text) return null;
   return (
-    <>
+    <View>
       <QuietText>{label}</QuietText>
       <Text variant="bodyLarge" selectable>
         {text}
       </Text>
-    </>
+    </View>
   );
 }
 
 export function SiteCard({ job }: { job: Job }): ReactElement {
   const { customer_phone: phone } = job;
-  // Stars and hashes would be dialled as service codes, and "+49 (0)30" is dialled without the 0.
-  const digits = phone?.replace(/^(\+\d+\s*)\(0\)/, '$1').match(/\+?\d[\d\s()./-]*/)?.[0];
-  const call = (): Promise<unknown> => Linking.openURL(`tel:${digits?.replace(/[^\d+]/g, '')}`);
+  const link = phone && dialLink(phone);
   const actions = (
     <>
       <ActionButton
@@ -40,11 +39,13 @@ export function SiteCard({ job }: { job: Job }): ReactElement {
           openInMaps(job.site_address).catch(() => toast.failed('This device has no maps app'))
         }
       />
-      {!!digits && (
+      {!!link && (
         <ActionButton
           label={`Call ${phone}`}
           icon="phone-outline"
-          onPress={() => call().catch(() => toast.failed("This device can't make calls"))}
+          onPress={() =>
+            Linking.openURL(link).catch(() => toast.failed("This device can't make calls"))
+          }
         />
       )}
     </>

@@ -21,7 +21,7 @@ function whatFollows({ about, code }: Notice, formIsBack: boolean): string {
   if (formIsBack) return 'Your form is back as you filled it in. Check it and complete again.';
   if (about === 'photo') return 'Everything else is still sent.';
   if (about !== 'start' && KEPT_FOR_OFFICE.includes(code ?? '')) {
-    return 'The office has your report, and gets its photos.';
+    return 'The office still gets your report and photos.';
   }
   return 'Ask the office if you are unsure.';
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, QuietText } from '../../components/card';
 import { TextField } from '../../components/text-field';
+import { space } from '../../components/theme';
 import { JobReminder } from '../jobs/job-reminder';
 import { useShift } from '../workday/use-workday';
 import { PhotoField } from './photo-field';
@@ -29,6 +30,14 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
   });
   const { form, errors, enter } = report;
   const typed = form.problem ?? '';
+  const lines = typed.split('\n').filter(Boolean);
+
+  function toggle(usual: string): void {
+    const chosen = lines.includes(usual)
+      ? lines.filter((line) => line !== usual)
+      : [...lines, usual];
+    enter({ problem: chosen.join('\n') || null });
+  }
 
   const reason = (
     <Card>
@@ -40,11 +49,12 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
         onChangeText={(text) => enter({ problem: text || null })}
       />
       <ButtonRow>
-        {USUAL_REASONS.filter((usual) => !typed.includes(usual)).map((usual) => (
+        {USUAL_REASONS.map((usual) => (
           <ActionButton
             key={usual}
             label={usual}
-            onPress={() => enter({ problem: `${typed.trim()}\n${usual}`.trim() })}
+            look={lines.includes(usual) ? 'accent' : 'outlined'}
+            onPress={() => toggle(usual)}
             style={styles.reason}
           />
         ))}
@@ -60,7 +70,7 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
       send={{ label: 'Tell the office', icon: 'send-outline' }}
       parts={[
         { field: 'job', content: <JobReminder job={job} /> },
-        { field: 'problem', name: 'describe the problem', content: reason },
+        { field: 'problem', name: 'what the problem is', content: reason },
         {
           field: 'photos',
           content: <PhotoField title="Photos (optional)" orderId={job.id} report={report} />,
@@ -70,4 +80,6 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ reason: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({
+  reason: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: space.s },
+});

@@ -7,7 +7,7 @@ import { SwitchRow } from '../../components/switch-row';
 import { TextField } from '../../components/text-field';
 import { JobNotice } from '../jobs/job-notice';
 import { JobReminder } from '../jobs/job-reminder';
-import { isToDo, jobName, SLOT_LABELS } from '../jobs/job-words';
+import { isToDo, jobName } from '../jobs/job-words';
 import { WithdrawnBanner } from '../jobs/withdrawn-banner';
 import { useShift } from '../workday/use-workday';
 import { NumberField } from './number-field';
@@ -38,7 +38,7 @@ export function CompletionForm(props: CompletionFormProps): ReactElement {
     const field = `${slot}_number` as const;
     return {
       field,
-      name: SLOT_LABELS[slot].toLowerCase(),
+      name: `${slot} number`,
       content: (
         <NumberField
           job={job}
@@ -92,7 +92,7 @@ export function CompletionForm(props: CompletionFormProps): ReactElement {
         { field: 'withdrawn', content: !isToDo(view) && <WithdrawnBanner view={view} /> },
         {
           field: 'work',
-          name: "check the office's change",
+          name: "a look at the office's change",
           content: view.changedFrom && <WorkChange view={view} error={errors.work} />,
         },
         { field: 'job', content: <JobReminder job={job} onPress={onShowJob} /> },
@@ -102,8 +102,8 @@ export function CompletionForm(props: CompletionFormProps): ReactElement {
           name: 'photo',
           content: <PhotoField title="Photos" orderId={job.id} report={report} />,
         },
-        { field: 'weight_note', name: 'shorten the weight note', content: weight },
-        { field: 'problem', name: 'describe the problem', content: problem },
+        { field: 'weight_note', name: 'a shorter weight note', content: weight },
+        { field: 'problem', name: 'what the problem is', content: problem },
         {
           field: 'attempt',
           content: isToDo(view) && (

@@ -56,7 +56,7 @@ export function NumberField({ job, slot, value, error, onChange }: NumberFieldPr
       />
       {suggestions.length > 0 && (
         <>
-          <QuietText>{number ? 'Did you mean' : EXPECTED[slot]}</QuietText>
+          <QuietText>{number ? 'Similar numbers' : EXPECTED[slot]}</QuietText>
           <ButtonRow>
             {suggestions.map((container) => (
               <ActionButton

@@ -44,7 +44,7 @@ export function ReportFrame({ title, report, send, parts }: ReportFrameProps): R
     <>
       {notSaved !== null && <Banner tone="danger" title="Not saved" message={notSaved} />}
       {missing.length > 0 && (
-        <FieldError message={`Still to do: ${missing.map(({ name }) => name).join(', ')}`} />
+        <FieldError message={`Still needed: ${missing.map(({ name }) => name).join(', ')}`} />
       )}
       <MainButton {...send} busy={sending} onPress={submit} />
     </>

@@ -1,7 +1,9 @@
 import type { FieldErrors, Job } from '@dispatch/domain';
 import { blankForm, type FormEntries, type JobView, type ReportForm } from '@dispatch/sync';
 import { useEffect, useRef, useState } from 'react';
+import { toast } from '../../components/toasts';
 import { failureOf } from '../../services/failure';
+import { jobName } from '../jobs/job-words';
 import { useShift } from '../workday/use-workday';
 import { usePhotoPicking, type PhotoPicking } from './use-photo-picking';
 
@@ -68,7 +70,10 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
   async function submit(): Promise<void> {
     setSending(photos.preparing > 0);
     try {
-      if (await send()) return kind.onSent();
+      if (await send()) {
+        kind.onSent();
+        return toast.done(`${jobName(job)} saved`);
+      }
       setNotSaved(null);
       setRefusals((count) => count + 1);
     } catch (error) {

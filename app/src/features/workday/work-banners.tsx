@@ -4,7 +4,7 @@ import { ConfirmedButton } from '../../components/confirmed-button';
 import { useShift, useWorkday } from './use-workday';
 
 export function DriverOfflineBanner(): ReactElement {
-  return <OfflineBanner message="Offline. Your work is saved and sent later." />;
+  return <OfflineBanner message="Offline. Saved work is sent later." />;
 }
 
 export function StorageTroubleBanner(): ReactElement | null {

@@ -1,18 +1,16 @@
 import { agendaOf } from '@dispatch/sync';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../components/banner';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
-import { space } from '../../components/theme';
 import { useSignedIn } from '../../features/account/use-account';
 import { agendaRows } from '../../features/jobs/agenda-rows';
 import { DaySummary } from '../../features/jobs/day-summary';
 import { JobList } from '../../features/jobs/job-list';
-import { JobNotice } from '../../features/jobs/job-notice';
+import { PinnedNotices } from '../../features/jobs/pinned-notices';
 import { useRefresh } from '../../features/workday/use-refresh';
 import { useWorkday } from '../../features/workday/use-workday';
-import { DriverOfflineBanner, StorageTroubleBanner } from '../../features/workday/work-banners';
+import { DriverOfflineBanner } from '../../features/workday/work-banners';
 
 const NOT_LOADED = 'Your jobs are not on this device yet. They load as soon as there is a signal.';
 
@@ -24,25 +22,23 @@ export function TodayScreen(): ReactElement {
   const agenda = agendaOf(jobs, today, time_zone);
   const hasList = loaded || jobs.length > 0;
 
-  const header = (
-    <View style={styles.header}>
-      <StorageTroubleBanner />
-      {jobs.map((view) => view.notice && <JobNotice key={view.job.id} view={view} withLinks />)}
-      {hasList ? (
-        <DaySummary agenda={agenda} day={today} />
-      ) : offline ? (
-        <ErrorState message={NOT_LOADED} onRetry={refresh} />
-      ) : (
-        <LoadingState />
-      )}
-    </View>
+  const banners = (
+    <>
+      <DriverOfflineBanner />
+      <PinnedNotices />
+    </>
+  );
+  const header = hasList ? (
+    <DaySummary agenda={agenda} day={today} />
+  ) : offline ? (
+    <ErrorState message={NOT_LOADED} onRetry={refresh} />
+  ) : (
+    <LoadingState />
   );
 
   return (
-    <Screen title="Today" banner={<DriverOfflineBanner />} onRefresh={refresh}>
+    <Screen title="Today" banner={banners} onRefresh={refresh}>
       {(scroll) => <JobList {...scroll} header={header} rows={hasList ? agendaRows(agenda) : []} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: space.m } });

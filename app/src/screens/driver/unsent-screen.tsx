@@ -1,3 +1,4 @@
+import { compareStops } from '@dispatch/domain';
 import { hasUnsentWork } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -16,7 +17,7 @@ export function UnsentScreen(): ReactElement {
       {(scroll) => (
         <FlatList
           {...scroll}
-          data={jobs.filter(hasUnsentWork)}
+          data={jobs.filter(hasUnsentWork).sort((a, b) => compareStops(a.job, b.job))}
           keyExtractor={({ job }) => job.id}
           renderItem={({ item }) => <UnsentCard view={item} />}
           ListEmptyComponent={
