@@ -174,7 +174,9 @@ test('Planning assigns, orders the stops, and asks before taking a started job',
   const [dana] = [await company.addDriver(), await company.addDriver('Marek Mover')];
   const [first, second] = [await company.addJob(dana), await company.addOrder()];
   const column = (name: string) => office.getByRole('region', { name });
+  await dana.get('/workday');
   await openTab(office, 'Planning');
+  await expect(column('Marek Mover')).toContainText('Never in touch');
 
   await orderRow(column('Unassigned'), 2).click();
   await button(dialog(office), /^Dana Driver/).click();

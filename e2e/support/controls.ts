@@ -29,6 +29,6 @@ export async function choose(page: Page, label: string, choice: string) {
 
 /** Taps a `YYYY-MM-DD` in the open calendar, which counts months from 0. */
 export async function tapDay(page: Page, date: string) {
-  const [year, month, day] = date.split('-').map(Number);
+  const [year, month = 1, day] = date.split('-').map(Number);
   await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
 }

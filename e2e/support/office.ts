@@ -25,3 +25,5 @@ export async function describeDelivery(page: Page, containerType: string) {
   await choose(page, 'Container type', containerType);
   await page.getByRole('radio', { name: 'Today' }).click();
 }
+
+export const linkIn = (mail: { text: string }) => mail.text.match(/http\S+/)![0];

@@ -1,11 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { failureOf } from '../services/failure';
-import { Banner } from './banner';
 import { ActionButton } from './buttons';
 import { ConfirmDialog, Dialog } from './dialog';
 import { FormFailure, type CheckedForm } from './form';
-import { toast } from './toasts';
 
 interface FormDialogProps<Typed extends FieldValues, Clean> {
   title: string;
@@ -72,57 +69,5 @@ export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): React
       onConfirm={onDiscard}
       onClose={onClose}
     />
-  );
-}
-
-export interface Attempt {
-  run: (work: () => Promise<unknown>) => Promise<void>;
-  busy: boolean;
-  /** Why the last run failed. */
-  complaint: ReactElement | null;
-}
-
-/** The state of a write that has no form. */
-export function useAttempt(): Attempt {
-  const [busy, setBusy] = useState(false);
-  const [message, setMessage] = useState<string>();
-
-  async function run(work: () => Promise<unknown>): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    setMessage(undefined);
-    await work().catch((error: unknown) => {
-      const failure = failureOf(error);
-      setMessage(Object.values(failure.fields ?? {})[0] ?? failure.message);
-    });
-    setBusy(false);
-  }
-
-  return { run, busy, complaint: message ? <Banner tone="danger" message={message} /> : null };
-}
-
-interface WriteDialogProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  destructive?: boolean;
-  write: () => Promise<unknown>;
-  doneMessage: string;
-  onClose: () => void;
-}
-
-/** Asks, writes, and closes only if the write went through. */
-export function WriteDialog({ write, doneMessage, ...dialog }: WriteDialogProps): ReactElement {
-  const { run, busy, complaint } = useAttempt();
-  const confirm = (): Promise<void> =>
-    run(async () => {
-      await write();
-      toast.done(doneMessage);
-      dialog.onClose();
-    });
-  return (
-    <ConfirmDialog {...dialog} busy={busy} onConfirm={confirm}>
-      {complaint}
-    </ConfirmDialog>
   );
 }

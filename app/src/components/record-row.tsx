@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { joinParts } from '../utils/format';
+import { ButtonRow } from './buttons';
 import { Card, QuietText } from './card';
 import { Icon, type IconName } from './icon';
 import { space, useIsWide } from './theme';
@@ -17,20 +18,29 @@ interface Props {
   title: string;
   subtitle?: string | null;
   cells: Cell[];
-  pills?: ReactNode;
+  status?: ReactNode;
+  /** Further pills. */
+  flags?: ReactElement[];
   onPress?: () => void;
 }
 
 /** One record of a list: a row of a table on a tablet, and a card on a phone. */
-export function RecordRow({ title, subtitle, cells, pills, onPress }: Props): ReactElement {
+export function RecordRow({
+  title,
+  subtitle,
+  cells,
+  status,
+  flags = [],
+  onPress,
+}: Props): ReactElement {
   if (!useIsWide()) {
-    const corner = <View style={styles.pills}>{pills}</View>;
     return (
-      <Card title={title} subtitle={subtitle} corner={corner} onPress={onPress}>
+      <Card title={title} subtitle={subtitle} corner={status} onPress={onPress}>
         {cells.map(
           ({ icon, text, detail }) =>
             !!text && <IconLine key={icon} icon={icon} text={joinParts(text, detail)} />,
         )}
+        {flags.length > 0 && <ButtonRow>{flags}</ButtonRow>}
       </Card>
     );
   }
@@ -48,7 +58,10 @@ export function RecordRow({ title, subtitle, cells, pills, onPress }: Props): Re
             {!!cell.text && <IconLine {...cell} />}
           </View>
         ))}
-        <View style={[styles.pills, styles.pillColumn]}>{pills}</View>
+        <View style={styles.pills}>
+          {status}
+          {flags}
+        </View>
       </View>
     </Card>
   );
@@ -74,6 +87,5 @@ const styles = StyleSheet.create({
   cell: { flex: 3 },
   line: { flexDirection: 'row', gap: space.s },
   words: { flex: 1 },
-  pills: { gap: space.xs },
-  pillColumn: { width: 150 },
+  pills: { width: 150, gap: space.xs },
 });

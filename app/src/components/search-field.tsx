@@ -35,8 +35,10 @@ export function SearchField({ search, placeholder, autoFocus }: Props): ReactEle
   return (
     <Searchbar
       {...inputKinds.verbatim}
+      role="searchbox"
       aria-label={`Search: ${placeholder}`}
       placeholder={placeholder}
+      placeholderTextColor={colors.onSurfaceVariant}
       autoFocus={autoFocus}
       maxLength={limits.nameLength}
       value={search.typed}

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { useAppTheme } from '../components/theme';
 import { linkPaths } from '../features/access/link-frame';
 import { SignedInContext, useAccount } from '../features/account/use-account';
@@ -32,6 +33,9 @@ const linking: LinkingOptions<RootRoutes> = {
     screens: { SignIn: 'sign-in', Office: officePaths, Driver: driverPaths, ...linkPaths },
   },
 };
+
+// Off by default on the web, where the keyboard could then wander into the tabs behind.
+enableScreens();
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

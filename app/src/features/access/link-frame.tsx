@@ -1,7 +1,7 @@
 import { fields } from '@dispatch/domain';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
-import { Linking } from 'react-native';
 import appConfig from '../../../app.json';
 import { Banner } from '../../components/banner';
 import { ActionButton } from '../../components/buttons';
@@ -38,10 +38,10 @@ export function LinkFrame({ title, children }: Props): ReactElement {
   const user = useAccount().signedIn?.user;
   const link = readLink(route.params);
 
-  function openInApp({ serverUrl, token }: MailLink): Promise<void> {
+  function openInApp({ serverUrl, token }: MailLink): Promise<true> {
     const path = linkPaths[route.name as keyof typeof linkPaths];
     const query = new URLSearchParams({ server: serverUrl, token }).toString();
-    return Linking.openURL(`${appConfig.expo.scheme}://${path}?${query}`);
+    return openURL(`${appConfig.expo.scheme}://${path}?${query}`);
   }
 
   // The first route is always the home of whoever is signed in, or the sign-in.

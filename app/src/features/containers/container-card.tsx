@@ -2,7 +2,7 @@ import type { ContainerDetail } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, Fact } from '../../components/card';
-import { WriteDialog } from '../../components/form-dialog';
+import { WriteDialog } from '../../components/write-dialog';
 import { useOfficeNavigation } from '../office/routes';
 import { useCompanyTime } from '../office/use-company-time';
 import { useDialogs } from '../office/use-dialogs';

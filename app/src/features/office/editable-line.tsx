@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconAction } from '../../components/buttons';
 import { QuietText } from '../../components/card';
-import { WriteDialog } from '../../components/form-dialog';
 import { space, useAppTheme } from '../../components/theme';
+import { WriteDialog } from '../../components/write-dialog';
 import { useDialogs } from './use-dialogs';
 
 interface Props {

@@ -63,5 +63,7 @@ export function useLiveList<Item>(query: PagedQuery<Item>): LiveList<Item> {
   const { data, ...live } = useLive(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = query.hasNextPage ? () => void query.fetchNextPage() : undefined;
-  return { ...live, data: items, loadMore };
+  // The last filter's rows may stand in while the next loads, but its emptiness says nothing.
+  const known = query.currentData || items?.length;
+  return { ...live, data: known ? items : undefined, loadMore };
 }

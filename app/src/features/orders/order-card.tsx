@@ -1,9 +1,8 @@
 import { isClosed, type Order } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/banner';
 import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, Fact } from '../../components/card';
-import { WriteDialog } from '../../components/form-dialog';
+import { WriteDialog } from '../../components/write-dialog';
 import { useOfficeNavigation } from '../office/routes';
 import { useDialogs } from '../office/use-dialogs';
 import { AssignDialog } from './assign-dialog';
@@ -69,13 +68,6 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
       <ButtonRow>
         <OrderPills order={order} />
       </ButtonRow>
-      {order.failed_attempt !== null && (
-        <Banner
-          tone="warning"
-          title="The driver couldn't do this job"
-          message={order.failed_attempt}
-        />
-      )}
       {Object.entries(orderFacts(order)).map(([label, value]) => (
         <Fact key={label} label={label}>
           {value}

@@ -1,7 +1,6 @@
-import { messages, orderStatusLabels, orderTypeLabels, type Order } from '@dispatch/domain';
+import { orderTypeLabels, type Order } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/banner';
 import { ActionButton, MainButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { FormChips } from '../../components/choices';
@@ -11,15 +10,14 @@ import { Pair, TwoColumns } from '../../components/layout';
 import { FormText } from '../../components/text-field';
 import { space, useIsWide } from '../../components/theme';
 import { toast } from '../../components/toasts';
-import { changedFields } from '../../utils/changed-fields';
 import { ContainerTypeField } from '../company/container-type-field';
 import { PlaceFields } from '../customers/place-fields';
 import { OfficeScreen } from '../office/office-screen';
 import { useOfficeNavigation } from '../office/routes';
 import { useLeaveGuard } from '../office/use-leave-guard';
 import { DateField } from './date-field';
-import { orderFacts } from './order-words';
-import { useOrderForm, type Notice } from './use-order-form';
+import { EditorNotice } from './editor-notice';
+import { useOrderForm, type Intent } from './use-order-form';
 
 interface Props {
   order?: Order;
@@ -31,7 +29,7 @@ export function OrderEditor(start: Props): ReactElement {
   const { form, saved, notice, submit } = useOrderForm(start, finish);
   const { control, formState } = form;
   const guard = useLeaveGuard(formState.isDirty);
-  const [intent, setIntent] = useState<Parameters<typeof submit>[0]>();
+  const [intent, setIntent] = useState<Intent>();
   const wide = useIsWide();
   const isDraft = !saved || saved.status === 'draft';
 
@@ -41,7 +39,7 @@ export function OrderEditor(start: Props): ReactElement {
     navigation.goBack();
   }
 
-  const button = (own: NonNullable<typeof intent>) => ({
+  const button = (own: Intent) => ({
     style: wide ? styles.wideButton : styles.narrowButton,
     busy: formState.isSubmitting && intent === own,
     onPress() {
@@ -50,14 +48,9 @@ export function OrderEditor(start: Props): ReactElement {
     },
   });
 
-  // On a phone the fields at fault may be out of view.
-  const { root, ...fieldErrors } = formState.errors;
-  const [complaint] = Object.values(fieldErrors);
-
   const footer = (
     <>
-      {notice && <NoticeBanner notice={notice} />}
-      {complaint && !notice && <Banner tone="danger" message="Check the marked fields." />}
+      <EditorNotice notice={notice} errors={formState.errors} />
       <FormFailure control={control} />
       <View style={styles.buttons}>
         {isDraft ? (
@@ -111,44 +104,6 @@ export function OrderEditor(start: Props): ReactElement {
       {guard.question}
     </OfficeScreen>
   );
-}
-
-const factsOf = (order: Order): ReturnType<typeof orderFacts> => ({
-  Status: orderStatusLabels[order.status],
-  ...orderFacts(order),
-});
-
-const shortened = (text: string): string => (text.length > 80 ? `${text.slice(0, 80)}…` : text);
-
-function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
-  switch (notice.kind) {
-    case 'kept as draft':
-      return (
-        <Banner
-          tone="warning"
-          message={`Not scheduled: check the marked fields. Order #${notice.order.number} is kept as a draft.`}
-        />
-      );
-    case 'perhaps created':
-      return (
-        <Banner
-          tone="warning"
-          message="The order may have arrived all the same. If it shows twice in Orders, cancel one."
-        />
-      );
-    case 'stale': {
-      const news = Object.entries(changedFields(factsOf(notice.before), factsOf(notice.order)));
-      const lines = news.map(([label, value]) => `${label} is now: ${shortened(value ?? 'none')}`);
-      const advice = 'The form has their changes and yours. Check it and save again.';
-      return (
-        <Banner
-          tone="warning"
-          title={messages.staleOrder}
-          message={[...lines, advice].join('\n')}
-        />
-      );
-    }
-  }
 }
 
 const styles = StyleSheet.create({

@@ -30,6 +30,7 @@ export function OrderFilters({ chosen, onChange }: Props): ReactElement {
       <Chip
         role="checkbox"
         label={`Needs attention${count}`}
+        icon={count ? 'alert-outline' : undefined}
         on={!!chosen.attention}
         onPress={() => change({ attention: chosen.attention ? undefined : true })}
       />

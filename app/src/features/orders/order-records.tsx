@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/buttons';
 import { Card, QuietText } from '../../components/card';
-import { useAttempt } from '../../components/form-dialog';
+import { useAttempt } from '../../components/use-attempt';
 import { camera } from '../../services/camera';
 import { joinParts } from '../../utils/format';
 import { useCompanyTime } from '../office/use-company-time';

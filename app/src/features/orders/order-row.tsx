@@ -9,6 +9,7 @@ import { isOverdue, orderTitle } from './order-words';
 
 export function OrderRow({ order }: { order: Order }): ReactElement {
   const navigation = useOfficeNavigation();
+  const { today } = useCompanyTime();
   return (
     <RecordRow
       title={orderTitle(order)}
@@ -30,7 +31,8 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
           detail: joinParts(order.placed_number, order.collected_number),
         },
       ]}
-      pills={<OrderPills order={order} />}
+      status={<OrderStatusPill status={order.status} />}
+      flags={flagsOf(order, today)}
       onPress={() => navigation.push('Order', { id: order.id })}
     />
   );
@@ -41,10 +43,18 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
   return (
     <>
       <OrderStatusPill status={order.status} />
-      {isOverdue(order, today) && <Pill label="Overdue" tone="danger" />}
-      {order.needs_attention && (
-        <Pill label="Needs attention" tone="warning" icon="alert-outline" />
-      )}
+      {flagsOf(order, today)}
     </>
   );
+}
+
+function flagsOf(order: Order, today: string): ReactElement[] {
+  const overdue = isOverdue(order, today) && <Pill key="overdue" label="Overdue" tone="danger" />;
+  const trouble = order.needs_attention
+    ? 'Needs attention'
+    : order.failed_attempt && "Couldn't be done";
+  return [
+    overdue,
+    !!trouble && <Pill key="trouble" label={trouble} tone="warning" icon="alert-outline" />,
+  ].filter((flag) => flag !== false);
 }

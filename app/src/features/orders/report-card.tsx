@@ -7,10 +7,10 @@ import {
 } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/banner';
-import { ActionButton } from '../../components/buttons';
+import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, Fact, QuietText } from '../../components/card';
-import { useAttempt } from '../../components/form-dialog';
 import { Pill } from '../../components/pill';
+import { useAttempt } from '../../components/use-attempt';
 import { joinParts } from '../../utils/format';
 import { useCompanyTime } from '../office/use-company-time';
 import { PhotoGrid } from '../photos/photo-grid';
@@ -52,11 +52,10 @@ export function ReportCard({ report, photos, renewLinks }: Props): ReactElement 
       title={kind === 'attempt' ? "Couldn't do the job" : 'Completion'}
       subtitle={joinParts(report.by_name, showInstant(at))}
       corner={
-        refusal ? (
-          <Pill label="Refused" tone="danger" />
-        ) : (
-          handled_at && <Pill label="Handled" tone="success" />
-        )
+        <ButtonRow>
+          {refusal && <Pill label="Refused" tone="danger" />}
+          {handled_at !== null && <Pill label="Handled" tone="success" />}
+        </ButtonRow>
       }
       actions={
         (needs_attention || handled_at) && (

@@ -17,6 +17,8 @@ import { useSaveOrderMutation } from './orders-api';
 
 type Typed = z.input<typeof orderFieldsSchema>;
 
+export type Intent = 'save' | 'schedule';
+
 export type Notice =
   | { kind: 'kept as draft'; order: Order }
   | { kind: 'stale'; order: Order; before: Order }
@@ -27,7 +29,7 @@ interface OrderForm {
   /** The order as the server last gave it to this form. */
   saved: Order | undefined;
   notice: Notice | undefined;
-  submit: (intent: 'save' | 'schedule') => Promise<void>;
+  submit: (intent: Intent) => Promise<void>;
 }
 
 function typedValues(order: Partial<Order>): Typed {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { ButtonRow } from '../../components/buttons';
 import { QuietText } from '../../components/card';
+import { Pill } from '../../components/pill';
 import { radius, space, useAppTheme } from '../../components/theme';
 import { formatDay, formatWindow, joinParts } from '../../utils/format';
 import { OrderPills } from '../orders/order-row';
@@ -34,9 +35,10 @@ export function StopCard({ order, day, onPress, children }: Props): ReactElement
           </Text>
           <QuietText lines={2}>{order.site_address}</QuietText>
           <Text variant="bodyMedium">
-            {joinParts(type && orderTypeLabels[type], order.container_type_name, when)}
+            {joinParts(type && orderTypeLabels[type], order.container_type_name)}
           </Text>
           <ButtonRow>
+            {when !== '' && <Pill label={when} tone="neutral" icon="clock-outline" />}
             <OrderPills order={order} />
           </ButtonRow>
         </>

@@ -44,7 +44,7 @@ export function CustomersScreen(): ReactElement {
               { icon: 'phone-outline', text: customer.phone },
               { icon: 'email-outline', text: customer.email },
             ]}
-            pills={customer.archived && <Pill label="Archived" tone="neutral" />}
+            status={customer.archived && <Pill label="Archived" tone="neutral" />}
             onPress={() => open(customer.id)}
           />
         )}

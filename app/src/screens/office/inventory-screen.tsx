@@ -51,7 +51,7 @@ export function InventoryScreen(): ReactElement {
               { icon: 'domain', text: container.customer_name },
               { icon: 'map-marker-outline', text: container.site_address },
             ]}
-            pills={<StatePill state={container.state} />}
+            status={<StatePill state={container.state} />}
             onPress={() => navigation.push('Container', { id: container.id })}
           />
         )}

@@ -56,7 +56,7 @@ export function TeamScreen(): ReactElement {
                 text: user.role === 'driver' && user.status === 'active' ? lastInTouch(user) : null,
               },
             ]}
-            pills={<Pill label={userStatusLabels[user.status]} tone={tones[user.status]} />}
+            status={<Pill label={userStatusLabels[user.status]} tone={tones[user.status]} />}
             onPress={() => setMemberId(user.id)}
           />
         )}

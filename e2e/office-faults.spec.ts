@@ -1,0 +1,153 @@
+import { HOUR, messages } from '@dispatch/domain';
+import type { Locator } from '@playwright/test';
+import { newCompany, uniqueJpeg } from '../server/test/support/company';
+import { button, choose, dialog, field, fill, openTab, shown, tapDay } from './support/controls';
+import { expect, phone, signIn, tablet, test } from './support/fixtures';
+import { describeDelivery, openOrder, orderRow } from './support/office';
+
+const OFFLINE = 'Offline – showing what was last loaded.';
+
+test('a write that fails says so and keeps the form', async ({ office, company, server }) => {
+  await button(office, 'New order').click();
+  await field(office, 'Material').fill('Rubble');
+  server.faults.fail({ match: /POST \/orders/, times: 1 });
+  await button(office, 'Save draft').click();
+  await expect(shown(office, messages.noAnswer)).toBeVisible();
+  await expect(field(office, 'Material')).toHaveValue('Rubble');
+
+  await button(office, 'Save draft').click();
+  await expect(orderRow(office, 1)).toBeVisible();
+  expect((await company.admin.get('/orders')).items).toMatchObject([{ material: 'Rubble' }]);
+});
+
+test('a customer and a site whose replies are lost are each created once', async ({
+  office,
+  company,
+}) => {
+  // Cut off outside the browser's network stack, which would quietly resend a dropped request.
+  for (const path of ['/customers', '/sites']) {
+    await office
+      .context()
+      .route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  }
+  await openTab(office, 'Customers');
+  await button(office, 'New customer').click();
+  await fill(office, { Name: 'Example Builders', 'Site address': '1 Sample Street' });
+  for (const created of ['/customers', '/sites']) {
+    await button(office, 'Save').click();
+    await expect.poll(async () => (await company.admin.get(created)).items).toHaveLength(1);
+    await expect(shown(office, messages.noAnswer)).toBeVisible();
+  }
+  await button(office, 'Save').click();
+
+  await expect(office.getByRole('heading', { name: 'Sites' })).toBeVisible();
+  expect((await company.admin.get('/customers')).items).toHaveLength(1);
+  expect((await company.admin.get('/sites')).items).toHaveLength(1);
+});
+
+for (const fault of ['fails', 'takes over 15 s']) {
+  test(`a read that ${fault} leaves the last list under the banner`, async ({
+    office,
+    company,
+    server,
+  }) => {
+    await company.addOrder();
+    await expect(orderRow(office, 1)).toBeVisible();
+    await openTab(office, 'Team');
+    if (fault === 'fails') server.faults.fail({ match: /GET \/orders/ });
+    else server.faults.delay(HOUR, { match: /GET \/orders/ });
+    await company.addOrder();
+
+    await openTab(office, 'Orders');
+    await expect(shown(office, OFFLINE)).toBeVisible({ timeout: 60_000 });
+    await expect(orderRow(office, 1)).toBeVisible();
+
+    server.faults.clear();
+    await expect(orderRow(office, 2)).toBeVisible({ timeout: 60_000 });
+    await expect(shown(office, OFFLINE)).toHaveCount(0);
+  });
+}
+
+const widthOf = (picture: Locator) =>
+  picture.evaluate((image: HTMLImageElement) => image.naturalWidth);
+
+test('a photo added by the office still opens after its link has expired', async ({
+  office,
+  company,
+  server,
+}) => {
+  await company.addOrder();
+  await openOrder(office, 1);
+  const chooser = office.waitForEvent('filechooser');
+  await button(office, 'Add photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer: await uniqueJpeg() });
+  await expect
+    .poll(() => widthOf(button(office, 'Open photo 1').locator('img')))
+    .toBeGreaterThan(0);
+
+  server.clock.advance(3 * HOUR);
+  await button(office, 'Open photo 1').click();
+  await expect.poll(() => widthOf(dialog(office).locator('img'))).toBe(64);
+});
+
+for (const [zone, now, day, inWords] of [
+  ['Europe/Berlin', '2031-03-10T00:30:00+01:00', '2031-03-10', 'Mon 10 Mar 2031'],
+  ['America/Los_Angeles', '2031-03-10T23:30:00-07:00', '2031-03-10', 'Mon 10 Mar 2031'],
+  ['Europe/Berlin', '2031-03-30T03:10:00+02:00', '2031-03-30', 'Sun 30 Mar 2031'],
+]) {
+  test(`at ${now} in ${zone}, today is one day in the editor, Planning and Today`, async ({
+    server,
+    openDevice,
+  }) => {
+    server.clock.set(now);
+    const company = await newCompany(server, { time_zone: zone });
+    const driver = await company.addDriver();
+    await company.addSite();
+    const office = await openDevice({ ...tablet, timezoneId: zone });
+    await signIn(office, company.admin.user.email);
+
+    await button(office, 'New order').click();
+    await choose(office, 'Customer', 'Example Builders');
+    await describeDelivery(office, company.type.name);
+    await office.getByRole('radio', { name: 'Tomorrow' }).click();
+    await button(office, /^Date: /).click();
+    await tapDay(office, day);
+    await expect(button(office, `Date: ${inWords}`)).toBeVisible();
+    await button(office, 'Schedule').click();
+
+    await openTab(office, 'Planning');
+    await expect(button(office, `Day: Today, ${inWords}`)).toBeVisible();
+    await orderRow(office, 1).click();
+    await button(dialog(office), /^Dana Driver/).click();
+    await expect(orderRow(office, 1)).toContainText('Assigned');
+    expect((await company.admin.get('/orders')).items).toMatchObject([{ date: day }]);
+
+    const cab = await openDevice({ ...phone, timezoneId: zone });
+    await signIn(cab, driver.user.email);
+    await expect(shown(cab, '1 Sample Street, Exampleton')).toBeVisible();
+    await expect(cab.getByText(/Overdue|No jobs assigned for today/)).toHaveCount(0);
+  });
+}
+
+test('a window of 08:00–12:00 from the 24-hour clock is saved as picked', async ({
+  office,
+  company,
+}) => {
+  await button(office, 'New order').click();
+  await fill(office, { From: '6.00', Until: '15:00' });
+  for (const [label, hour] of [
+    ['From', '8'],
+    ['Until', '12'],
+  ]) {
+    await button(office, `Pick on a clock: ${label}`).click();
+    await dialog(office).getByText(hour, { exact: true }).click({ force: true });
+    await button(dialog(office), 'Ok').click();
+  }
+  await button(office, 'Save draft').click();
+  await expect(orderRow(office, 1)).toBeVisible();
+  expect((await company.admin.get('/orders')).items).toMatchObject([
+    { window_start: '08:00', window_end: '12:00' },
+  ]);
+});
