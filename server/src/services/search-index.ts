@@ -1,5 +1,5 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Row } from '../db/schema';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Row, Tables } from '../db/schema';
 import type { Scope, Write } from './scope';
 
 // Finding text anywhere in a name, with an ordinary index that both databases have: every tail of
@@ -9,16 +9,7 @@ type Searchable = Row<'search_terms'>['kind'];
 
 const TERM_LENGTH = 32;
 const LAST_CHARACTER = '\u{10FFFF}';
-
-/** Past this many matches, walking a list in its own order fills a page sooner than sorting them. */
-const FEW = 100;
-
-export interface Search {
-  /** The matching records, when they are few. */
-  ids: string[] | null;
-  /** Tests a column that refers to a record of the searched kind. */
-  matches: (column: string) => Expression<SqlBool>;
-}
+const FEW_RECORDS = 300;
 
 export function searchTerms(key: string): string[] {
   const characters = [...key];
@@ -42,40 +33,49 @@ export async function unindexRecord({ db }: Write, recordId: string): Promise<vo
   await db.deleteFrom('search_terms').where('record_id', '=', recordId).execute();
 }
 
-/** Finds the records whose search key contains `key`. An empty key finds none. */
-export async function search(scope: Scope, kind: Searchable, key: string): Promise<Search> {
-  const containsKey = sql<SqlBool>`found.search_key like ${likeAnywhere(key)} escape '!'`;
+/** Whether a search key contains `key`. Nothing contains an empty one. */
+export function contains(column: string, key: string): Expression<SqlBool> {
+  const pattern = `%${key.replace(/[%_!]/g, '!$&')}%`;
+  return key ? sql`${sql.ref(column)} like ${pattern} escape '!'` : sql.lit(false);
+}
+
+/** Every record that `contains` can match, some of them more than once. */
+export function candidates(
+  { db, company }: Scope,
+  kind: Searchable,
+  key: string,
+): SelectQueryBuilder<Tables, 'search_terms', { record_id: string }> {
   const start = [...key].slice(0, TERM_LENGTH).join('');
-  const hits = await scope.db
+  return db
     .selectFrom('search_terms')
     .select('record_id')
-    .where('company_id', '=', scope.company.id)
+    .where('company_id', '=', company.id)
     .where('kind', '=', kind)
     .where('term', '>=', start)
-    .where('term', '<=', start + LAST_CHARACTER)
-    .where((eb) => eb.lit(key !== ''))
-    .where((eb) => (start === key ? eb.lit(true) : recordWhere(kind, 'record_id', containsKey)))
-    .orderBy('term')
-    .limit(sql.lit(FEW + 1))
-    .execute();
-
-  if (hits.length > FEW) {
-    return { ids: null, matches: (column) => recordWhere(kind, column, containsKey) };
-  }
-  const ids = hits.map(({ record_id }) => record_id);
-  const matches: Search['matches'] = (column) =>
-    ids.length > 0 ? sql`${sql.ref(column)} in (${sql.join(ids)})` : sql.lit(false);
-  return { ids, matches };
+    .where('term', '<', start && start + LAST_CHARACTER);
 }
 
-function recordWhere(
-  kind: Searchable,
+/**
+ * Confines a search to the values that `among` selects, if they are fewer than `most`. When they
+ * are more, walking the list in its own order fills a page sooner than gathering them would.
+ */
+export async function narrowed(
+  { db }: Scope,
   column: string,
-  test: Expression<SqlBool>,
-): Expression<SqlBool> {
-  return sql`(select ${test} from ${sql.table(kind)} as found where found.id = ${sql.ref(column)})`;
+  among: Expression<unknown>,
+  most: number,
+): Promise<Expression<SqlBool>> {
+  const lastAllowed = sql`select 1 from ${among} as among limit 1 offset ${sql.lit(most)}`;
+  const { rows } = await lastAllowed.execute(db);
+  return rows.length === 0 ? sql`${sql.ref(column)} in ${among}` : sql.lit(true);
 }
 
-function likeAnywhere(text: string): string {
-  return `%${text.replace(/[%_!]/g, '!$&')}%`;
+/** The test for searching a list of customers or containers. */
+export async function matchesSearch(
+  scope: Scope,
+  kind: Searchable,
+  key: string,
+): Promise<Expression<SqlBool>> {
+  const among = await narrowed(scope, `${kind}.id`, candidates(scope, kind, key), FEW_RECORDS);
+  return sql`${among} and ${contains(`${kind}.search_key`, key)}`;
 }

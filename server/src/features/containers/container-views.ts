@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { readCursor, textKey, toPage } from '../../services/paging';
 import { notFound } from '../../services/refusal';
 import type { Scope } from '../../services/scope';
-import { search } from '../../services/search-index';
+import { matchesSearch } from '../../services/search-index';
 
 const containersWithNames = ({ db, company }: Scope) =>
   db
@@ -33,10 +33,7 @@ export async function listContainers(
   let containers = containersWithNames(scope);
   if (type_id) containers = containers.where('type_id', '=', type_id);
   if (state) containers = containers.where('state', '=', state);
-  if (q) {
-    const found = await search(scope, 'containers', numberKey(q));
-    containers = containers.where(found.matches('containers.id'));
-  }
+  if (q) containers = containers.where(await matchesSearch(scope, 'containers', numberKey(q)));
   if (cursor)
     containers = containers.where('number', '>', readCursor(cursor, z.tuple([textKey]))[0]);
   const rows = await containers

@@ -15,7 +15,7 @@ import { readCursor, textKey, toPage } from '../../services/paging';
 import { exists, requireRecord, updateRecord } from '../../services/records';
 import { Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
-import { indexRecord, search, unindexRecord } from '../../services/search-index';
+import { indexRecord, matchesSearch, unindexRecord } from '../../services/search-index';
 import { tellDriversOfEdit } from '../orders/job-messages';
 import { deleteSite } from './sites';
 
@@ -33,8 +33,7 @@ export async function listCustomers(scope: Scope, query: CustomerQuery): Promise
     .where('company_id', '=', scope.company.id)
     .where('archived', '=', flag(query.archived));
   if (query.q) {
-    const found = await search(scope, 'customers', nameKey(query.q));
-    customers = customers.where(found.matches('customers.id'));
+    customers = customers.where(await matchesSearch(scope, 'customers', nameKey(query.q)));
   }
   if (query.cursor) {
     const last = readCursor(query.cursor, byName);

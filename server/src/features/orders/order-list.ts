@@ -1,29 +1,20 @@
-import {
-  historyStart,
-  numberKey,
-  searchKey,
-  type Order,
-  type OrderQuery,
-  type Page,
-} from '@dispatch/domain';
+import { historyStart, type Order, type OrderQuery, type Page } from '@dispatch/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { flag } from '../../db/schema';
 import { readCursor, toPage, wholeList } from '../../services/paging';
 import { today, type Scope } from '../../services/scope';
-import { search } from '../../services/search-index';
 import { inStatuses, listKey } from './list-key';
+import { matchesOrderSearch } from './order-search';
 import { orderWhere as where, selectOrders } from './order-views';
 
 type Test = Expression<SqlBool>;
-
-const ORDER_NUMBER = /^#?\s*(\d{1,8})$/;
 
 /** Without a limit, the whole list is one page. */
 export async function listOrders(scope: Scope, query: Partial<OrderQuery>): Promise<Page<Order>> {
   const { q, limit } = query;
   const tests = filters(scope, query);
-  if (q) tests.push(await matchesSearch(scope, q));
+  if (q) tests.push(await matchesOrderSearch(scope, q));
   if (!limit) return wholeList(await selectOrders(scope, where.and(tests)));
 
   // The page is chosen before any names are joined, so only its own rows pay for them.
@@ -52,16 +43,4 @@ function filters(scope: Scope, query: Partial<OrderQuery>): Test[] {
     tests.push(where('driver_id', '=', user.id), where('date', '>=', historyStart(today(scope))));
   }
   return tests;
-}
-
-async function matchesSearch(scope: Scope, text: string): Promise<Test> {
-  const customers = await search(scope, 'customers', searchKey(text));
-  const containers = await search(scope, 'containers', numberKey(text));
-  const number = ORDER_NUMBER.exec(text)?.[1];
-  return where.or([
-    customers.matches('orders.customer_id'),
-    containers.matches('orders.placed_container_id'),
-    containers.matches('orders.collected_container_id'),
-    number ? where('orders.number', '=', Number(number)) : where.lit(false),
-  ]);
 }
