@@ -88,6 +88,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: touch.least,
     justifyContent: 'center',
     paddingHorizontal: space.l,
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: touch.main },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   icon: { margin: 0, width: touch.least, height: touch.least, borderRadius: touch.least / 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });

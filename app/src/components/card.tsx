@@ -50,6 +50,8 @@ export function Card(props: CardProps): ReactElement {
   );
 }
 
+const LONGEST_IN_LINE = 60;
+
 /** A label and its value. Without a value there is no row. */
 export function Fact({
   label,
@@ -59,10 +61,12 @@ export function Fact({
   children: ReactNode;
 }): ReactElement | null {
   if (children === null || children === undefined || children === '') return null;
+  // A paragraph reads badly in a narrow, right-aligned column.
+  const isLong = typeof children === 'string' && children.length > LONGEST_IN_LINE;
   return (
-    <View style={styles.fact}>
+    <View style={!isLong && styles.fact}>
       <QuietText>{label}</QuietText>
-      <Text variant="bodyMedium" style={styles.value}>
+      <Text variant="bodyMedium" style={[styles.value, !isLong && styles.valueInLine]}>
         {children}
       </Text>
     </View>
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   actions: { padding: space.l, paddingTop: 0, gap: space.s },
   fact: { flexDirection: 'row', columnGap: space.l },
-  value: { flex: 1, textAlign: 'right', fontWeight: '600' },
+  value: { fontWeight: '600' },
+  valueInLine: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -168,7 +168,7 @@ export function FormChips<Values extends FieldValues>({
 const inline = { flexDirection: 'row', alignItems: 'center', gap: space.s } as const;
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   row: { ...inline, minHeight: touch.main, paddingVertical: space.s, borderTopWidth: 1 },
   field: {
     ...inline,

@@ -5,7 +5,7 @@ import { joinParts } from '../utils/format';
 import { ButtonRow } from './buttons';
 import { Card, QuietText } from './card';
 import { Icon, type IconName } from './icon';
-import { space, useIsWide } from './theme';
+import { space, useFitsTable } from './theme';
 
 export interface Cell {
   icon: IconName;
@@ -33,7 +33,7 @@ export function RecordRow({
   flags = [],
   onPress,
 }: Props): ReactElement {
-  if (!useIsWide()) {
+  if (!useFitsTable()) {
     return (
       <Card title={title} subtitle={subtitle} corner={status} onPress={onPress}>
         {cells.map(

@@ -37,7 +37,7 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
   );
 }
 
-export function LoadingState(): ReactElement {
+export function WaitingState(): ReactElement {
   return (
     <View style={styles.state}>
       <ActivityIndicator size="large" aria-label="Loading" />

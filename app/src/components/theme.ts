@@ -123,3 +123,8 @@ export function useAppTheme(): Theme {
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= pageWidth.form;
 }
+
+/** Whether there is room for a record's cells in one row, which an upright tablet lacks. */
+export function useFitsTable(): boolean {
+  return useWindowDimensions().width >= 1000;
+}

@@ -35,7 +35,7 @@ const linking: LinkingOptions<RootRoutes> = {
 };
 
 // Off by default on the web, where the keyboard could then wander into the tabs behind.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

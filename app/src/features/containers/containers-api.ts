@@ -39,7 +39,7 @@ export function useContainers(filter: ContainerFilter): LiveList<Container> {
   return useLiveList(containersApi.useContainersInfiniteQuery(filter));
 }
 
-export function useContainer(id: string): Live<ContainerDetail> {
+export function useContainerDetail(id: string): Live<ContainerDetail> {
   return useLive(containersApi.useContainerQuery(id));
 }
 

@@ -4,7 +4,7 @@ import { MainButton } from '../../components/buttons';
 import type { IconName } from '../../components/icon';
 import { SearchField, type Search } from '../../components/search-field';
 import { EmptyState } from '../../components/states';
-import { pageWidth, space, touch, useIsWide } from '../../components/theme';
+import { pageWidth, space, touch, useFitsTable } from '../../components/theme';
 import { Loaded, ShowMore } from './loaded';
 import { OfficeScreen } from './office-screen';
 import type { LiveList } from './use-live';
@@ -22,7 +22,7 @@ interface Props<Item> {
 /** A tab that is one long list, with its search, its filters and its "+" button. */
 export function ListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { title, source, search, filters, empty, add, row } = props;
-  const wide = useIsWide();
+  const wide = useFitsTable();
   const items = source.data ?? [];
   return (
     <OfficeScreen title={title} source={source}>

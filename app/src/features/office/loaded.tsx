@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '../../components/buttons';
 import { QuietText } from '../../components/card';
-import { ErrorState, LoadingState } from '../../components/states';
+import { ErrorState, WaitingState } from '../../components/states';
 import type { Live, LiveList } from './use-live';
 
 interface LoadedProps<Data> {
@@ -13,7 +13,7 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ source, children }: LoadedProps<Data>): ReactNode {
   const { data, failure, refresh } = source;
   if (data !== undefined) return children(data);
-  return failure ? <ErrorState message={failure.message} onRetry={refresh} /> : <LoadingState />;
+  return failure ? <ErrorState message={failure.message} onRetry={refresh} /> : <WaitingState />;
 }
 
 interface LoadedItemsProps<Item> {

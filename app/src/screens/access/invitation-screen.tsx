@@ -5,7 +5,7 @@ import { MainButton } from '../../components/buttons';
 import { Fact } from '../../components/card';
 import { FormFailure, useCheckedForm } from '../../components/form';
 import { inputKinds } from '../../components/input-kinds';
-import { ErrorState, LoadingState } from '../../components/states';
+import { ErrorState, WaitingState } from '../../components/states';
 import { FormText } from '../../components/text-field';
 import { useInvitationPreviewQuery } from '../../features/access/access-api';
 import { LinkFrame, type MailLink } from '../../features/access/link-frame';
@@ -35,7 +35,7 @@ function InvitationForm({ serverUrl, token }: MailLink): ReactElement {
     if (code === 'expired') return <Banner tone="danger" message={messages.invitationExpired} />;
     return <ErrorState message={message} onRetry={refetch} />;
   }
-  if (!invitation) return <LoadingState />;
+  if (!invitation) return <WaitingState />;
 
   const field = { control, onSubmitEditing: () => void submit() };
   return (

@@ -2,7 +2,7 @@ import { agendaOf } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { useIsOffline } from '../../components/banner';
 import { Screen } from '../../components/screen';
-import { ErrorState, LoadingState } from '../../components/states';
+import { ErrorState, WaitingState } from '../../components/states';
 import { useSignedIn } from '../../features/account/use-account';
 import { agendaRows } from '../../features/jobs/agenda-rows';
 import { DaySummary } from '../../features/jobs/day-summary';
@@ -33,7 +33,7 @@ export function TodayScreen(): ReactElement {
   ) : offline ? (
     <ErrorState message={NOT_LOADED} onRetry={refresh} />
   ) : (
-    <LoadingState />
+    <WaitingState />
   );
 
   return (
