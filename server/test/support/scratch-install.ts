@@ -1,0 +1,29 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { freshSchema, postgresUrl } from './postgres';
+import { startProcess, type ServerProcess } from './process';
+
+export async function scratchFolder(): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'dispatch-data-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The settings of an empty install, on PostgreSQL when the tests run on it. */
+export async function scratchInstall(): Promise<{ DATA_DIR: string; DATABASE_URL?: string }> {
+  const schema = postgresUrl ? await freshSchema(postgresUrl) : undefined;
+  onTestFinished(() => schema?.drop());
+  return { DATA_DIR: await scratchFolder(), DATABASE_URL: schema?.url };
+}
+
+/** The shipped server in a process of its own, which ends with the test. */
+export async function serveForTest(
+  settings: Record<string, string | undefined>,
+  start = startProcess,
+): Promise<ServerProcess> {
+  const server = await start(settings);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  return server;
+}
