@@ -73,14 +73,12 @@ function spoiled(call: Call, body?: object): fc.Arbitrary<Call> {
       ';',
     );
     ways.push(
-      fc
-        .tuple(types, fc.uint8Array())
-        .map(([type, bytes]) => ({
-          method,
-          url,
-          headers: { 'content-type': type },
-          payload: Buffer.from(bytes),
-        })),
+      fc.tuple(types, fc.uint8Array()).map(([type, bytes]) => ({
+        method,
+        url,
+        headers: { 'content-type': type },
+        payload: Buffer.from(bytes),
+      })),
       fc.tuple(fc.nat(), fc.nat(255)).map(([place, byte]) => {
         const payload = Buffer.from(call.payload ?? ' ');
         payload[place % payload.length] = byte;

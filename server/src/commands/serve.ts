@@ -1,6 +1,5 @@
 import { HOUR, SECOND } from '@dispatch/domain';
 import type { FastifyInstance } from 'fastify';
-import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import { tidyDatabase } from '../db/housekeeping';
@@ -15,7 +14,8 @@ const SHUTDOWN_GRACE = 8 * SECOND;
 
 /** Runs until the process is told to stop. */
 export async function serve(settings: Settings, webRoot: string, greeting = ''): Promise<void> {
-  const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // The listeners stay, since Ctrl-C under npm delivers its signal twice.
+  const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
   const db = await openDatabase(settings);
   try {
     const { app, services } = await buildApp({

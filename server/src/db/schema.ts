@@ -185,6 +185,7 @@ export interface Tables {
     container_id: string;
     at: string;
     state: ContainerState;
+    /** Where it was put or, for a collected container, where it came from. */
     site_id: string | null;
     by_user: string;
     /** Null for a change by staff. */

@@ -12,6 +12,8 @@ export async function openSqlite(file: string): Promise<Db> {
   // In WAL mode anything less than FULL can lose an acknowledged write to a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // In kB. The system caches the file anyway, so more would only hold it twice.
+  sqlite.pragma('cache_size = -8000');
   const db = new Kysely<Tables>({
     dialect: new AtomicMigrationDialect({ database: withStatementCache(sqlite) }),
   });

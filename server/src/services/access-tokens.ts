@@ -1,8 +1,9 @@
-import { MINUTE } from '@dispatch/domain';
+import { MINUTE, SECOND } from '@dispatch/domain';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
 const LIFETIME = 15 * MINUTE;
 const ALGORITHM = 'HS256';
+const REMEMBERED_TOKENS = 1000;
 
 export interface AccessClaims {
   /** The user's `auth_subject`. */
@@ -10,6 +11,8 @@ export interface AccessClaims {
   /** The session's id. */
   sid: string;
 }
+
+type Verified = AccessClaims & { exp: number };
 
 export interface AccessTokens {
   issue(claims: AccessClaims, now: number): Promise<string>;
@@ -25,6 +28,9 @@ export async function createAccessTokens(secret: Buffer): Promise<AccessTokens> 
     false,
     ['sign', 'verify'],
   );
+  // Verifying runs in the thread pool, where every request would queue behind photos being decoded.
+  const verified = new Map<string, Verified>();
+
   return {
     issue: (claims, now) =>
       new SignJWT({ ...claims })
@@ -34,9 +40,14 @@ export async function createAccessTokens(secret: Buffer): Promise<AccessTokens> 
         .sign(key),
 
     async read(token, now) {
+      const known = verified.get(token);
+      if (known && now < known.exp * SECOND) return known;
       try {
         const options = { algorithms: [ALGORITHM], currentDate: new Date(now) };
-        return (await jwtVerify<AccessClaims>(token, key, options)).payload;
+        const { payload } = await jwtVerify<Verified>(token, key, options);
+        if (verified.size >= REMEMBERED_TOKENS) verified.clear();
+        verified.set(token, payload);
+        return payload;
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined;
         throw error;

@@ -23,10 +23,11 @@ export async function recordMove(
     .values({ ...move, id: randomUUID(), container_id: container.id, by_user: user.id })
     .execute();
   if (!isLatest(move.at, container)) return;
-  const { state, site_id, at } = move;
+  const { state, at } = move;
+  const current_site_id = state === 'at_customer' ? move.site_id : null;
   await db
     .updateTable('containers')
-    .set({ state, current_site_id: site_id, moved_at: at, updated_at: isoTime(now) })
+    .set({ state, current_site_id, moved_at: at, updated_at: isoTime(now) })
     .where('id', '=', container.id)
     .execute();
 }

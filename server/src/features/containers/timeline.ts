@@ -19,10 +19,7 @@ export async function readTimeline(
     .innerJoin('users', 'users.id', 'moves.by_user')
     .leftJoin('reports', 'reports.id', 'moves.report_id')
     .leftJoin('orders', 'orders.id', 'reports.order_id')
-    // A collected container has no site, so its entry names the one that it came from.
-    .leftJoin('sites', (join) =>
-      join.on((eb) => eb('sites.id', '=', eb.fn.coalesce('moves.site_id', 'orders.site_id'))),
-    )
+    .leftJoin('sites', 'sites.id', 'moves.site_id')
     .leftJoin('customers', 'customers.id', 'sites.customer_id')
     .selectAll('moves')
     .select([

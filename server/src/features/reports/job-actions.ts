@@ -70,8 +70,8 @@ async function applyCompletion(
 
   await forgiveIncompleteReports(write);
   await fileReport(write, report, { warnings: moved.flatMap(({ warnings }) => warnings) });
-  for (const { container, state, site_id } of moved) {
-    await recordMove(write, container, { state, site_id, at, report_id: report.id });
+  for (const { container, state } of moved) {
+    await recordMove(write, container, { state, site_id: work.site_id, at, report_id: report.id });
     await attachToContainer(write, report.photo_ids, container.id);
   }
 

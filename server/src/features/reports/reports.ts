@@ -39,11 +39,11 @@ export async function draftReport(
 }
 
 export async function fileReport(
-  write: Write,
+  write: ActionWrite,
   { photo_ids, time_adjusted, ...report }: ReportDraft,
   { refusal = null, warnings = [] }: { refusal?: Outcome; warnings?: Report['warnings'] },
 ): Promise<void> {
-  const { db, company } = write;
+  const { db, company, order } = write;
   const flagged = Boolean(refusal ?? report.problem) || warnings.length > 0 || time_adjusted;
   await db
     .insertInto('reports')
@@ -62,7 +62,7 @@ export async function fileReport(
     position,
   }));
   if (links.length > 0) await db.insertInto('report_photos').values(links).execute();
-  await refreshAttention(write, report.order_id);
+  if (flagged || order.needs_attention) await refreshAttention(write, order.id);
 }
 
 /** A form that lacked something is no concern of the office once its driver has put it right. */
