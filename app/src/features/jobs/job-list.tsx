@@ -1,12 +1,14 @@
 import type { JobView } from '@dispatch/sync';
 import type { ComponentProps, ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, Platform, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ScrollProps } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { space } from '../../components/theme';
 import { formatDay } from '../../utils/format';
 import { JobCard } from './job-card';
+
+const ROWS_ON_FIRST_SCREEN = 6;
 
 export type JobRow = { heading: string } | { empty: string } | ComponentProps<typeof JobCard>;
 
@@ -47,6 +49,10 @@ export function JobList({ rows, header, ...scroll }: JobListProps): ReactElement
       keyExtractor={keyOf}
       renderItem={renderRow}
       ListHeaderComponent={header}
+      initialNumToRender={ROWS_ON_FIRST_SCREEN}
+      // Rows are still added as the driver scrolls, but never dropped by their measured place. A
+      // browser measures every row as 0 high while a form covers the list.
+      disableVirtualization={Platform.OS === 'web'}
     />
   );
 }
