@@ -8,7 +8,6 @@ import {
   newContainerSchema,
   newContainerTypeSchema,
   pageOf,
-  pageQuerySchema,
   timelineEntrySchema,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
@@ -23,7 +22,7 @@ import {
 } from './container-types';
 import { listContainers, readContainer } from './container-views';
 import { addContainer, deleteContainer, updateContainer } from './containers';
-import { readTimeline } from './timeline';
+import { readTimeline, timelineQuerySchema } from './timeline';
 
 export const containerRoutes: Routes = async (api) => {
   api.get(
@@ -54,7 +53,7 @@ export const containerRoutes: Routes = async (api) => {
     '/containers/:id/timeline',
     route('office', "List a container's moves, newest work first", {
       params: byId,
-      querystring: pageQuerySchema,
+      querystring: timelineQuerySchema,
       response: { 200: pageOf(timelineEntrySchema) },
     }),
     ({ scope, params, query }) => readTimeline(scope, params.id, query),

@@ -1,9 +1,14 @@
-import type { Page, pageQuerySchema, TimelineEntry } from '@dispatch/domain';
+import { pageQuerySchema, type Page, type TimelineEntry } from '@dispatch/domain';
 import { z } from 'zod';
 import { readCursor, textKey, toPage } from '../../services/paging';
 import { requireRecord } from '../../services/records';
 import type { Scope } from '../../services/scope';
 import { photosOfReports } from '../photos/photos';
+
+/** Every entry brings photos for the screen to load, so a page is shorter than a list's. */
+export const timelineQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(20),
+});
 
 const byWorkTime = z.tuple([textKey, z.int32()]);
 
@@ -11,7 +16,7 @@ const byWorkTime = z.tuple([textKey, z.int32()]);
 export async function readTimeline(
   scope: Scope,
   containerId: string,
-  { cursor, limit }: z.infer<typeof pageQuerySchema>,
+  { cursor, limit }: z.infer<typeof timelineQuerySchema>,
 ): Promise<Page<TimelineEntry>> {
   await requireRecord(scope, 'containers', containerId);
   let moves = scope.db

@@ -1,5 +1,6 @@
 import { numberKey, searchKey } from '@dispatch/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { exists } from '../../services/records';
 import type { Scope } from '../../services/scope';
 import { candidates, contains, narrowed } from '../../services/search-index';
 import { orderWhere as where } from './order-views';
@@ -12,11 +13,16 @@ const FEW_ORDERS = 4000;
 /** A search matches part of the customer's name or of a container's number, or the order's number. */
 export async function matchesOrderSearch(scope: Scope, text: string): Promise<Expression<SqlBool>> {
   const number = Number(ORDER_NUMBER.exec(text)?.[1] ?? 0);
-  const references = [
+  const searched = [
     { column: 'orders.customer_id', kind: 'customers', key: searchKey(text) },
     { column: 'orders.placed_container_id', kind: 'containers', key: numberKey(text) },
     { column: 'orders.collected_container_id', kind: 'containers', key: numberKey(text) },
   ] as const;
+  // Most searches can match only names or only numbers, and then no order pays for the other.
+  const references = [];
+  for (const reference of searched) {
+    if (await exists(candidates(scope, reference.kind, reference.key))) references.push(reference);
+  }
 
   // Every index of the list ends in the list key, so gathered keys suit whichever filter is set.
   // The cross join keeps SQLite from turning the join around.
