@@ -1,9 +1,7 @@
 import type { FieldErrors, Job } from '@dispatch/domain';
 import { blankForm, type FormEntries, type JobView, type ReportForm } from '@dispatch/sync';
 import { useEffect, useRef, useState } from 'react';
-import { toast } from '../../components/toasts';
 import { failureOf } from '../../services/failure';
-import { jobName } from '../jobs/job-words';
 import { useShift } from '../workday/use-workday';
 import { usePhotoPicking, type PhotoPicking } from './use-photo-picking';
 
@@ -70,10 +68,7 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
   async function submit(): Promise<void> {
     setSending(photos.preparing > 0);
     try {
-      if (await send()) {
-        kind.onSent();
-        return toast.done(`${jobName(job)} saved`);
-      }
+      if (await send()) return kind.onSent();
       setNotSaved(null);
       setRefusals((count) => count + 1);
     } catch (error) {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { toast } from '../../components/toasts';
 import type { DriverScreenProps } from '../../features/jobs/driver-routes';
 import { MissingJob } from '../../features/jobs/missing-job';
 import { AttemptForm } from '../../features/report/attempt-form';
@@ -9,5 +10,11 @@ export function AttemptScreen({ navigation, route }: DriverScreenProps<'Attempt'
   const view = useJob(route.params.id);
   if (!view) return <MissingJob />;
   if (view.job.status === 'completed') return <CompletedJob view={view} />;
-  return <AttemptForm view={view} onSent={() => navigation.popToTop()} />;
+
+  function leave(): void {
+    navigation.popToTop();
+    toast.done('Report saved');
+  }
+
+  return <AttemptForm view={view} onSent={leave} />;
 }

@@ -5,14 +5,13 @@ import { Screen } from '../../components/screen';
 import { useSignedIn } from '../../features/account/use-account';
 import { JobList, rowsByDay } from '../../features/jobs/job-list';
 import { useRefresh } from '../../features/workday/use-refresh';
-import { useWorkday } from '../../features/workday/use-workday';
+import { withWorkday } from '../../features/workday/with-workday';
 import { DriverOfflineBanner } from '../../features/workday/work-banners';
 
 const EMPTY = [{ empty: `Jobs that you complete stay here for ${limits.historyDays} days.` }];
 
-export function HistoryScreen(): ReactElement {
+export const HistoryScreen = withWorkday(function History({ jobs, today }): ReactElement {
   const { time_zone } = useSignedIn().company;
-  const { jobs, today } = useWorkday();
   const refresh = useRefresh();
   const dayDone = ({ job }: JobView): string =>
     job.completed_at ? companyDay(Date.parse(job.completed_at), time_zone) : job.date;
@@ -22,4 +21,4 @@ export function HistoryScreen(): ReactElement {
       {(scroll) => <JobList {...scroll} rows={rows.length > 0 ? rows : EMPTY} />}
     </Screen>
   );
-}
+});

@@ -9,14 +9,13 @@ import { DaySummary } from '../../features/jobs/day-summary';
 import { JobList } from '../../features/jobs/job-list';
 import { PinnedNotices } from '../../features/jobs/pinned-notices';
 import { useRefresh } from '../../features/workday/use-refresh';
-import { useWorkday } from '../../features/workday/use-workday';
+import { withWorkday } from '../../features/workday/with-workday';
 import { DriverOfflineBanner } from '../../features/workday/work-banners';
 
 const NOT_LOADED = 'Your jobs are not on this device yet. They load as soon as there is a signal.';
 
-export function TodayScreen(): ReactElement {
+export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): ReactElement {
   const { time_zone } = useSignedIn().company;
-  const { jobs, loaded, today } = useWorkday();
   const refresh = useRefresh();
   const offline = useIsOffline();
   const agenda = agendaOf(jobs, today, time_zone);
@@ -41,4 +40,4 @@ export function TodayScreen(): ReactElement {
       {(scroll) => <JobList {...scroll} header={header} rows={hasList ? agendaRows(agenda) : []} />}
     </Screen>
   );
-}
+});
