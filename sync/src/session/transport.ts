@@ -80,7 +80,7 @@ export class Transport {
         signal: request.signal,
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
-          // On React Native axios would otherwise label a form as URL-encoded.
+          // The platform adds a form's boundary, and our server refuses JSON that is empty.
           'Content-Type':
             call.body instanceof FormData ? 'multipart/form-data' : 'application/json',
           ...(call.body === undefined && { 'Content-Type': false }),
