@@ -38,6 +38,24 @@ test('check 5, assign order: the phone is notified and lists the job', async ({
       return (await worker.getNotifications()).map(({ body }) => body);
     });
   await expect.poll(notifications).toEqual(['Job #1 was assigned to you']);
+
+  // No test can tap the system's tray, and only a real tap may move the focus.
+  const focused = await cab
+    .context()
+    .serviceWorkers()[0]!
+    .evaluate(async () => {
+      const worker = self as any;
+      const [notification] = await worker.registration.getNotifications();
+      return new Promise((resolve) => {
+        worker.WindowClient.prototype.focus = function () {
+          resolve(this.url);
+        };
+        const tap = new worker.NotificationEvent('notificationclick', { notification });
+        worker.dispatchEvent(Object.assign(tap, { waitUntil() {} }));
+      });
+    });
+  expect(focused).toContain('/app/');
+  await expect.poll(notifications).toEqual([]);
 });
 
 test('check 6, photo required: Complete is blocked without one', async ({

@@ -56,14 +56,12 @@ test('the device has one token however often the app opens, and gives it up at s
   await openApp();
   await waitFor(() => expect(registrations()).toBe(before + 2));
   await waitFor(() => expect(radio.isWaitingFor('/device-tokens')).toBe(false));
-  const tokens = await server.deviceTokensOf(world.driver.id);
-  expect(tokens).toHaveLength(1);
+  expect(await server.deviceTokensOf(world.driver.id)).toHaveLength(1);
 
   await tap('Profile', 'tab');
   await tapAndConfirm('Sign out');
   await screen.findByLabelText('Password');
-  const deletion = radio.sent.findLast(({ method }) => method === 'DELETE');
-  expect(deletion.url).toContain(`/device-tokens/${tokens[0].id}`);
+  await expectTokens([]);
 });
 
 test('sign-out needs no signal', async () => {

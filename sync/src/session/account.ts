@@ -45,20 +45,33 @@ export class Account {
     await this.replaceSignIn({ ...session, id: this.device.newId(), sighting }, serverUrl);
   }
 
-  /** Works offline, and leaves the driver's unsent work where it is. */
-  signOut(): Promise<void> {
-    return this.replaceSignIn(null, this.stored.value.server_url);
+  /**
+   * Works offline, and leaves the driver's unsent work where it is. The server keeps the session
+   * until `lastRequest` has ended, which nobody waits for.
+   */
+  signOut(lastRequest?: Promise<unknown>): Promise<void> {
+    return this.replaceSignIn(null, this.stored.value.server_url, lastRequest);
   }
 
-  private async replaceSignIn(sign_in: SignIn | null, server_url: string): Promise<void> {
+  private async replaceSignIn(
+    sign_in: SignIn | null,
+    server_url: string,
+    lastRequest?: Promise<unknown>,
+  ): Promise<void> {
     const { before } = await this.stored.change((record) =>
       Object.assign(record, { sign_in, server_url, ending: null }),
     );
     if (!before.sign_in) return;
     const body = { refresh_token: before.sign_in.refresh_token };
     // Without signal the token is forgotten all the same, and runs out on the server.
-    new Transport(this.device, before.server_url)
-      .send({ method: 'POST', url: '/auth/logout', body })
+    Promise.allSettled([lastRequest])
+      .then(() =>
+        new Transport(this.device, before.server_url).send({
+          method: 'POST',
+          url: '/auth/logout',
+          body,
+        }),
+      )
       .catch(() => undefined);
   }
 

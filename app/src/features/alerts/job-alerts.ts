@@ -58,12 +58,12 @@ export class JobAlerts {
 
   async turnOff(): Promise<void> {
     await deviceStorage.write(this.key, 'off');
-    this.unregister();
+    void this.unregister();
   }
 
-  /** Never waits for the network. A token that stays behind on the server reaches nobody. */
-  unregister(): void {
-    this.push.unregister().catch(() => undefined);
+  /** Never fails: a token that stays behind on the server reaches nobody. */
+  async unregister(): Promise<void> {
+    await this.push.unregister().catch(() => undefined);
   }
 
   /** Without signal it is tried again at the next contact. */

@@ -13,18 +13,13 @@ export function SignOutButton(): ReactElement {
       ? `Not sent yet: ${describeUnsent(unsent)}. Your work stays on this device, and goes to the office when you next sign in here.`
       : 'The office has all your work.';
 
-  function signOut(): Promise<void> {
-    alerts.unregister();
-    return account.signOut();
-  }
-
   return (
     <ConfirmedButton
       label="Sign out"
       icon="logout"
       question="Sign out?"
       consequence={`${leftBehind} You need a signal to sign in again.`}
-      onConfirm={signOut}
+      onConfirm={() => account.signOut(alerts.unregister())}
     />
   );
 }
