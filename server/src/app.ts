@@ -1,7 +1,6 @@
 import { limits, MINUTE } from '@dispatch/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import type { Options as PasswordCost } from '@node-rs/argon2';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Db } from './db/schema';
@@ -23,7 +22,6 @@ import { loggerOptions, type LogSettings } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { enforceSchemas } from './http/schemas';
 import { securityHeaders } from './http/security-headers';
-import { THROTTLE_WINDOW } from './http/throttle';
 import { serveWebApp } from './http/web-app';
 import { createAccessTokens } from './services/access-tokens';
 import { BackgroundWork } from './services/background-work';
@@ -32,6 +30,7 @@ import type { Mailer } from './services/mailer';
 import { createPasswords } from './services/passwords';
 import { PhotoFiles } from './services/photo-files';
 import { PhotoLinks } from './services/photo-links';
+import { sharedRateLimits, type RateLimits } from './services/rate-limits';
 import { notFound } from './services/refusal';
 import { signingKey } from './services/secrets';
 import type { Clock, Services } from './services/services';
@@ -48,7 +47,7 @@ export interface AppOptions {
   log?: LogSettings;
   trustProxy?: boolean | string;
   passwordCost?: PasswordCost;
-  rateLimits?: boolean;
+  rateLimits?: RateLimits;
 }
 
 export interface App {
@@ -94,11 +93,6 @@ export async function buildApp(options: AppOptions): Promise<App> {
     enforceSchemas(api);
     guardRoutes(api, (accessToken) => authenticate(services, accessToken));
     await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-    await api.register(rateLimit, {
-      global: false,
-      timeWindow: THROTTLE_WINDOW,
-      allowList: () => options.rateLimits === false,
-    });
     await describeRoutes(api);
     for (const routes of FEATURES) await api.register(routes, { services });
   });
@@ -123,6 +117,7 @@ async function createServices(app: FastifyInstance, options: AppOptions): Promis
     background,
     log: app.log,
     passwords: await createPasswords(options.passwordCost),
+    rateLimits: options.rateLimits ?? sharedRateLimits(db, clock),
     accessTokens: await createAccessTokens(await signingKey(db, 'access-tokens')),
     photoLinks: new PhotoLinks(await signingKey(db, 'photo-links')),
     photoFiles: new PhotoFiles(options.photoFolder),

@@ -1,3 +1,4 @@
+import { MINUTE } from '@dispatch/domain';
 import { expect, test } from 'vitest';
 import { PASSWORD, uniqueEmail } from './support/company';
 import { yardForEachTest } from './support/yard';
@@ -28,6 +29,15 @@ test('guessing is stopped after ten tries, alike for an address that has no acco
     expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
   }
   expect((await signIn('127.0.1.2', yard.driver.user.email)).statusCode).toBe(200);
+});
+
+test('an allowance is whole again after 15 minutes', async () => {
+  const { email } = yard.driver.user;
+  await tally(10, () => signIn('127.0.9.1', email, 'wrong'));
+  yard.server.clock.advance(14 * MINUTE);
+  expect((await signIn('127.0.9.1', email)).headers['retry-after']).toBe('60');
+  yard.server.clock.advance(MINUTE);
+  expect(await tally(11, () => signIn('127.0.9.1', email, 'wrong'))).toEqual({ 401: 10, 429: 1 });
 });
 
 test('one stuck phone does not lock out its yard, and sign-ins that succeed are not counted', async () => {

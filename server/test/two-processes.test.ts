@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { Client } from './support/client';
+import { Client, jsonCall } from './support/client';
 import { newCompany, uniqueJpeg } from './support/company';
 import { postgresUrl } from './support/postgres';
 import { scratchInstall, serveForTest } from './support/scratch-install';
@@ -46,5 +46,11 @@ test.runIf(postgresUrl)(
     expect([reports.length, photos.length]).toEqual([1, 1]);
     for (const server of [one, two])
       expect((await server.send({ method: 'GET', url: photos[0]!.url! })).bytes).toEqual(bytes);
+
+    const guess = jsonCall('POST', '/auth/login', { email: driver.user.email, password: 'wrong' });
+    const guesses = await Promise.all(
+      Array.from({ length: 14 }, (_, index) => (index % 2 ? one : two).send(guess)),
+    );
+    expect(guesses.filter(({ status }) => status === 429)).toHaveLength(4);
   },
 );

@@ -73,6 +73,17 @@ test('the work changed meanwhile: the form comes back filled, and is resent with
   expect(phone.files.size).toBe(0);
 });
 
+test('the site changed meanwhile: the office learns where the driver was', async () => {
+  const { yard, order } = await completeDespite(async ({ yard }) => {
+    const site = await yard.addSite('Example Roofing', '9 Other Road');
+    return [{ customer_id: site.customer_id, site_id: site.id }];
+  });
+  expect(await yard.readOrder(order)).toMatchObject({
+    site_address: '9 Other Road',
+    reports: [{ refusal: 'stale', site_address: order.site_address }],
+  });
+});
+
 test('a form that comes back a second time still has its photos', async () => {
   const { phone, yard, order, pass } = await completeDespite(async () => [{ type: 'exchange' }]);
   await phone.app.actions.acceptChange(order.id);

@@ -3,10 +3,9 @@ import type { PhotoUpload } from '@dispatch/sync';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** Both are valid only inside the `withJpeg` call that made them. */
-export interface Jpeg {
+/** Valid only inside the `withJpeg` call that made it. */
+export interface Jpeg extends PhotoUpload {
   uri: string;
-  part: PhotoUpload['part'];
 }
 
 export interface Camera {

@@ -68,7 +68,8 @@ export const camera: Camera = {
     try {
       const uri = await saveAsJpeg(await decodeAtSendingSize(pickedUri));
       temporaries.push(uri);
-      return await work({ uri, part: { uri, name: 'photo.jpg', type: 'image/jpeg' } });
+      const part = { uri, name: 'photo.jpg', type: 'image/jpeg' };
+      return await work({ uri, part, bytes: new File(uri).size });
     } finally {
       temporaries.forEach(deleteTemporary);
     }

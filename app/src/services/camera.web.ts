@@ -49,6 +49,6 @@ export const camera: Camera = {
       })
       .finally(() => URL.revokeObjectURL(pickedUri));
     const uri = URL.createObjectURL(part);
-    return work({ uri, part }).finally(() => URL.revokeObjectURL(uri));
+    return work({ uri, part, bytes: part.size }).finally(() => URL.revokeObjectURL(uri));
   },
 };

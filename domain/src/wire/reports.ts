@@ -7,6 +7,7 @@ import {
   containerNumber,
   counter,
   instant,
+  line,
   optionalLine,
   optionalNote,
   paragraph,
@@ -46,6 +47,8 @@ const declaredPhotos = z
 export const completionRequestSchema = startRequestSchema.extend({
   version: counter,
   started_at: instant.nullish(),
+  /** Where the phone sent the driver. The order may name another site by now. */
+  site_address: blankable(line('Enter the address', limits.addressLength)),
   placed_number: blankable(containerNumber),
   collected_number: blankable(containerNumber),
   photos: declaredPhotos,
@@ -82,6 +85,7 @@ export const reportSchema = z.object({
   received_at: z.string(),
   /** The phone's time was minutes away from what is possible, so `at` is the nearest bound. */
   time_adjusted: z.boolean(),
+  site_address: z.string().nullable(),
   placed_number: z.string().nullable(),
   collected_number: z.string().nullable(),
   weight_note: z.string().nullable(),

@@ -4,7 +4,7 @@ import type { Db } from './schema';
 
 /** Drops what can never be used again. No record of the business is ever dropped. */
 export async function tidyDatabase(db: Db, now: number): Promise<void> {
-  for (const table of ['sessions', 'magic_links', 'setup_links'] as const) {
+  for (const table of ['sessions', 'magic_links', 'setup_links', 'request_counts'] as const) {
     await db.deleteFrom(table).where('expires_at', '<', isoTime(now)).execute();
   }
   const longAgo = isoTime(now - limits.historyDays * DAY);

@@ -1,10 +1,14 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import { firstRelease } from './migrations/001-first-release';
+import { sharedLimitsAndReportSites } from './migrations/002-shared-limits-and-report-sites';
 import type { ColumnTypes } from './migrations/column-types';
 import type { Db } from './schema';
 
 /** A released migration is never edited: add another. */
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-shared-limits-and-report-sites': sharedLimitsAndReportSites,
+};
 
 export async function migrate(db: Db, types: ColumnTypes, schema?: string): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, statements]): [string, Migration] => [

@@ -57,6 +57,8 @@ export interface Tables {
     invited_by: string;
   };
   device_tokens: DeviceToken;
+  /** How much of a rate limit is used up, and until when. */
+  request_counts: { key_hash: string; count: number; expires_at: string };
   customers: {
     id: string;
     company_id: string;
@@ -156,6 +158,7 @@ export interface Tables {
     at: string;
     received_at: string;
     time_adjusted: Flag;
+    site_address: string | null;
     placed_number: string | null;
     collected_number: string | null;
     weight_note: string | null;

@@ -3,17 +3,20 @@ import {
   errorReplySchema,
   fieldErrorsOf,
   limits,
+  SECOND,
   type ErrorReply,
 } from '@dispatch/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { invalid, notFound, Refusal } from '../services/refusal';
+import { invalid, notFound, Refusal, TooManyTries } from '../services/refusal';
 
 /** The phone trusts no error but `{code, message}` under that code's status, so all take this way. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const answer = explain(error);
   if (answer.code === 'server_error')
     request.log.error({ err: error, req: request }, error.message);
+  if (error instanceof TooManyTries)
+    void reply.header('retry-after', Math.ceil(error.wait / SECOND));
   void reply
     .code(ERROR_STATUS[answer.code])
     .type('application/json')

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorReply, FieldErrors } from '@dispatch/domain';
+import { MINUTE, type ErrorCode, type ErrorReply, type FieldErrors } from '@dispatch/domain';
 
 /** The server's own "no". Thrown anywhere, it rolls back the write and becomes the reply. */
 export class Refusal extends Error {
@@ -7,6 +7,12 @@ export class Refusal extends Error {
   constructor(code: ErrorCode, message: string, details?: Pick<ErrorReply, 'fields' | 'order'>) {
     super(message);
     this.reply = { code, message, ...details };
+  }
+}
+
+export class TooManyTries extends Refusal {
+  constructor(readonly wait: number) {
+    super('slow_down', `Too many tries. Wait ${Math.ceil(wait / MINUTE)} min and try again.`);
   }
 }
 

@@ -7,6 +7,7 @@ import type { Mailer } from './mailer';
 import type { Passwords } from './passwords';
 import type { PhotoFiles } from './photo-files';
 import type { PhotoLinks } from './photo-links';
+import type { RateLimits } from './rate-limits';
 
 /** Milliseconds since 1970. The server reads the time from nowhere else. */
 export type Clock = () => number;
@@ -18,6 +19,7 @@ export interface Services {
   log: FastifyBaseLogger;
   mailer: Mailer;
   passwords: Passwords;
+  rateLimits: RateLimits;
   accessTokens: AccessTokens;
   photoFiles: PhotoFiles;
   photoLinks: PhotoLinks;

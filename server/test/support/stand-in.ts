@@ -48,6 +48,8 @@ export interface StandIn extends Server {
   close(): Promise<void>;
 }
 
+const UNLIMITED = { spend: async () => undefined, refund: async () => undefined };
+
 /** The real server on an in-memory database, or on PostgreSQL when TEST_DATABASE_URL is set. */
 export async function startStandIn(options: StandInOptions = {}): Promise<StandIn> {
   const schema = postgresUrl ? await freshSchema(postgresUrl) : undefined;
@@ -69,7 +71,7 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
       stream: { write: options.log ?? ((line) => console.error(line)) },
     },
     passwordCost: { memoryCost: 8, timeCost: 1 },
-    rateLimits: options.rateLimits ?? false,
+    rateLimits: options.rateLimits ? undefined : UNLIMITED,
   });
   const faults = new Faults(app);
   if (options.listen === undefined || options.listen === false) await app.ready();

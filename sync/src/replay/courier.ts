@@ -1,10 +1,4 @@
-import {
-  actionReplySchema,
-  isWithDriver,
-  photoSchema,
-  SECOND,
-  type ErrorReply,
-} from '@dispatch/domain';
+import { actionReplySchema, isWithDriver, SECOND, type ErrorReply } from '@dispatch/domain';
 import type { PhotoFiles } from '../device';
 import type { DriverRecords } from '../driver-records';
 import {
@@ -15,6 +9,7 @@ import {
 } from '../outbox/outbox';
 import { acceptAction, countFailure, refuseStep, stopPhoto } from '../outbox/outcomes';
 import type { Connection } from '../session/connection';
+import { photoUploadCall } from '../session/photo-upload';
 import { Refusal, type Call } from '../session/transport';
 import { cachedJob, movesOf, takeInOrder } from '../workday/workday-cache';
 
@@ -24,9 +19,6 @@ export type Delivery = 'accepted' | 'refused' | 'failed' | 'unreachable';
 // Together they keep tries at most 15 s apart on a link that swallows requests.
 const STEP_TIMEOUT = 12 * SECOND;
 const STEP_CHECK_TIMEOUT = 3 * SECOND;
-
-const UPLOAD_GRACE = 90 * SECOND;
-const SLOWEST_UPLOAD_BYTES_PER_SECOND = 2000;
 
 const LOST_ORDER: readonly ErrorReply['code'][] = ['reassigned', 'forbidden', 'not_found'];
 
@@ -54,7 +46,11 @@ export class Courier {
       reply = await this.connection.call({
         method: 'POST',
         url: `/orders/${step.order_id}/${step.kind}`,
-        body: { action_id: step.id, ...step.payload },
+        body: {
+          action_id: step.id,
+          ...step.payload,
+          ...(step.kind === 'complete' && { site_address: step.basis.site_address }),
+        },
         expect: actionReplySchema.refine(({ action_id }) => action_id === step.id),
         timeout: STEP_TIMEOUT,
         signal,
@@ -82,17 +78,8 @@ export class Courier {
     try {
       const file = await this.photos.open(photoFileName(photo.id));
       if (!file) return this.stop(photo, null, 'The photo is no longer on this phone');
-      const body = new FormData();
-      body.append('id', photo.id);
-      body.append('taken_at', photo.payload.taken_at);
-      body.append('file', file.part as Blob);
       await this.connection.call({
-        method: 'POST',
-        url: `/orders/${photo.order_id}/photos`,
-        body,
-        expect: photoSchema.refine(({ id, uploaded }) => id === photo.id && uploaded),
-        // Buffers swallow a whole photo, so progress can't tell a stall from a slow link.
-        timeout: UPLOAD_GRACE + (file.bytes / SLOWEST_UPLOAD_BYTES_PER_SECOND) * SECOND,
+        ...photoUploadCall(photo.order_id, photo.payload, file),
         signal,
       });
     } catch (error) {

@@ -1,9 +1,7 @@
 import {
   isoTime,
-  MINUTE,
   orderDetailSchema,
   orderSchema,
-  photoSchema,
   type NewOrder,
   type Order,
   type OrderChanges,
@@ -12,6 +10,7 @@ import {
   type Page,
   type Photo,
 } from '@dispatch/domain';
+import { photoUploadCall } from '@dispatch/sync';
 import { currentConnection } from '../../services/account';
 import { api, outcomeOf } from '../../services/api';
 import { camera } from '../../services/camera';
@@ -21,23 +20,11 @@ import { useLive, useLiveList, type Live, type LiveList } from '../office/use-li
 
 export type OrderFilter = Omit<OrderQuery, 'cursor' | 'limit'>;
 
-const UPLOAD_TIMEOUT = 2 * MINUTE;
-
 function uploadPhoto(orderId: string, pickedUri: string): Promise<Photo> {
-  return camera.withJpeg(pickedUri, ({ part }) => {
+  return camera.withJpeg(pickedUri, (jpeg) => {
     const connection = currentConnection();
-    const body = new FormData();
-    body.append('id', device.newId());
-    body.append('taken_at', isoTime(connection.now()));
-    body.append('file', part as Blob);
-    const url = `${recordUrl('orders', orderId)}/photos`;
-    return connection.call({
-      method: 'POST',
-      url,
-      body,
-      expect: photoSchema,
-      timeout: UPLOAD_TIMEOUT,
-    });
+    const photo = { id: device.newId(), taken_at: isoTime(connection.now()) };
+    return connection.call(photoUploadCall(orderId, photo, jpeg));
   });
 }
 

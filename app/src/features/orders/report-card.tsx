@@ -79,6 +79,7 @@ export function ReportCard({ report, photos, renewLinks }: Props): ReactElement 
         <Banner tone="warning" title="Problem" message={report.problem} />
       )}
       {doubts.length > 0 && <Banner tone="warning" message={doubts.join('\n')} />}
+      <Fact label="Driver was at">{refusal && report.site_address}</Fact>
       <Fact label="Placed">{report.placed_number}</Fact>
       <Fact label="Collected">{report.collected_number}</Fact>
       <Fact label="Weight note">{report.weight_note}</Fact>

@@ -8,30 +8,27 @@ import {
   sessionSchema,
   setupRequestSchema,
 } from '@dispatch/domain';
-import type { FastifyRequest } from 'fastify';
 import { noContent, route, type Routes } from '../../http/api';
-import { throttle } from '../../http/throttle';
+import type { Allowance } from '../../services/rate-limits';
 import { signInWithPassword } from './accounts';
 import { mailMagicLink, redeemMagicLink } from './magic-links';
 import { closeSession, identityOf, refreshSession } from './sessions';
 import { setUpCompany } from './setup';
 
-type ForAddress = FastifyRequest<{ Body: { email: string } }>;
-
 const signedIn = { 200: sessionSchema };
 
-export const accountRoutes: Routes = async (api, { services }) => {
-  // Addresses are counted whether or not they have an account, so a refusal gives nothing away.
-  const wrongPasswords = throttle<ForAddress>(api, [
-    { max: 10, key: ({ body, ip }) => `${body.email} ${ip}` },
-    { max: 50, key: ({ body }) => body.email },
-    { max: 300 },
-  ]);
-  const magicLinks = throttle<ForAddress>(api, [
-    { max: 5, key: ({ body }) => body.email },
-    { max: 100 },
-  ]);
+// Addresses are counted whether or not they have an account, so a refusal gives nothing away.
+const wrongPasswords = (email: string, ip: string): Allowance[] => [
+  { max: 10, key: `password for ${email} from ${ip}` },
+  { max: 50, key: `password for ${email}` },
+  { max: 300, key: `password from ${ip}` },
+];
+const magicLinks = (email: string, ip: string): Allowance[] => [
+  { max: 5, key: `link for ${email}` },
+  { max: 100, key: `link from ${ip}` },
+];
 
+export const accountRoutes: Routes = async (api, { services }) => {
   api.post(
     '/auth/setup',
     route('public', 'Found a company with a setup link', {
@@ -44,10 +41,11 @@ export const accountRoutes: Routes = async (api, { services }) => {
   api.post(
     '/auth/login',
     route('public', 'Sign in with a password', { body: loginRequestSchema, response: signedIn }),
-    async (request, reply) => {
-      await wrongPasswords.count(request, reply);
-      const session = await signInWithPassword(services, request.body);
-      await wrongPasswords.forgive(request);
+    async ({ body, ip }) => {
+      const allowances = wrongPasswords(body.email, ip);
+      await services.rateLimits.spend(allowances);
+      const session = await signInWithPassword(services, body);
+      await services.rateLimits.refund(allowances);
       return session;
     },
   );
@@ -58,12 +56,10 @@ export const accountRoutes: Routes = async (api, { services }) => {
       body: magicLinkRequestSchema,
       response: { 200: magicLinkReplySchema },
     }),
-    async (request, reply) => {
-      await magicLinks.count(request, reply);
+    async ({ body: { email }, ip }) => {
+      await services.rateLimits.spend(magicLinks(email, ip));
       // The reply does not wait, or its timing would tell which addresses have an account.
-      services.background.start('Mailing a sign-in link', () =>
-        mailMagicLink(services, request.body.email),
-      );
+      services.background.start('Mailing a sign-in link', () => mailMagicLink(services, email));
       return { mail_enabled: services.mailer.delivers };
     },
   );

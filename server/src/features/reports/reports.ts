@@ -30,6 +30,7 @@ export async function draftReport(
     at,
     received_at: isoTime(now),
     time_adjusted: adjusted,
+    site_address: request.site_address ?? null,
     placed_number: request.placed_number ?? null,
     collected_number: request.collected_number ?? null,
     weight_note: request.weight_note ?? null,

@@ -35,6 +35,7 @@ export async function invite(
   scope: Scope,
   person: NewUser,
 ): Promise<{ user: User; invitation: SentInvitation }> {
+  await scope.rateLimits.spend([{ max: 200, key: `invitations of ${scope.company.id}` }]);
   const { token, token_hash } = newSecretToken();
   const { user, stored } = await inWrite(scope, async (write) => {
     const user = await addInvitedUser(write, person);

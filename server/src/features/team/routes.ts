@@ -14,7 +14,6 @@ import {
 } from '@dispatch/domain';
 import { z } from 'zod';
 import { byId, route, type Routes } from '../../http/api';
-import { throttle } from '../../http/throttle';
 import { wholeList } from '../../services/paging';
 import { inWrite } from '../../services/scope';
 import { acceptInvitation, requireOpenInvitation } from './accepting';
@@ -22,8 +21,6 @@ import { invite, listInvitations, resendInvitation } from './invitations';
 import { listUsers, readUser, updateUser } from './users';
 
 export const teamRoutes: Routes = async (api, { services }) => {
-  const invitationMails = throttle(api, [{ max: 200, key: ({ scope }) => scope.company.id }]);
-
   api.get(
     '/users',
     route('office', 'List the team, invited people included', {
@@ -39,9 +36,8 @@ export const teamRoutes: Routes = async (api, { services }) => {
       body: newUserSchema,
       response: { 201: userSchema.extend({ invitation: sentInvitationSchema }) },
     }),
-    async (request, reply) => {
-      await invitationMails.count(request, reply);
-      const { user, invitation } = await invite(request.scope, request.body);
+    async ({ scope, body }) => {
+      const { user, invitation } = await invite(scope, body);
       return { ...user, invitation };
     },
   );
@@ -77,10 +73,7 @@ export const teamRoutes: Routes = async (api, { services }) => {
       body: newInvitationSchema,
       response: { 201: sentInvitationSchema },
     }),
-    async (request, reply) => {
-      await invitationMails.count(request, reply);
-      return (await invite(request.scope, request.body)).invitation;
-    },
+    async ({ scope, body }) => (await invite(scope, body)).invitation,
   );
 
   api.patch(
@@ -89,10 +82,7 @@ export const teamRoutes: Routes = async (api, { services }) => {
       params: byId,
       response: { 200: sentInvitationSchema },
     }),
-    async (request, reply) => {
-      await invitationMails.count(request, reply);
-      return resendInvitation(request.scope, request.params.id);
-    },
+    ({ scope, params }) => resendInvitation(scope, params.id),
   );
 
   api.post(
