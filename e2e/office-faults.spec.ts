@@ -1,5 +1,5 @@
 import { HOUR, messages } from '@dispatch/domain';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { newCompany, uniqueJpeg } from '../server/test/support/company';
 import { button, choose, dialog, field, fill, openTab, shown, tapDay } from './support/controls';
 import { expect, phone, signIn, tablet, test } from './support/fixtures';
@@ -20,16 +20,52 @@ test('a write that fails says so and keeps the form', async ({ office, company, 
   expect((await company.admin.get('/orders')).items).toMatchObject([{ material: 'Rubble' }]);
 });
 
+/** Cuts it off outside the browser's network stack, which would quietly resend a dropped request. */
+const loseNextReply = (page: Page, path: string) =>
+  page.context().route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('an order whose reply is lost is created once, with what was typed since', async ({
+  office,
+  company,
+}) => {
+  await company.addSite();
+  await button(office, 'New order').click();
+  await choose(office, 'Customer', 'Example Builders');
+  await loseNextReply(office, '/orders');
+  await button(office, 'Save draft').click();
+  await expect(shown(office, messages.noAnswer)).toBeVisible();
+  expect((await company.admin.get('/orders')).items).toHaveLength(1);
+
+  await describeDelivery(office, company.type.name);
+  await button(office, 'Schedule').click();
+  await expect(orderRow(office, 1)).toContainText('Scheduled');
+  expect((await company.admin.get('/orders')).items).toMatchObject([
+    { number: 1, type: 'delivery' },
+  ]);
+});
+
+test("saving again after a lost reply does not overwrite a colleague's change", async ({
+  office,
+  company,
+}) => {
+  await button(office, 'New order').click();
+  await field(office, 'Material').fill('Rubble');
+  await loseNextReply(office, '/orders');
+  await button(office, 'Save draft').click();
+  await expect(shown(office, messages.noAnswer)).toBeVisible();
+  const [{ id, version }] = (await company.admin.get('/orders')).items;
+  await company.admin.patch(`/orders/${id}`, { version, material: 'Timber' });
+
+  await button(office, 'Save draft').click();
+  await expect(shown(office, messages.staleOrder)).toBeVisible();
+  expect((await company.admin.get('/orders')).items).toMatchObject([{ material: 'Timber' }]);
+});
+
 test('a customer and a site whose replies are lost are each created once', async ({
   office,
   company,
 }) => {
-  // Cut off outside the browser's network stack, which would quietly resend a dropped request.
-  for (const path of ['/customers', '/sites']) {
-    await office
-      .context()
-      .route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  }
+  for (const path of ['/customers', '/sites']) await loseNextReply(office, path);
   await openTab(office, 'Customers');
   await button(office, 'New customer').click();
   await fill(office, { Name: 'Example Builders', 'Site address': '1 Sample Street' });

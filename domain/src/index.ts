@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './changed-fields';
 export * from './completion-rules';
 export * from './labels';
 export * from './limits';

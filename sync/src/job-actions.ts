@@ -1,4 +1,4 @@
-import { isoTime, limits, messages, type FieldErrors, type Job } from '@dispatch/domain';
+import { isEmpty, isoTime, limits, messages, type FieldErrors, type Job } from '@dispatch/domain';
 import type { Device } from './device';
 import type { DriverRecords } from './driver-records';
 import { enqueueAttempt, enqueueCompletion, enqueueStart, type Tap } from './outbox/enqueue';
@@ -124,9 +124,9 @@ export class JobActions {
     let errors: FieldErrors = {};
     await this.changeForm(orderId, (form, job, outbox) => {
       errors = check(job, Object.assign(form, entries));
-      if (Object.keys(errors).length === 0) enqueue(outbox, this.tap(job), form);
+      if (isEmpty(errors)) enqueue(outbox, this.tap(job), form);
     });
-    if (Object.keys(errors).length > 0) return errors;
+    if (!isEmpty(errors)) return errors;
     this.send();
     return null;
   }

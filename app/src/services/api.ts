@@ -6,7 +6,7 @@ import { failureOf, type Failure } from './failure';
 const AN_HOUR_IN_SECONDS = 3600;
 
 /** Rejects like any call without an answer if the user has just signed out. */
-export async function send<Reply>(call: Call<Reply>): Promise<Reply> {
+async function send<Reply>(call: Call<Reply>): Promise<Reply> {
   return currentConnection().call(call);
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { blankable, containerNumber, decimal, id, line, searchText } from './fields';
+import { blankable, containerNumber, decimal, id, line, ownId, searchText } from './fields';
 import { pageQuerySchema } from './lists';
 import { orderTypeSchema } from './orders';
 import { photoSchema } from './photos';
@@ -13,6 +13,7 @@ export const containerTypeSchema = z.object({
 export type ContainerType = z.infer<typeof containerTypeSchema>;
 
 export const newContainerTypeSchema = z.object({
+  id: ownId,
   name: line('Enter a name'),
   volume_m3: decimal('Enter a volume such as 7.5').pipe(
     z
@@ -24,7 +25,7 @@ export const newContainerTypeSchema = z.object({
 });
 export type NewContainerType = z.infer<typeof newContainerTypeSchema>;
 
-export const containerTypeChangesSchema = newContainerTypeSchema.partial();
+export const containerTypeChangesSchema = newContainerTypeSchema.omit({ id: true }).partial();
 export type ContainerTypeChanges = z.infer<typeof containerTypeChangesSchema>;
 
 export const containerStateSchema = z.enum([
@@ -70,6 +71,7 @@ export const timelineEntrySchema = z.object({
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
 export const newContainerSchema = z.object({
+  id: ownId,
   number: containerNumber,
   type_id: id,
   state: containerStateSchema.optional(),
@@ -77,7 +79,7 @@ export const newContainerSchema = z.object({
 });
 export type NewContainer = z.infer<typeof newContainerSchema>;
 
-export const containerChangesSchema = newContainerSchema.partial();
+export const containerChangesSchema = newContainerSchema.omit({ id: true }).partial();
 export type ContainerChanges = z.infer<typeof containerChangesSchema>;
 
 export const containerQuerySchema = pageQuerySchema.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { blankable, email, id, line, optionalNote, phone, searchText } from './fields';
+import { blankable, email, id, line, optionalNote, ownId, phone, searchText } from './fields';
 import { pageQuerySchema } from './lists';
 
 export const siteSchema = z.object({
@@ -30,13 +30,17 @@ export const customerDetailSchema = customerSchema.extend({
 export type CustomerDetail = z.infer<typeof customerDetailSchema>;
 
 export const newCustomerSchema = z.object({
+  id: ownId,
   name: line("Enter the customer's name"),
   phone,
   email: blankable(email),
 });
 export type NewCustomer = z.infer<typeof newCustomerSchema>;
 
-export const customerChangesSchema = newCustomerSchema.extend({ archived: z.boolean() }).partial();
+export const customerChangesSchema = newCustomerSchema
+  .omit({ id: true })
+  .extend({ archived: z.boolean() })
+  .partial();
 export type CustomerChanges = z.infer<typeof customerChangesSchema>;
 
 export const customerQuerySchema = pageQuerySchema.extend({
@@ -46,6 +50,7 @@ export const customerQuerySchema = pageQuerySchema.extend({
 export type CustomerQuery = z.infer<typeof customerQuerySchema>;
 
 export const newSiteSchema = z.object({
+  id: ownId,
   customer_id: id,
   address: line('Enter the address', limits.addressLength),
   lat: z.number().min(-90).max(90).nullish(),
@@ -54,7 +59,7 @@ export const newSiteSchema = z.object({
 });
 export type NewSite = z.infer<typeof newSiteSchema>;
 
-export const siteChangesSchema = newSiteSchema.omit({ customer_id: true }).partial();
+export const siteChangesSchema = newSiteSchema.omit({ id: true, customer_id: true }).partial();
 export type SiteChanges = z.infer<typeof siteChangesSchema>;
 
 export const siteQuerySchema = pageQuerySchema.extend({ customer_id: id.optional() });

@@ -31,6 +31,9 @@ export function blankable<Output>(field: Typed<Output>): Blankable<Output> {
 
 export const id = z.guid('Choose one from the list').toLowerCase();
 
+/** An id that the client makes for a new record, so that sending it again adds no second one. */
+export const ownId = z.guid('Send a UUID').toLowerCase().optional();
+
 export const optionalLine = blankable(line('Enter some text'));
 
 export const optionalNote = blankable(paragraph('Enter some text'));

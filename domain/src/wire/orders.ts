@@ -8,6 +8,7 @@ import {
   id,
   optionalLine,
   optionalNote,
+  ownId,
   searchText,
   timeOfDay,
 } from './fields';
@@ -92,6 +93,7 @@ const assignment = { driver_id: blankable(id), sequence: counter.nullish() };
 
 export const newOrderSchema = orderFieldsSchema.extend({
   ...assignment,
+  id: ownId,
   status: z.enum(['draft', 'scheduled']).default('draft'),
 });
 export type NewOrder = z.infer<typeof newOrderSchema>;

@@ -1,5 +1,7 @@
+import { changedFields, isEmpty } from '@dispatch/domain';
+import { randomUUID } from 'node:crypto';
 import type { Row } from '../db/schema';
-import { notFound } from './refusal';
+import { invalid, notFound } from './refusal';
 import type { Scope, Write } from './scope';
 
 const RECORD_NAMES = {
@@ -40,19 +42,24 @@ export async function requireRecord<Table extends CompanyTable>(
   return row;
 }
 
-/** The fields of `wanted` that were given and differ from the record. */
-export function changedFields<Fields extends object>(
-  record: Fields,
-  wanted: NoInfer<Partial<Fields>>,
-): Partial<Fields> {
-  const entries = Object.entries(wanted).filter(
-    ([field, value]) => value !== undefined && value !== record[field as keyof Fields],
-  );
-  return Object.fromEntries(entries) as Partial<Fields>;
-}
-
-export function isEmpty(fields: object): boolean {
-  return Object.keys(fields).length === 0;
+/**
+ * Adds a record and returns its id. If the client made the id and the record is there already, only
+ * the first reply was lost, and nothing changes.
+ */
+export async function addOnce(
+  { db, company }: Write,
+  table: CompanyTable,
+  id: string = randomUUID(),
+  add: (id: string) => Promise<unknown>,
+): Promise<string> {
+  const earlier = await db
+    .selectFrom(table)
+    .select('company_id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!earlier) await add(id);
+  else if (earlier.company_id !== company.id) throw invalid({ id: 'This id is already in use' });
+  return id;
 }
 
 /** Whether the query finds any row. */
@@ -69,7 +76,7 @@ export async function updateRecord<Table extends CompanyTable>(
   record: Row<Table> & { id: string },
   wanted: Partial<Row<Table>>,
 ): Promise<Row<Table>> {
-  const changes: object = changedFields<Row<Table>>(record, wanted);
+  const changes: object = changedFields(record, wanted);
   if (!isEmpty(changes)) {
     await db.updateTable<CompanyTable>(table).set(changes).where('id', '=', record.id).execute();
   }

@@ -14,6 +14,7 @@ import { toast } from '../../components/toasts';
 import { EditableLine } from '../office/editable-line';
 import { LoadedItems } from '../office/loaded';
 import { useDialogs } from '../office/use-dialogs';
+import { useSaveOnce } from '../office/use-save-once';
 import {
   useContainerTypes,
   useDeleteContainerTypeMutation,
@@ -51,10 +52,10 @@ function TypeDialog(props: { type?: ContainerType; onClose: () => void }): React
     name: type?.name ?? '',
     volume_m3: String(type?.volume_m3 ?? ''),
   });
-  const [saveType] = useSaveContainerTypeMutation();
+  const saveType = useSaveOnce(type?.id, useSaveContainerTypeMutation()[0]);
 
   async function save(body: NewContainerType): Promise<void> {
-    await saveType({ id: type?.id, body }).unwrap();
+    await saveType(body);
     toast.done('Container type saved');
   }
 

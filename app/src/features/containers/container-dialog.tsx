@@ -1,4 +1,10 @@
-import { containerStateLabels, fields, newContainerSchema, type Container } from '@dispatch/domain';
+import {
+  changedFields,
+  containerStateLabels,
+  fields,
+  newContainerSchema,
+  type Container,
+} from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -8,9 +14,9 @@ import { FormDialog } from '../../components/form-dialog';
 import { inputKinds } from '../../components/input-kinds';
 import { FormText } from '../../components/text-field';
 import { toast } from '../../components/toasts';
-import { changedFields } from '../../utils/changed-fields';
 import { ContainerTypeField } from '../company/container-type-field';
 import { PlaceFields } from '../customers/place-fields';
+import { useSaveOnce } from '../office/use-save-once';
 import { useSaveContainerMutation } from './containers-api';
 
 const withCustomer = newContainerSchema.extend({ customer_id: fields.blankable(fields.id) });
@@ -31,12 +37,12 @@ export function ContainerDialog({ container, onClose }: Props): ReactElement {
     current_site_id: opened?.current_site_id ?? null,
   });
   const atCustomer = useWatch({ control: form.control, name: 'state' }) === 'at_customer';
-  const [saveContainer] = useSaveContainerMutation();
+  const saveContainer = useSaveOnce(opened?.id, useSaveContainerMutation()[0]);
 
   async function save({ customer_id, ...values }: z.output<typeof withCustomer>): Promise<void> {
     const current_site_id = atCustomer ? values.current_site_id : null;
     const body = changedFields(opened ?? {}, { ...values, current_site_id });
-    const { number } = await saveContainer({ id: opened?.id, body }).unwrap();
+    const { number } = await saveContainer(body);
     toast.done(`${number} saved`);
   }
 

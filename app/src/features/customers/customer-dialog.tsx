@@ -6,13 +6,8 @@ import { FormDialog } from '../../components/form-dialog';
 import { inputKinds } from '../../components/input-kinds';
 import { FormText } from '../../components/text-field';
 import { toast } from '../../components/toasts';
-import {
-  findCustomer,
-  findSite,
-  useSaveCustomerMutation,
-  useSaveSiteMutation,
-} from './customers-api';
-import { useSaveOnce } from './use-save-once';
+import { useSaveOnce } from '../office/use-save-once';
+import { useSaveCustomerMutation, useSaveSiteMutation } from './customers-api';
 
 const { address, access_notes } = newSiteSchema.shape;
 const withFirstSite = newCustomerSchema
@@ -38,8 +33,8 @@ export function CustomerDialog({ customer, suggestedName, onSaved, onClose }: Pr
     address: '',
     access_notes: '',
   });
-  const saveCustomer = useSaveOnce(customer?.id, useSaveCustomerMutation()[0], findCustomer);
-  const saveSite = useSaveOnce(undefined, useSaveSiteMutation()[0], findSite);
+  const saveCustomer = useSaveOnce(customer?.id, useSaveCustomerMutation()[0]);
+  const saveSite = useSaveOnce(undefined, useSaveSiteMutation()[0]);
 
   async function save(values: z.output<typeof withFirstSite>): Promise<void> {
     const { address, access_notes, ...details } = values;

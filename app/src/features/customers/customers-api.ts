@@ -1,36 +1,30 @@
 import {
   customerDetailSchema,
   customerSchema,
-  limits,
-  pageOf,
   type Customer,
   type CustomerChanges,
   type CustomerDetail,
   type CustomerQuery,
-  type NewCustomer,
   type NewSite,
   type Page,
   type Site,
   type SiteChanges,
 } from '@dispatch/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { api, send } from '../../services/api';
+import { api } from '../../services/api';
 import { deleteCall, paged, recordUrl, saveCall, type Cursor, type Saving } from '../office/calls';
 import { useLive, useLiveList, type Live, type LiveList } from '../office/use-live';
 
 type CustomerFilter = Partial<Pick<CustomerQuery, 'q' | 'archived'>>;
-
-const detailCall = (id: string) => ({
-  url: recordUrl('customers', id),
-  expect: customerDetailSchema,
-});
 
 const customersApi = api.injectEndpoints({
   endpoints: (build) => ({
     customers: build.infiniteQuery<Page<Customer>, CustomerFilter, Cursor>(
       paged(customerSchema, (params) => ({ url: '/customers', params })),
     ),
-    customer: build.query<CustomerDetail, string>({ query: detailCall }),
+    customer: build.query<CustomerDetail, string>({
+      query: (id) => ({ url: recordUrl('customers', id), expect: customerDetailSchema }),
+    }),
     saveCustomer: build.mutation<Customer, Saving<CustomerChanges>>({
       query: saveCall('customers'),
     }),
@@ -55,20 +49,4 @@ export function useCustomer(id: string | null | undefined): Live<CustomerDetail>
   const query = customersApi.useCustomerQuery(id || skipToken);
   // While another customer loads, the last one's name and sites must not stand in.
   return useLive({ ...query, data: query.currentData });
-}
-
-export async function findCustomer(sent: NewCustomer): Promise<Customer | undefined> {
-  const { items } = await send({
-    url: '/customers',
-    params: { q: sent.name, limit: limits.maxPageSize },
-    expect: pageOf(customerSchema),
-  });
-  return items.find(
-    ({ name, phone, email }) => name === sent.name && phone === sent.phone && email === sent.email,
-  );
-}
-
-export async function findSite(sent: NewSite): Promise<Site | undefined> {
-  const { sites } = await send(detailCall(sent.customer_id));
-  return sites.find(({ address }) => address === sent.address);
 }

@@ -5,8 +5,8 @@ import { FormDialog } from '../../components/form-dialog';
 import { inputKinds } from '../../components/input-kinds';
 import { FormText } from '../../components/text-field';
 import { toast } from '../../components/toasts';
-import { findSite, useSaveSiteMutation } from './customers-api';
-import { useSaveOnce } from './use-save-once';
+import { useSaveOnce } from '../office/use-save-once';
+import { useSaveSiteMutation } from './customers-api';
 
 interface Props {
   customerId: string;
@@ -21,7 +21,7 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
     address: site?.address ?? '',
     access_notes: site?.access_notes ?? '',
   });
-  const saveSite = useSaveOnce(site?.id, useSaveSiteMutation()[0], findSite);
+  const saveSite = useSaveOnce(site?.id, useSaveSiteMutation()[0]);
 
   async function save(values: NewSite): Promise<void> {
     const saved = await saveSite(values);

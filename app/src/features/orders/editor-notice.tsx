@@ -1,8 +1,7 @@
-import { messages, orderStatusLabels, type Order } from '@dispatch/domain';
+import { changedFields, messages, orderStatusLabels, type Order } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { Banner } from '../../components/banner';
-import { changedFields } from '../../utils/changed-fields';
 import { orderFacts } from './order-words';
 import type { Notice } from './use-order-form';
 
@@ -30,13 +29,6 @@ export function EditorNotice({ notice, errors }: Props): ReactElement | null {
           tone="warning"
           title={`Not scheduled. Order #${notice.order.number} is kept as a draft.`}
           message={complaint ?? 'It can be scheduled now.'}
-        />
-      );
-    case 'perhaps created':
-      return (
-        <Banner
-          tone="warning"
-          message="The order may have arrived all the same. If it shows twice in Orders, cancel one."
         />
       );
     case undefined:

@@ -22,7 +22,7 @@ export function orderFacts(order: Order): Record<string, string | null | undefin
     Date: order.date && formatDay(order.date),
     'Time window': formatWindow(order),
     Driver: order.driver_name,
-    Stop: order.sequence?.toString(),
+    Stop: order.sequence?.toString() ?? null,
     Notes: order.notes,
     'Price note': order.price_note,
     'Cancelled because': order.cancel_reason,

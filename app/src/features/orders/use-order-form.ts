@@ -1,4 +1,6 @@
 import {
+  changedFields,
+  isEmpty,
   orderFieldsSchema,
   pastDateErrors,
   scheduleErrors,
@@ -10,19 +12,19 @@ import { Refusal } from '@dispatch/sync';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useCheckedForm, type CheckedForm } from '../../components/form';
+import { device } from '../../services/device';
 import { failureOf } from '../../services/failure';
-import { changedFields } from '../../utils/changed-fields';
 import { useCompanyTime } from '../office/use-company-time';
 import { useSaveOrderMutation } from './orders-api';
+
+const VERSION_AS_CREATED = 1;
 
 type Typed = z.input<typeof orderFieldsSchema>;
 
 export type Intent = 'save' | 'schedule';
 
 export type Notice =
-  | { kind: 'kept as draft'; order: Order }
-  | { kind: 'stale'; order: Order; before: Order }
-  | { kind: 'perhaps created' };
+  { kind: 'kept as draft'; order: Order } | { kind: 'stale'; order: Order; before: Order };
 
 interface OrderForm {
   form: CheckedForm<Typed, OrderFields>;
@@ -52,6 +54,7 @@ export function useOrderForm(
   onDone: (order: Order) => void,
 ): OrderForm {
   const [saved, setSaved] = useState(start.order);
+  const [id] = useState(() => start.order?.id ?? device.newId());
   const [notice, setNotice] = useState<Notice>();
   const form = useCheckedForm(
     orderFieldsSchema,
@@ -70,18 +73,28 @@ export function useOrderForm(
   }
 
   /** Resolves with nothing if the order had changed meanwhile. */
-  async function write(values: OrderFields, status?: 'scheduled'): Promise<Order | undefined> {
-    const body = saved
-      ? { ...changedFields(saved, values), status, version: saved.version }
-      : { ...values, status: status ?? ('draft' as const) };
+  async function change(
+    order: Order,
+    values: OrderFields,
+    status?: 'scheduled',
+  ): Promise<Order | undefined> {
+    const body = { ...changedFields(order, values), status, version: order.version };
     try {
-      return await saveOrder({ id: saved?.id, body }).unwrap();
+      return await saveOrder({ id, body }).unwrap();
     } catch (error) {
-      const { code, order } = failureOf(error);
-      if (!saved && !code) setNotice({ kind: 'perhaps created' });
-      if (!saved || code !== 'stale' || !order) throw error;
-      reload(saved, order);
+      const { code, order: current } = failureOf(error);
+      if (code !== 'stale' || !current) throw error;
+      reload(order, current);
     }
+  }
+
+  async function write(values: OrderFields, status?: 'scheduled'): Promise<Order | undefined> {
+    if (saved) return change(saved, values, status);
+    const order = await saveOrder({ body: { ...values, id, status: status ?? 'draft' } }).unwrap();
+    // After a lost reply this is what an earlier try created, and the form may have moved on since.
+    const isAsWanted =
+      isEmpty(changedFields(order, values)) && !(status && order.status === 'draft');
+    return isAsWanted ? order : change({ ...order, version: VERSION_AS_CREATED }, values, status);
   }
 
   async function schedule(values: OrderFields): Promise<Order | undefined> {
@@ -89,7 +102,7 @@ export function useOrderForm(
       ...pastDateErrors(values.date ?? null, today),
       ...scheduleErrors(values as Schedule),
     };
-    if (Object.keys(fields).length === 0) return write(values, 'scheduled');
+    if (isEmpty(fields)) return write(values, 'scheduled');
     // What was typed is worth a draft, but an empty form is not worth an order number.
     const draft = Object.values(values).some(Boolean) && (await write(values));
     if (draft) {

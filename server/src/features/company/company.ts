@@ -1,5 +1,4 @@
-import type { Company, CompanyChanges } from '@dispatch/domain';
-import { isEmpty } from '../../services/records';
+import { isEmpty, type Company, type CompanyChanges } from '@dispatch/domain';
 import type { Write } from '../../services/scope';
 
 export async function updateCompany(

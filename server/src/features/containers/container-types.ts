@@ -1,7 +1,7 @@
 import type { ContainerType, ContainerTypeChanges, NewContainerType } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/schema';
-import { exists, requireRecord, updateRecord } from '../../services/records';
+import { addOnce, exists, requireRecord, updateRecord } from '../../services/records';
 import { Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 
@@ -30,12 +30,17 @@ export function listContainerTypes({ db, company }: Scope): Promise<ContainerTyp
 }
 
 export async function addContainerType(
-  { db, company }: Write,
-  fields: NewContainerType,
+  write: Write,
+  wanted: NewContainerType,
 ): Promise<ContainerType> {
-  const type = { ...fields, id: randomUUID(), company_id: company.id };
-  await db.insertInto('container_types').values(type).execute();
-  return type;
+  const { db, company } = write;
+  const id = await addOnce(write, 'container_types', wanted.id, (id) =>
+    db
+      .insertInto('container_types')
+      .values({ ...wanted, id, company_id: company.id })
+      .execute(),
+  );
+  return requireRecord(write, 'container_types', id);
 }
 
 export async function updateContainerType(

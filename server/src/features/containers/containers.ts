@@ -1,4 +1,5 @@
 import {
+  isEmpty,
   isoTime,
   messages,
   numberKey,
@@ -9,7 +10,7 @@ import {
 } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Row } from '../../db/schema';
-import { findRecord, isEmpty, requireRecord, updateRecord } from '../../services/records';
+import { addOnce, findRecord, requireRecord, updateRecord } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { indexRecord, unindexRecord } from '../../services/search-index';
@@ -34,10 +35,11 @@ export function findByNumber(
 export async function insertContainer(
   write: Write,
   fields: ContainerFields,
+  id: string = randomUUID(),
 ): Promise<Row<'containers'>> {
   const container = {
     ...fields,
-    id: randomUUID(),
+    id,
     company_id: write.company.id,
     search_key: numberKey(fields.number),
     moved_at: null,
@@ -50,8 +52,11 @@ export async function insertContainer(
 
 export async function addContainer(write: Write, wanted: NewContainer): Promise<ContainerDetail> {
   const fields = settle({ ...wanted, state: 'in_yard', current_site_id: null }, wanted);
-  await check(write, fields);
-  return readContainer(write, (await insertContainer(write, fields)).id);
+  const id = await addOnce(write, 'containers', wanted.id, async (id) => {
+    await check(write, fields, id);
+    await insertContainer(write, fields, id);
+  });
+  return readContainer(write, id);
 }
 
 export async function updateContainer(
@@ -89,7 +94,7 @@ function settle(before: ContainerFields, wanted: ContainerChanges): ContainerFie
   return { number, type_id, state, current_site_id: site };
 }
 
-async function check(write: Write, fields: ContainerFields, ownId?: string): Promise<void> {
+async function check(write: Write, fields: ContainerFields, ownId: string): Promise<void> {
   const { number, type_id, state, current_site_id } = fields;
   const errors: FieldErrors = {};
   const holder = await findByNumber(write, number);

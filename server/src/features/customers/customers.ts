@@ -8,11 +8,10 @@ import {
   type NewCustomer,
   type Page,
 } from '@dispatch/domain';
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { flag, type Row } from '../../db/schema';
 import { readCursor, textKey, toPage } from '../../services/paging';
-import { exists, requireRecord, updateRecord } from '../../services/records';
+import { addOnce, exists, requireRecord, updateRecord } from '../../services/records';
 import { Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { indexRecord, matchesSearch, unindexRecord } from '../../services/search-index';
@@ -66,13 +65,14 @@ export async function readCustomer(scope: Scope, id: string): Promise<CustomerDe
 
 export async function addCustomer(write: Write, fields: NewCustomer): Promise<Customer> {
   const search_key = nameKey(fields.name);
-  const row = await write.db
-    .insertInto('customers')
-    .values({ ...fields, id: randomUUID(), company_id: write.company.id, search_key, archived: 0 })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await indexRecord(write, 'customers', row.id, search_key);
-  return toCustomer(row);
+  const id = await addOnce(write, 'customers', fields.id, async (id) => {
+    await write.db
+      .insertInto('customers')
+      .values({ ...fields, id, company_id: write.company.id, search_key, archived: 0 })
+      .execute();
+    await indexRecord(write, 'customers', id, search_key);
+  });
+  return toCustomer(await requireRecord(write, 'customers', id));
 }
 
 export async function updateCustomer(

@@ -1,8 +1,7 @@
 import type { NewSite, Page, Site, SiteChanges, SiteQuery } from '@dispatch/domain';
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { readCursor, textKey, toPage } from '../../services/paging';
-import { exists, findRecord, requireRecord, updateRecord } from '../../services/records';
+import { addOnce, exists, findRecord, requireRecord, updateRecord } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { tellDriversOfEdit } from '../orders/job-messages';
@@ -22,11 +21,13 @@ export async function addSite(write: Write, fields: NewSite): Promise<Site> {
   if (!(await findRecord(write, 'customers', fields.customer_id))) {
     throw invalid({ customer_id: 'Choose a customer from the list' });
   }
-  return write.db
-    .insertInto('sites')
-    .values({ ...fields, id: randomUUID(), company_id: write.company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const id = await addOnce(write, 'sites', fields.id, (id) =>
+    write.db
+      .insertInto('sites')
+      .values({ ...fields, id, company_id: write.company.id })
+      .execute(),
+  );
+  return requireRecord(write, 'sites', id);
 }
 
 export async function updateSite(write: Write, id: string, changes: SiteChanges): Promise<Site> {

@@ -1,5 +1,7 @@
 import {
+  changedFields,
   isClosed,
+  isEmpty,
   limits,
   messages,
   pastDateErrors,
@@ -8,7 +10,7 @@ import {
   type FieldErrors,
   type OrderChanges,
 } from '@dispatch/domain';
-import { changedFields, findRecord, isEmpty } from '../../services/records';
+import { findRecord } from '../../services/records';
 import { invalid } from '../../services/refusal';
 import { today, type Write } from '../../services/scope';
 import type { OrderRow } from './order-views';

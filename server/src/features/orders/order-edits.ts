@@ -1,6 +1,12 @@
-import { isClosed, isoTime, type NewOrder, type Order, type OrderChanges } from '@dispatch/domain';
-import { randomUUID } from 'node:crypto';
-import { isEmpty, requireRecord } from '../../services/records';
+import {
+  isClosed,
+  isEmpty,
+  isoTime,
+  type NewOrder,
+  type Order,
+  type OrderChanges,
+} from '@dispatch/domain';
+import { addOnce, requireRecord } from '../../services/records';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { planEdit } from './edit-plan';
 import { tellDrivers, unfinishedJobs } from './job-messages';
@@ -9,18 +15,26 @@ import { conflict, readOrder, type OrderRow } from './order-views';
 import { reviseOrder, type Revision } from './revisions';
 
 /** A new order is a blank draft and its first edit, so both follow one set of rules. */
-export async function addOrder(write: Write, { status, ...fields }: NewOrder): Promise<Order> {
-  const { db, company } = write;
+export async function addOrder(write: Write, { id, status, ...fields }: NewOrder): Promise<Order> {
+  const edit = status === 'scheduled' ? { ...fields, status } : fields;
+  const orderId = await addOnce(write, 'orders', id, async (id) => {
+    const blank = await insertBlankDraft(write, id);
+    await saveEdit(write, blank, await planEdit(write, blank, edit));
+  });
+  return readOrder(write, orderId);
+}
+
+async function insertBlankDraft({ db, company }: Write, id: string): Promise<OrderRow> {
   const { number } = await db
     .updateTable('companies')
     .set((eb) => ({ last_order_number: eb('last_order_number', '+', 1) }))
     .where('id', '=', company.id)
     .returning('last_order_number as number')
     .executeTakeFirstOrThrow();
-  const blank = await db
+  return db
     .insertInto('orders')
     .values({
-      id: randomUUID(),
+      id,
       company_id: company.id,
       number,
       list_key: listKey('draft', number),
@@ -30,9 +44,6 @@ export async function addOrder(write: Write, { status, ...fields }: NewOrder): P
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const edit = status === 'scheduled' ? { ...fields, status } : fields;
-  await saveEdit(write, blank, await planEdit(write, blank, edit));
-  return readOrder(write, blank.id);
 }
 
 export async function editOrder(

@@ -1,6 +1,7 @@
 import {
   completionErrors,
   containerMoves,
+  isEmpty,
   messages,
   workChangedSince,
   type AttemptRequest,
@@ -8,7 +9,6 @@ import {
   type StartRequest,
   type Work,
 } from '@dispatch/domain';
-import { isEmpty } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import { recordMove } from '../containers/moves';
 import type { OrderRow } from '../orders/order-views';

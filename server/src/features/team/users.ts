@@ -1,6 +1,12 @@
-import type { Role, User, UserChanges, UserStatus } from '@dispatch/domain';
+import {
+  changedFields,
+  type Role,
+  type User,
+  type UserChanges,
+  type UserStatus,
+} from '@dispatch/domain';
 import type { Row } from '../../db/schema';
-import { changedFields, exists, requireRecord, updateRecord } from '../../services/records';
+import { exists, requireRecord, updateRecord } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { requireFreeAddress } from '../accounts/accounts';
