@@ -1,5 +1,6 @@
 import { HOUR, messages } from '@dispatch/domain';
 import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { newCompany, uniqueJpeg } from '../server/test/support/company';
 import { button, choose, dialog, field, fill, openTab, shown, tapDay } from './support/controls';
 import { expect, phone, signIn, tablet, test } from './support/fixtures';
@@ -126,6 +127,30 @@ test('a photo added by the office still opens after its link has expired', async
   server.clock.advance(3 * HOUR);
   await button(office, 'Open photo 1').click();
   await expect.poll(() => widthOf(dialog(office).locator('img'))).toBe(64);
+});
+
+test('a photo zooms by a double tap and by a pinch', async ({ openDevice, company }) => {
+  await company.admin.upload((await company.addOrder()).id, randomUUID(), await uniqueJpeg());
+  const office = await openDevice({ ...tablet, hasTouch: true });
+  await signIn(office, company.admin.user.email);
+  await openOrder(office, 1);
+  await button(office, 'Open photo 1').click();
+  const scale = async () => (await dialog(office).locator('img').boundingBox())!.width / 1180;
+  await expect.poll(scale).toBe(1);
+
+  await office.mouse.dblclick(300, 300);
+  await expect.poll(scale).toBe(3);
+  await office.mouse.dblclick(300, 300);
+  await expect.poll(scale).toBe(1);
+
+  const devtools = await office.context().newCDPSession(office);
+  for (let spread = 50; spread <= 200; spread += 10) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: spread === 50 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: 590 + side * spread, y: 400 })),
+    });
+  }
+  await expect.poll(scale).toBeGreaterThan(2);
 });
 
 for (const [zone, now, day, inWords] of [

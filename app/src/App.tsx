@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppearanceProvider } from './components/appearance';
@@ -13,15 +12,13 @@ import { store } from './store/store';
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <AppearanceProvider>
-            {webApp?.isSecure === false ? <NeedsHttpsScreen /> : <Workplace />}
-          </AppearanceProvider>
-        </SafeAreaProvider>
-      </Provider>
-    </GestureHandlerRootView>
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <AppearanceProvider>
+          {webApp?.isSecure === false ? <NeedsHttpsScreen /> : <Workplace />}
+        </AppearanceProvider>
+      </SafeAreaProvider>
+    </Provider>
   );
 }
 

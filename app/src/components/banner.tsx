@@ -1,7 +1,6 @@
-import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { account } from '../services/account';
 import { Icon, type IconName } from './icon';
 import { radius, space, useAppTheme, type Tone } from './theme';
 
@@ -45,28 +44,7 @@ export function Banner({ tone, message, title, icon, children, style }: BannerPr
   );
 }
 
-const watchReach = (listener: () => void): (() => void) =>
-  account.connection.value?.reachable.onChange(listener) ?? (() => undefined);
-const isOffline = (): boolean => account.connection.value?.reachable.value === false;
-
-/** Whether the last request to the server went unanswered. */
-export function useIsOffline(): boolean {
-  return useSyncExternalStore(watchReach, isOffline);
-}
-
-interface OfflineBannerProps {
-  message: string;
-  /** The screen's own read failed, whatever became of other requests. */
-  outdated?: boolean;
-}
-
-export function OfflineBanner({ message, outdated }: OfflineBannerProps): ReactElement | null {
-  if (!useIsOffline() && !outdated) return null;
-  return <Banner tone="warning" icon="cloud-off-outline" message={message} style={styles.strip} />;
-}
-
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radius.control },
-  strip: { borderRadius: 0, paddingHorizontal: space.l, paddingVertical: space.s },
   words: { flex: 1, gap: space.xs },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, IconButton, Text } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
 import { radius, space, touch, useAppTheme } from './theme';
 
@@ -20,7 +20,10 @@ interface ActionButtonProps extends ButtonProps {
   large?: boolean;
 }
 
-/** Paper's own button cuts its label to one line, which large system text would clip. */
+/**
+ * Paper's own button cuts its label to one line, which large system text would clip, and in a
+ * browser its ripple competes with the work that the tap began.
+ */
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, icon, busy = false, look = 'outlined', large = false, style } = props;
   const { colors, tones } = useAppTheme();
@@ -32,13 +35,18 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   }[look];
   const borderColor = look === 'outlined' ? colors.outline : fill;
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
       aria-label={props['aria-label']}
       aria-busy={busy}
-      borderless
       onPress={() => void (busy || onPress())}
-      style={[styles.button, { backgroundColor: fill, borderColor }, large && styles.large, style]}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: fill, borderColor },
+        large && styles.large,
+        pressed && styles.pressed,
+        style,
+      ]}
     >
       <View style={styles.content}>
         {busy ? (
@@ -53,7 +61,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
@@ -96,6 +104,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  pressed: { opacity: 0.6 },
   large: { minHeight: touch.main },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s },
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Image, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconAction } from './buttons';
 import { darkTheme, space } from './theme';
+import { ZoomableImage } from './zoomable-image';
 
 interface Props {
   uris: string[];
@@ -41,12 +42,7 @@ export function PhotoViewer({ uris, start, onClose }: Props): ReactElement {
             />
             <IconAction icon="close" label="Close" onPress={onClose} />
           </View>
-          <Image
-            source={{ uri: uris[index] }}
-            accessibilityLabel={caption}
-            resizeMode="contain"
-            style={styles.photo}
-          />
+          <ZoomableImage key={index} uri={uris[index]} label={caption} />
         </SafeAreaView>
       </ThemeProvider>
     </Modal>
@@ -57,5 +53,4 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: darkTheme.colors.background },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s },
   caption: { flex: 1, paddingLeft: space.s },
-  photo: { flex: 1 },
 });

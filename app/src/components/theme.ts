@@ -11,6 +11,7 @@ export interface Theme extends MD3Theme {
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const radius = { control: 8, card: 12 } as const;
 export const touch = { least: 44, main: 56 } as const;
+export const thumbnail = { width: 92, height: 92 } as const;
 export const pageWidth = { form: 760, wide: 1240 } as const;
 
 const accent = { fill: '#05E6F2', text: '#04282B' };

@@ -4,7 +4,13 @@ import { createStore, type UseStore } from 'idb-keyval';
 export function durableStore(name: string): UseStore {
   const withStore = createStore(`container-dispatch-${name}`, name);
   return (mode, work) =>
-    withStore('readonly', ({ transaction: { db } }) =>
-      work(db.transaction(name, mode, { durability: 'strict' }).objectStore(name)),
-    );
+    withStore('readonly', (store) => {
+      if (mode === 'readonly') return work(store);
+      // Left to end by themselves, each transaction would wait for another turn of a busy page.
+      store.transaction.commit();
+      const durable = store.transaction.db.transaction(name, mode, { durability: 'strict' });
+      const written = work(durable.objectStore(name));
+      durable.commit();
+      return written;
+    });
 }

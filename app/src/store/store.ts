@@ -13,3 +13,5 @@ export const store = configureStore({
 // Nothing that one user loaded is left for the next.
 account.connection.onChange(() => store.dispatch(api.util.resetApiState()));
 account.record.onChange((record) => store.dispatch(accountChanged(record)));
+// The background task may have loaded the account before any screen needed the store.
+store.dispatch(accountChanged(account.record.value));

@@ -1,4 +1,5 @@
 import type { Order } from '@dispatch/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',
@@ -13,13 +14,15 @@ export function formatDay(day: string): string {
   return dayFormat.format(Date.parse(day)).replace(',', '');
 }
 
+// Building a formatter costs far more than using one.
+const instantFormat = weakMapMemoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone }),
+);
+
 /** "6 Jan 2027, 14:05" on the company's clock. */
 export function formatInstant(instant: string, timeZone: string): string {
-  return new Date(instant).toLocaleString('en-GB', {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    timeZone,
-  });
+  return instantFormat(timeZone).format(Date.parse(instant));
 }
 
 export function formatWindow(order: Pick<Order, 'window_start' | 'window_end'>): string | null {
@@ -32,4 +35,8 @@ export function formatWindow(order: Pick<Order, 'window_start' | 'window_end'>):
 /** The parts that are there, with a dot between them. */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function countOf(count: number, thing: 'job' | 'photo'): string {
+  return `${count} ${thing}${count === 1 ? '' : 's'}`;
 }

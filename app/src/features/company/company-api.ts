@@ -1,6 +1,5 @@
 import {
   containerTypeSchema,
-  limits,
   type Company,
   type CompanyChanges,
   type ContainerType,
@@ -17,10 +16,7 @@ const companyApi = api.injectEndpoints({
       query: (body) => ({ method: 'PATCH', url: '/company', body }),
     }),
     containerTypes: build.infiniteQuery<Page<ContainerType>, void, Cursor>(
-      paged(containerTypeSchema, () => ({
-        url: '/container-types',
-        params: { limit: limits.maxPageSize },
-      })),
+      paged(containerTypeSchema, () => ({ url: '/container-types' })),
     ),
     saveContainerType: build.mutation<ContainerType, Saving<NewContainerType>>({
       query: saveCall('container-types'),

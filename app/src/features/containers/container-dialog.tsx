@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { FormChips } from '../../components/choices';
+import { FormChips } from '../../components/chips';
 import { useCheckedForm } from '../../components/form';
 import { FormDialog } from '../../components/form-dialog';
 import { inputKinds } from '../../components/input-kinds';

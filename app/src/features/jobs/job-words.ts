@@ -1,5 +1,6 @@
 import { isWithDriver, orderTypeLabels, type Job, type Slot } from '@dispatch/domain';
 import type { JobView } from '@dispatch/sync';
+import { countOf } from '../../utils/format';
 
 export const SLOT_LABELS: Record<Slot, string> = {
   placed: 'Container placed',
@@ -13,10 +14,6 @@ export function jobName({ type, number }: Job): string {
 
 export function isToDo({ job, withdrawn }: JobView): boolean {
   return !withdrawn && isWithDriver(job.status);
-}
-
-export function countOf(count: number, thing: 'job' | 'photo'): string {
-  return `${count} ${thing}${count === 1 ? '' : 's'}`;
 }
 
 /** "2 jobs and 5 photos" */

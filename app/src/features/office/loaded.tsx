@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '../../components/buttons';
 import { QuietText } from '../../components/card';
 import { ErrorState, WaitingState } from '../../components/states';
+import { useFirstScreenful } from './use-first-screenful';
 import type { Live, LiveList } from './use-live';
 
 interface LoadedProps<Data> {
@@ -29,12 +30,22 @@ export function LoadedItems<Item>(props: LoadedItemsProps<Item>): ReactElement {
     <Loaded source={source}>
       {(items) => (
         <>
-          {items.length === 0 ? <QuietText>{empty}</QuietText> : items.map(children)}
+          {items.length === 0 ? (
+            <QuietText>{empty}</QuietText>
+          ) : (
+            <Items items={items} draw={children} />
+          )}
           <ShowMore source={source} />
         </>
       )}
     </Loaded>
   );
+}
+
+const ITEMS_IN_VIEW = 12;
+
+function Items<Item>(props: { items: Item[]; draw: (item: Item) => ReactElement }): ReactElement[] {
+  return useFirstScreenful(props.items, ITEMS_IN_VIEW).map(props.draw);
 }
 
 export function ShowMore({ source }: { source: LiveList<unknown> }): ReactElement | undefined {

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { OfflineBanner } from '../../components/banner';
 import { IconAction } from '../../components/buttons';
+import { OfflineBanner } from '../../components/offline-banner';
 import { Screen, type ScreenProps } from '../../components/screen';
 import { useOfficeNavigation } from './routes';
 import type { Live } from './use-live';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/buttons';
-import { ChoiceRow, FilterChip } from '../../components/choices';
+import { FilterChip } from '../../components/chips';
+import { ChoiceRow } from '../../components/choices';
 import { Dialog } from '../../components/dialog';
 import { LoadedItems } from './loaded';
 import type { LiveList } from './use-live';

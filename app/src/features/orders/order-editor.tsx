@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, MainButton } from '../../components/buttons';
 import { Card } from '../../components/card';
-import { FormChips } from '../../components/choices';
+import { FormChips } from '../../components/chips';
 import { FormTime } from '../../components/date-pickers';
 import { FormFailure } from '../../components/form';
 import { Pair, TwoColumns } from '../../components/layout';

@@ -1,6 +1,6 @@
 import { orderStatusLabels, orderTypeLabels, type User } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { Chip, FilterChip } from '../../components/choices';
+import { Chip, FilterChip } from '../../components/chips';
 import { DayPicker } from '../../components/date-pickers';
 import { formatDay } from '../../utils/format';
 import { LabelFilter, RecordFilter } from '../office/pickers';

@@ -11,7 +11,7 @@ import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, Fact, QuietText } from '../../components/card';
 import { Pill } from '../../components/pill';
 import { useAttempt } from '../../components/use-attempt';
-import { joinParts } from '../../utils/format';
+import { countOf, joinParts } from '../../utils/format';
 import { useCompanyTime } from '../office/use-company-time';
 import { PhotoGrid } from '../photos/photo-grid';
 import { useChangeReportMutation } from './orders-api';
@@ -86,7 +86,7 @@ export function ReportCard({ report, photos, renewLinks }: Props): ReactElement 
       <Fact label="Reached the office">{cameLater ? showInstant(received_at) : null}</Fact>
       <PhotoGrid photos={photos} renewLinks={renewLinks} />
       {photos.length > 0 && (
-        <QuietText>{`${received} of ${photos.length} ${photos.length === 1 ? 'photo' : 'photos'} received`}</QuietText>
+        <QuietText>{`${received} of ${countOf(photos.length, 'photo')} received`}</QuietText>
       )}
       {complaint}
     </Card>

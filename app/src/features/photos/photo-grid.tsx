@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/icon';
 import { PhotoViewer } from '../../components/photo-viewer';
-import { radius, space, useAppTheme } from '../../components/theme';
+import { radius, space, thumbnail, useAppTheme } from '../../components/theme';
 import { useAccount } from '../account/use-account';
 
 interface Props {
@@ -36,7 +36,7 @@ export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
             setViewing(index);
           }}
         >
-          <Image source={{ uri: `${serverUrl}${thumbnail_url}` }} style={styles.picture} />
+          <Image source={{ uri: `${serverUrl}${thumbnail_url}` }} style={thumbnail} />
         </TouchableRipple>
       ))}
       {awaited.map(({ id }) => (
@@ -56,17 +56,13 @@ export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
   );
 }
 
-const SIZE = 92;
-
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
-    width: SIZE,
-    height: SIZE,
+    ...thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
     overflow: 'hidden',
   },
-  picture: { width: SIZE, height: SIZE },
 });

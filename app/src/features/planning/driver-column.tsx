@@ -2,8 +2,7 @@ import type { Order, User } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { IconAction } from '../../components/buttons';
-import { toast } from '../../components/toasts';
-import { failureOf } from '../../services/failure';
+import { toastIfFails } from '../../components/toasts';
 import { useLastInTouch } from '../team/use-last-in-touch';
 import { PlanColumn } from './plan-column';
 import { useOrderStopsMutation } from './planning-api';
@@ -25,9 +24,9 @@ export function DriverColumn({ driver, day, orders, onChoose }: Props): ReactEle
   function move({ id }: Order, places: number): Promise<unknown> {
     const order_ids = round.filter((other) => other !== id);
     order_ids.splice(round.indexOf(id) + places, 0, id);
-    return orderStops({ date: day, stops: { driver_id: driver.id, order_ids } })
-      .unwrap()
-      .catch((error: unknown) => toast.failed(failureOf(error).message));
+    return toastIfFails(
+      orderStops({ date: day, stops: { driver_id: driver.id, order_ids } }).unwrap(),
+    );
   }
 
   return (

@@ -5,10 +5,13 @@ import { ActionButton } from '../../components/buttons';
 import { EmptyState } from '../../components/states';
 import { space, useIsWide } from '../../components/theme';
 import { useOfficeNavigation } from '../office/routes';
+import { useFirstScreenful } from '../office/use-first-screenful';
 import { AssignDialog } from '../orders/assign-dialog';
 import { DriverColumn } from './driver-column';
 import { PlanColumn } from './plan-column';
 import { StopCard } from './stop-card';
+
+const COLUMNS_IN_VIEW = 4;
 
 /** The unassigned orders, and beside them a column for each driver. */
 export function PlanBoard({ plan }: { plan: DayPlan }): ReactElement {
@@ -28,7 +31,7 @@ export function PlanBoard({ plan }: { plan: DayPlan }): ReactElement {
     isClosed(order.status) ? openOrder(order) : setChosenId(order.id);
 
   const unassigned = ordersOf(null);
-  const drivers = plan.drivers.map((driver) => (
+  const drivers = useFirstScreenful(plan.drivers, COLUMNS_IN_VIEW).map((driver) => (
     <View key={driver.id} style={wide && styles.driver}>
       <DriverColumn
         driver={driver}

@@ -8,7 +8,7 @@ import { Card, QuietText } from '../../components/card';
 import { Dialog } from '../../components/dialog';
 import { SettingsLink } from '../../components/settings-link';
 import { FieldError } from '../../components/text-field';
-import { radius, space } from '../../components/theme';
+import { radius, space, thumbnail } from '../../components/theme';
 import { toastIfFails } from '../../components/toasts';
 import { useShift } from '../workday/use-workday';
 import { StoredPhoto } from './stored-photo';
@@ -94,7 +94,7 @@ export function PhotoField({ title, orderId, report }: PhotoFieldProps): ReactEl
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  tile: { width: 92, height: 92, borderRadius: radius.control },
+  tile: { ...thumbnail, borderRadius: radius.control },
   source: { flexGrow: 1 },
   whole: { width: '100%', aspectRatio: 1 },
 });

@@ -10,7 +10,7 @@ import { Text } from 'react-native-paper';
 import { Banner } from '../../components/banner';
 import { ActionButton } from '../../components/buttons';
 import { QuietText } from '../../components/card';
-import { FormChips } from '../../components/choices';
+import { FormChips } from '../../components/chips';
 import { Dialog } from '../../components/dialog';
 import { useCheckedForm } from '../../components/form';
 import { FormDialog } from '../../components/form-dialog';

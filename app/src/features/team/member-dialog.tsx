@@ -9,7 +9,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Fact, QuietText } from '../../components/card';
-import { FormChips } from '../../components/choices';
+import { FormChips } from '../../components/chips';
 import { Dialog } from '../../components/dialog';
 import { useCheckedForm } from '../../components/form';
 import { FormDialog } from '../../components/form-dialog';

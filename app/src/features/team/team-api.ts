@@ -1,5 +1,4 @@
 import {
-  limits,
   sentInvitationSchema,
   userSchema,
   type NewInvitation,
@@ -16,7 +15,7 @@ import { useLiveList, type LiveList } from '../office/use-live';
 const teamApi = api.injectEndpoints({
   endpoints: (build) => ({
     users: build.infiniteQuery<Page<User>, Role | undefined, Cursor>(
-      paged(userSchema, (role) => ({ url: '/users', params: { role, limit: limits.maxPageSize } })),
+      paged(userSchema, (role) => ({ url: '/users', params: { role } })),
     ),
     changeUser: build.mutation<User, Required<Saving<UserChanges>>>({ query: saveCall('users') }),
     invite: build.mutation<SentInvitation, NewInvitation>({

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/buttons';
 import { Card, Fact, QuietText } from '../../components/card';
 import { ConfirmedButton } from '../../components/confirmed-button';
-import { space } from '../../components/theme';
+import { space, thumbnail } from '../../components/theme';
 import { toastIfFails } from '../../components/toasts';
-import { formatInstant } from '../../utils/format';
+import { countOf, formatInstant } from '../../utils/format';
 import { useSignedIn } from '../account/use-account';
 import { useDriverNavigation } from '../jobs/driver-routes';
 import { JobReceipt } from '../jobs/job-pills';
-import { countOf, jobName } from '../jobs/job-words';
+import { jobName } from '../jobs/job-words';
 import { StoredPhoto } from '../report/stored-photo';
 import { useShift } from '../workday/use-workday';
 import { DiscardFormButton } from './discard-form-button';
@@ -25,7 +25,7 @@ function StoppedPhoto({ photo }: { photo: PendingPhoto }): ReactElement {
   const { actions } = useShift().sync;
   return (
     <View style={styles.photoRow}>
-      <StoredPhoto id={photo.id} label="Photo that is stuck" style={styles.photo} />
+      <StoredPhoto id={photo.id} label="Photo that is stuck" style={thumbnail} />
       <View style={styles.beside}>
         <QuietText>{photo.failure}</QuietText>
         <ConfirmedButton
@@ -94,6 +94,5 @@ export const UnsentCard = memo(function UnsentCard({ view }: { view: JobView }):
 const styles = StyleSheet.create({
   card: { marginBottom: space.m },
   photoRow: { flexDirection: 'row', gap: space.m },
-  photo: { width: 92, height: 92 },
   beside: { flex: 1, gap: space.xs, justifyContent: 'space-between' },
 });

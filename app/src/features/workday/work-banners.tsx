@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Banner, OfflineBanner } from '../../components/banner';
+import { Banner } from '../../components/banner';
 import { ConfirmedButton } from '../../components/confirmed-button';
+import { OfflineBanner } from '../../components/offline-banner';
 import { useShift, useWorkday } from './use-workday';
 
 export function DriverOfflineBanner(): ReactElement {

@@ -1,6 +1,6 @@
 import { agendaOf } from '@dispatch/sync';
 import type { ReactElement } from 'react';
-import { useIsOffline } from '../../components/banner';
+import { useIsOffline } from '../../components/offline-banner';
 import { Screen } from '../../components/screen';
 import { ErrorState, WaitingState } from '../../components/states';
 import { useSignedIn } from '../../features/account/use-account';

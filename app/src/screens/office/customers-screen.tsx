@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Chip } from '../../components/choices';
+import { Chip } from '../../components/chips';
 import { Pill } from '../../components/pill';
 import { RecordRow } from '../../components/record-row';
 import { useSearch } from '../../components/search-field';
