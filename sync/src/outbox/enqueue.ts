@@ -15,7 +15,7 @@ type Envelope = Pick<PendingAction, 'id' | 'order_id' | 'created_at' | 'attempts
 
 /** Stamps a tap later than every unsent one, even if the phone's clock has been set back. */
 function envelopeFor(outbox: Outbox, { id, job, time }: Tap): Envelope {
-  const previous = outbox.actions.filter(isStep).at(-1);
+  const previous = outbox.actions.findLast(isStep);
   const stamp = previous ? Math.max(time, Date.parse(previous.created_at) + 1) : time;
   return { id, order_id: job.id, created_at: isoTime(stamp), attempts: 0 };
 }

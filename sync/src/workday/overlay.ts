@@ -114,11 +114,12 @@ const stockOf = weakMapMemoize(
 
 /** What the driver sees. It is derived afresh each time, so a refresh can't undo work on screen. */
 export function overlay(cache: WorkdayCache, outbox: Outbox): WorkView {
-  const view = (job: Job, withdrawn: boolean): JobView => {
-    const local = outbox.jobs[job.id];
-    const unsent = local ? outbox.actions.filter(({ order_id }) => order_id === job.id) : [];
-    return viewOf(job, withdrawn, local, ...unsent);
-  };
+  const unsent = new Map<string, PendingAction[]>();
+  for (const action of outbox.actions) {
+    unsent.set(action.order_id, [...(unsent.get(action.order_id) ?? []), action]);
+  }
+  const view = (job: Job, withdrawn: boolean): JobView =>
+    viewOf(job, withdrawn, outbox.jobs[job.id], ...(unsent.get(job.id) ?? []));
   const listed = new Set(cache.jobs.map(({ id }) => id));
   const held = Object.values(outbox.jobs).filter(
     (local) => !listed.has(local.job.id) && holdsWork(outbox, local),
