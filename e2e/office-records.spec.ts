@@ -124,7 +124,10 @@ test('an admin changes the settings, and staff cannot', async ({ office, company
 
   await button(office, 'Settings').click();
   await button(office, 'Add container type').click();
-  await fill(office, { Name: 'Midi skip', 'Volume in m³': '7,5' });
+  await fill(office, { Name: 'Midi skip', 'Volume in m³': 'seven' });
+  await button(office, 'Save').click();
+  await expect(shown(office, 'Enter a volume such as 7.5')).toBeVisible();
+  await fill(office, { 'Volume in m³': '7,5' });
   await button(office, 'Save').click();
   await expect(shown(office, '7.5 m³')).toBeVisible();
 

@@ -1,12 +1,11 @@
 export * from './device';
-export { Account, type SignInRoute } from './session/account';
+export { Account } from './session/account';
 export { ChangeFeed } from './session/change-feed';
 export type { Connection } from './session/connection';
 export { photoUploadCall } from './session/photo-upload';
 export type { AccountRecord, Ending } from './session/sign-in';
 export { NoAnswer, Refusal, Transport, type Call } from './session/transport';
 export { NotSaved, UnreadableRecord } from './stored-record';
-export type { Watched } from './watched';
 export { DriverSync, type StorageTrouble } from './driver-sync';
 export type { JobActions } from './job-actions';
 export { checkAttempt, checkCompletion } from './outbox/form-checks';
@@ -22,10 +21,5 @@ export {
   type ReportForm,
 } from './outbox/outbox';
 export { agendaOf, countUnsent, hasUnsentWork, historyOf, type Agenda } from './workday/agenda';
-export {
-  adviseOnNumber,
-  expectedContainers,
-  type KnownContainer,
-  type NumberAdvice,
-} from './workday/inventory';
-export type { JobView, Receipt, Stock, WorkView } from './workday/overlay';
+export { adviseOnNumber, expectedContainers, type KnownContainer } from './workday/inventory';
+export type { JobView, Stock, WorkView } from './workday/overlay';

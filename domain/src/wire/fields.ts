@@ -88,12 +88,11 @@ export const timeZone = line('Choose a time zone').refine(
 
 /** A JSON number, or one as typed with a decimal point or comma. */
 export function decimal(invalid: string): z.ZodType<number, number | string> {
-  const typed = z
-    .string()
-    .trim()
-    .regex(/^-?\d+([.,]\d+)?$/, invalid)
-    .transform((text) => Number(text.replace(',', '.')));
-  return z.union([z.number(), typed], invalid);
+  return z
+    .union([z.number(), z.string()], invalid)
+    .transform((typed) => String(typed).trim().replace(',', '.'))
+    .pipe(z.string().regex(/^-?\d+(\.\d+)?$/, invalid))
+    .transform(Number);
 }
 
 export const counter = z.int32().nonnegative();

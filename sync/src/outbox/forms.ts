@@ -1,7 +1,7 @@
 import { isWithDriver, type Job } from '@dispatch/domain';
 import type { Basis, FormEntries, LocalJob, Outbox, ReportForm } from './outbox';
 
-export const BLANK_ENTRIES: FormEntries = {
+const BLANK_ENTRIES: FormEntries = {
   placed_number: '',
   collected_number: '',
   weight_note: '',

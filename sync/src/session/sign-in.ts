@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 /** The server's clock as this device last saw it. */
 const sightingSchema = z.object({ server: z.number(), device: z.number() });
-export type ClockSighting = z.infer<typeof sightingSchema>;
 
 const signInSchema = z.object({
   /** Made on the device. It tells this sign-in from the next, also of the same user. */
