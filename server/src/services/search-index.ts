@@ -55,19 +55,14 @@ export function candidates(
     .where('term', '<', start && start + LAST_CHARACTER);
 }
 
-/**
- * Confines a search to the values that `among` selects, if they are fewer than `most`. When they
- * are more, walking the list in its own order fills a page sooner than gathering them would.
- */
-export async function narrowed(
+export async function selectsAtMost(
   { db }: Scope,
-  column: string,
-  among: Expression<unknown>,
   most: number,
-): Promise<Expression<SqlBool>> {
-  const lastAllowed = sql`select 1 from ${among} as among limit 1 offset ${sql.lit(most)}`;
-  const { rows } = await lastAllowed.execute(db);
-  return rows.length === 0 ? sql`${sql.ref(column)} in ${among}` : sql.lit(true);
+  query: Expression<unknown>,
+): Promise<boolean> {
+  const { rows } =
+    await sql`select 1 from ${query} as found limit 1 offset ${sql.lit(most)}`.execute(db);
+  return rows.length === 0;
 }
 
 /** The test for searching a list of customers or containers. */
@@ -76,6 +71,9 @@ export async function matchesSearch(
   kind: Searchable,
   key: string,
 ): Promise<Expression<SqlBool>> {
-  const among = await narrowed(scope, `${kind}.id`, candidates(scope, kind, key), FEW_RECORDS);
-  return sql`${among} and ${contains(`${kind}.search_key`, key)}`;
+  const matches = contains(`${kind}.search_key`, key);
+  const among = candidates(scope, kind, key);
+  // With more, walking the list in its own order fills a page sooner than gathering them would.
+  const areFew = await selectsAtMost(scope, FEW_RECORDS, among);
+  return areFew ? sql`${sql.ref(`${kind}.id`)} in ${among} and ${matches}` : matches;
 }

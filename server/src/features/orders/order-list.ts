@@ -14,7 +14,7 @@ type Test = Expression<SqlBool>;
 export async function listOrders(scope: Scope, query: Partial<OrderQuery>): Promise<Page<Order>> {
   const { q, limit } = query;
   const tests = filters(scope, query);
-  if (q) tests.push(await matchesOrderSearch(scope, q));
+  if (q) tests.push(await matchesOrderSearch(scope, q, where.and([...tests]), limit && limit + 1));
   if (!limit) return wholeList(await selectOrders(scope, where.and(tests)));
 
   // The page is chosen before any names are joined, so only its own rows pay for them.
