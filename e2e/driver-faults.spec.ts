@@ -9,6 +9,8 @@ import {
   jobCard,
   notice,
   offlineBanner,
+  pickFiles,
+  plainJpeg,
   test,
 } from './support/driver';
 import { expect, signIn } from './support/fixtures';
@@ -19,6 +21,18 @@ async function signOut(page: Page, warning: string): Promise<void> {
   await expect(dialog(page)).toContainText(warning);
   await button(dialog(page), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+/** Stalls every write to the driver's outbox until it is released. */
+async function holdOutbox(page: Page, { id }: { id: string }): Promise<() => Promise<void>> {
+  const release = await page.evaluateHandle(
+    (key) =>
+      new Promise<() => void>((held) =>
+        navigator.locks.request(key, () => new Promise<void>(held)),
+      ),
+    `driver/${id}/outbox`,
+  );
+  return () => release.evaluate((end) => end());
 }
 
 test('a stale completion brings its form back, to be sent again', async ({
@@ -201,4 +215,61 @@ test('a first list that cannot be read says so, and comes by itself', async ({
 
   server.faults.clear();
   await expect(jobCard(cab, job)).toBeVisible();
+});
+
+test('two taps on a slow phone tell the office once', async ({ cab, company, driver }) => {
+  const job = await company.addJob(driver);
+  await button(jobCard(cab, job), 'Start').click();
+  await button(cab, "Can't do this job").click();
+  await button(cab, 'Access blocked').click();
+  const releaseStorage = await holdOutbox(cab, driver);
+  await button(cab, 'Tell the office').dblclick();
+  await releaseStorage();
+
+  await expect(jobCard(cab, job)).toContainText('all sent');
+  expect((await company.readOrder(job)).reports).toHaveLength(1);
+});
+
+test('a driver who is moved to the office still sends what was left on the phone', async ({
+  server,
+  cab,
+  company,
+  driver,
+}) => {
+  const job = await company.addJob(driver);
+  server.faults.fail({ match: /POST \/orders\/.*\/(start|complete)/ });
+  await completeJob(cab, job);
+  await company.admin.patch(`/users/${driver.id}`, { role: 'staff' });
+  await expect(cab.getByRole('tab', { name: 'Planning' })).toBeVisible();
+  await cab.goto('about:blank');
+
+  server.faults.clear();
+  await cab.goto('/app/');
+  await expect
+    .poll(() => company.readOrder(job))
+    .toMatchObject({
+      reports: [{ refusal: 'reassigned', placed_number: 'AB-12' }],
+      photos: [{ uploaded: true }],
+    });
+});
+
+test('a first photo that is slow to prepare keeps a job that was taken away meanwhile', async ({
+  cab,
+  company,
+  driver,
+}) => {
+  const job = await company.addJob(driver);
+  await button(jobCard(cab, job), 'Start').click();
+  await expect.poll(async () => (await company.readOrder(job)).status).toBe('in_progress');
+  const finishDecoding = await cab.evaluateHandle(() => {
+    const [decode, { promise, resolve }] = [createImageBitmap, Promise.withResolvers()];
+    window.createImageBitmap = (image: any) => promise.then(() => decode(image));
+    return resolve;
+  });
+  await pickFiles(cab, 'Gallery', [await plainJpeg()]);
+  await company.editOrder(job, { driver_id: null });
+  await expect(notice(cab, messages.orderReassigned)).toBeVisible();
+
+  await finishDecoding.evaluate((resolve) => resolve(null));
+  await expect(button(cab, 'Open photo 1')).toBeVisible();
 });

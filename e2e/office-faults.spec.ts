@@ -55,11 +55,32 @@ test("saving again after a lost reply does not overwrite a colleague's change", 
   await button(office, 'Save draft').click();
   await expect(shown(office, messages.noAnswer)).toBeVisible();
   const [{ id, version }] = (await company.admin.get('/orders')).items;
-  await company.admin.patch(`/orders/${id}`, { version, material: 'Timber' });
+  await company.admin.patch(`/orders/${id}`, { version, notes: 'Gate code 1' });
 
   await button(office, 'Save draft').click();
   await expect(shown(office, messages.staleOrder)).toBeVisible();
-  expect((await company.admin.get('/orders')).items).toMatchObject([{ material: 'Timber' }]);
+  await expect(field(office, 'Notes for the driver')).toHaveValue('Gate code 1');
+  await field(office, 'Material').fill('Timber');
+  await button(office, 'Save draft').click();
+  await expect(orderRow(office, 1)).toBeVisible();
+  expect((await company.admin.get('/orders')).items).toMatchObject([
+    { material: 'Timber', notes: 'Gate code 1' },
+  ]);
+});
+
+test("editing a customer leaves a colleague's change to another field standing", async ({
+  office,
+  company,
+}) => {
+  const customer = `/customers/${(await company.addSite()).customer_id}`;
+  await office.goto(`/app${customer}`);
+  await button(office, 'Edit').click();
+  await company.admin.patch(customer, { phone: '0123' });
+  await fill(dialog(office), { Name: 'Example Builders Ltd' });
+  await button(dialog(office), 'Save').click();
+  await expect
+    .poll(() => company.admin.get(customer))
+    .toMatchObject({ name: 'Example Builders Ltd', phone: '0123' });
 });
 
 test('a customer and a site whose replies are lost are each created once', async ({

@@ -218,3 +218,17 @@ test('hostile text stays text', async ({ office, company }) => {
     await expect(shown(office, text)).toBeVisible();
   }
 });
+
+test('a draft that was cancelled half empty is reopened through the editor', async ({
+  office,
+  company,
+}) => {
+  const { customer_id } = await company.addSite();
+  const draft = await company.admin.post('/orders', { customer_id });
+  await company.editOrder(draft, { status: 'cancelled', cancel_reason: 'By mistake' });
+  await openOrder(office, 1);
+  await button(office, 'Reopen').click();
+  await describeDelivery(office, company.type.name);
+  await button(office, 'Reopen').click();
+  await expect.poll(async () => (await company.readOrder(draft)).status).toBe('scheduled');
+});

@@ -140,6 +140,11 @@ test('an unreadable queue is left alone until the driver sets it aside', async (
   await screen.findByText('Delivery #1');
   expect(await AsyncStorage.getItem(key)).toBe('{"format":99}');
 
+  await tap('Profile', 'tab');
+  await tap('Sign out');
+  await screen.findByText(/may hold work that the office does not have/);
+  await tap('Cancel');
+  await tap('Today', 'tab');
   await tapAndConfirm('Set it aside');
   await waitFor(() => expect(screen.queryByText(/can't be read/)).toBeNull());
   const aside = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith(`${key}/`));

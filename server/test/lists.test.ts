@@ -158,11 +158,17 @@ describe('search', () => {
       });
       await yard.server.db.insertInto('orders').values(drafts).execute();
     }
-    expect((await yard.admin.get('/orders?q=busy&limit=2')).items).toMatchObject([
-      { number: 5002 },
-      { number: 5001 },
-    ]);
-    expect(await numbers('q=busy&status=scheduled')).toEqual([1]);
-    expect(await found('quiet')).toEqual([2]);
+    // One customer is asked for a page of their orders. Past 50, the list is walked instead.
+    for (const namesakes of [0, 60]) {
+      for (let count = 0; count < namesakes; count++)
+        await yard.admin.post('/customers', { name: 'Busy' });
+      const page = await yard.admin.get('/orders?q=busy&limit=2');
+      const next = await yard.admin.get(`/orders?q=busy&limit=2&cursor=${page.next_cursor}`);
+      expect([...page.items, ...next.items].map(({ number }) => number)).toEqual([
+        5002, 5001, 5000, 4999,
+      ]);
+      expect(await numbers('q=busy&status=scheduled')).toEqual([1]);
+      expect(await found('quiet')).toEqual([2]);
+    }
   });
 });

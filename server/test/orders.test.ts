@@ -186,6 +186,14 @@ describe('cancelling and reopening', () => {
   });
 });
 
+test('an order that is too old for a driver to see is assigned only with a new date', async () => {
+  const order = await yard.company.addOrder();
+  yard.server.clock.advance(31 * DAY);
+  expectInvalid(await edit(order, { driver_id: yard.driver.id }), 'date');
+  await edit(order, { driver_id: yard.driver.id, date: yard.company.today() });
+  expect((await yard.driver.get('/workday')).jobs).toMatchObject([{ id: order.id }]);
+});
+
 describe('conflicts', () => {
   test('of two edits of one version, one wins and the other gets the reloaded order', async () => {
     const order = await yard.company.addOrder();

@@ -190,3 +190,15 @@ describe('deactivating a driver', () => {
     });
   });
 });
+
+test("a driver's link, which staff have seen, does not open the account once it is promoted", async () => {
+  const staff = await yard.company.addStaff();
+  const { id, invitation } = await staff.post('/users', { email: uniqueEmail() });
+  await yard.admin.patch(`/users/${id}`, { role: 'admin' });
+  const accept = ({ link }) =>
+    yard.post('/auth/accept-invite', { token: tokenOf(link), name: 'New', password: PASSWORD });
+
+  expectRefusal(await accept(invitation), 'expired');
+  const resent = await yard.admin.patch(`/invitations/${invitation.id}`, {});
+  expect((await accept(resent)).body.user.role).toBe('admin');
+});

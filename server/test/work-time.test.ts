@@ -101,3 +101,19 @@ describe("a phone's stamp", () => {
     expect(order.events.slice(-2)).toMatchObject([{ at: held }, { at: held }]);
   });
 });
+
+test("late news of a container's first move raises no warning about where it went next", async () => {
+  const { company, driver, server } = yard;
+  const pickup = await company.addJob(driver, { type: 'pickup' });
+  const delivery = await company.addJob(driver, { site: await company.addSite() });
+  await company.addContainer('AB-12', { current_site_id: pickup.site_id });
+  const collected = company.completionOf(pickup, { collected_number: 'AB-12' });
+  server.clock.advance(HOUR);
+  await driver.post(
+    `/orders/${delivery.id}/complete`,
+    company.completionOf(delivery, { placed_number: 'AB-12' }),
+  );
+
+  await driver.post(`/orders/${pickup.id}/complete`, collected);
+  expect((await company.readOrder(pickup)).reports).toMatchObject([{ warnings: [] }]);
+});

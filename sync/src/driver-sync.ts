@@ -6,6 +6,7 @@ import { releaseFinishedJobs } from './outbox/forms';
 import { Coalesced } from './replay/coalesced';
 import { Replay } from './replay/replay';
 import type { Connection } from './session/connection';
+import { Refusal } from './session/transport';
 import { UnreadableRecord } from './stored-record';
 import { Watched } from './watched';
 import { overlay, type WorkView } from './workday/overlay';
@@ -64,7 +65,11 @@ export class DriverSync {
     this.replay.wake();
     return this.refreshes.run().then(
       () => true,
-      () => false,
+      (error: unknown) => {
+        // Our server refuses a workday only to someone whose role has changed.
+        if (error instanceof Refusal) void this.connection.checkIn();
+        return false;
+      },
     );
   }
 

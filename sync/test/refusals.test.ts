@@ -1,6 +1,7 @@
 import { HOUR, messages, SECOND } from '@dispatch/domain';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { agendaOf } from '../src';
+import { fates } from './support/link';
 import { doJob, workingDay } from './support/working-day';
 
 const begin = workingDay();
@@ -81,6 +82,100 @@ test('the site changed meanwhile: the office learns where the driver was', async
   expect(await yard.readOrder(order)).toMatchObject({
     site_address: '9 Other Road',
     reports: [{ refusal: 'stale', site_address: order.site_address }],
+  });
+});
+
+test("the site's address was edited meanwhile: the completion counts, and needs attention", async () => {
+  const { yard, order } = await completeDespite(async ({ yard, orders }) => {
+    await yard.admin.patch(`/sites/${orders[0].site_id}`, { address: '9 Other Road' });
+    return [];
+  });
+  expect(await yard.readOrder(order)).toMatchObject({
+    status: 'completed',
+    needs_attention: true,
+    reports: [{ refusal: null, site_address: order.site_address }],
+  });
+});
+
+test('a blocked drive at the old site does not mark the job at the new one', async () => {
+  const {
+    phone,
+    yard,
+    orders: [order],
+    pass,
+  } = await begin();
+  phone.goOffline();
+  await phone.app.actions.reportAttempt(order.id, 'Access blocked');
+  const { id, customer_id } = yard.sites[1];
+  await yard.editOrder(order, { site_id: id, customer_id });
+  phone.goOnline();
+  await pass(5 * SECOND);
+  expect(await yard.readOrder(order)).toMatchObject({
+    failed_attempt: null,
+    needs_attention: true,
+    reports: [{ problem: 'Access blocked', site_address: order.site_address }],
+  });
+});
+
+test('moved to the office meanwhile: the report is kept, and the phone learns the new role', async () => {
+  const { phone, yard, order, photos } = await completeDespite(async ({ yard, driver }) => {
+    await yard.admin.patch(`/users/${driver.id}`, { role: 'staff' });
+    return [];
+  });
+  expect(await yard.readOrder(order)).toMatchObject({
+    needs_attention: true,
+    reports: [{ refusal: 'reassigned', placed_number: `AB-${order.number}` }],
+  });
+  expect(await yard.photosOf(order)).toEqual(photos);
+  expect(phone.app.account.connection.value.user.role).toBe('staff');
+});
+
+describe('a job that was taken away and given back gets its form back', () => {
+  async function expectFormBack({ phone, orders: [order], pass }) {
+    phone.goOnline();
+    await pass(10 * SECOND);
+    expect(phone.app.job(order.id)).toMatchObject({
+      withdrawn: false,
+      form: { placed_number: `AB-${order.number}`, photos: [{}] },
+    });
+    expect(phone.files.size).toBe(1);
+  }
+
+  test('when the phone had already dropped it from its list', async () => {
+    const day = await begin();
+    const {
+      phone,
+      yard,
+      driver,
+      orders: [order],
+    } = day;
+    await doJob(phone.app, phone, order, { submit: false });
+    await yard.editOrder(order, { driver_id: null });
+    void phone.app.sync.refresh();
+    await day.pass(SECOND);
+    phone.goOffline();
+    await phone.app.actions.complete(order.id);
+    await yard.editOrder(order, { driver_id: driver.id, container_type_id: yard.types[1].id });
+    await expectFormBack(day);
+  });
+
+  test('when the first refusal was lost on its way', async () => {
+    const day = await begin();
+    const {
+      phone,
+      yard,
+      driver,
+      orders: [order],
+    } = day;
+    phone.goOffline();
+    await doJob(phone.app, phone, order);
+    await yard.editOrder(order, { driver_id: null });
+    phone.link.weather = ({ kind }) => (kind === 'complete' ? fates.lostReply : fates.normal);
+    await day.pass(4 * SECOND);
+    expect((await yard.readOrder(order)).reports).toHaveLength(1);
+    phone.goOffline();
+    await yard.editOrder(order, { driver_id: driver.id });
+    await expectFormBack(day);
   });
 });
 

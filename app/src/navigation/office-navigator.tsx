@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { OfficeRoutes, OfficeTabs } from '../features/office/routes';
 import { useChangeFeed } from '../features/office/use-change-feed';
+import { useLeftoverWork } from '../features/workday/use-leftover-work';
 import { ContainerDetailScreen } from '../screens/office/container-detail-screen';
 import { CustomerScreen } from '../screens/office/customer-screen';
 import { CustomersScreen } from '../screens/office/customers-screen';
@@ -67,6 +68,7 @@ function TabScreens(): ReactElement {
 
 export function OfficeNavigator(): ReactElement {
   useChangeFeed();
+  useLeftoverWork();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabScreens} />

@@ -12,7 +12,7 @@ const MINUTES_BETWEEN_RUNS = 15;
 defineTask(TASK, async () => {
   await account.load();
   const connection = account.connection.value;
-  if (connection?.user.role === 'driver') {
+  if (connection) {
     const sync = await openDriverSync(connection);
     await sync.flush();
   }

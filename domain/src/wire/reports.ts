@@ -43,23 +43,25 @@ const declaredPhotos = z
   )
   .default([]);
 
+const reportRequestSchema = startRequestSchema.extend({
+  photos: declaredPhotos,
+  /** Where the phone sent the driver. The order may name another address by now. */
+  site_address: blankable(line('Enter the address', limits.addressLength)),
+});
+
 /** What the order's type needs is checked later, so that a cancelled order says so first. */
-export const completionRequestSchema = startRequestSchema.extend({
+export const completionRequestSchema = reportRequestSchema.extend({
   version: counter,
   started_at: instant.nullish(),
-  /** Where the phone sent the driver. The order may name another site by now. */
-  site_address: blankable(line('Enter the address', limits.addressLength)),
   placed_number: blankable(containerNumber),
   collected_number: blankable(containerNumber),
-  photos: declaredPhotos,
   weight_note: optionalLine,
   problem: optionalNote,
 });
 export type CompletionRequest = z.infer<typeof completionRequestSchema>;
 
-export const attemptRequestSchema = startRequestSchema.extend({
+export const attemptRequestSchema = reportRequestSchema.extend({
   problem: paragraph(messages.problemRequired),
-  photos: declaredPhotos,
 });
 export type AttemptRequest = z.infer<typeof attemptRequestSchema>;
 

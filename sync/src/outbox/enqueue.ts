@@ -60,6 +60,7 @@ export function enqueueCompletion(outbox: Outbox, tap: Tap, form: ReportForm): v
       at: form.first_sent_at ?? envelope.created_at,
       version: form.basis.version,
       started_at: local.started_at,
+      site_address: form.basis.site_address,
       photos: declared(form),
     },
   });
@@ -72,6 +73,7 @@ export function enqueueAttempt(outbox: Outbox, tap: Tap, form: ReportForm): void
   const envelope = envelopeFor(outbox, tap);
   const payload = {
     at: envelope.created_at,
+    site_address: tap.job.site_address,
     problem: tidyText(form.problem ?? ''),
     photos: declared(form),
   };

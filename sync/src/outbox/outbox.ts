@@ -51,6 +51,7 @@ const pendingActionSchema = z.discriminatedUnion('kind', [
       at: z.string(),
       version: z.number(),
       started_at: optionalText,
+      site_address: optionalText,
       placed_number: optionalText,
       collected_number: optionalText,
       weight_note: optionalText,
@@ -60,7 +61,12 @@ const pendingActionSchema = z.discriminatedUnion('kind', [
   }),
   pendingSchema.extend({
     kind: z.literal('attempt'),
-    payload: z.object({ at: z.string(), problem: z.string(), photos: z.array(photoSchema) }),
+    payload: z.object({
+      at: z.string(),
+      site_address: optionalText,
+      problem: z.string(),
+      photos: z.array(photoSchema),
+    }),
   }),
   pendingSchema.extend({
     kind: z.literal('photo'),

@@ -46,11 +46,7 @@ export class Courier {
       reply = await this.connection.call({
         method: 'POST',
         url: `/orders/${step.order_id}/${step.kind}`,
-        body: {
-          action_id: step.id,
-          ...step.payload,
-          ...(step.kind === 'complete' && { site_address: step.basis.site_address }),
-        },
+        body: { action_id: step.id, ...step.payload },
         expect: actionReplySchema.refine(({ action_id }) => action_id === step.id),
         timeout: STEP_TIMEOUT,
         signal,
@@ -58,10 +54,11 @@ export class Courier {
     } catch (error) {
       const refusal = finalRefusal(error);
       if (!refusal) return this.blame(step, { timeout: STEP_CHECK_TIMEOUT, signal });
-      const order = LOST_ORDER.includes(refusal.code) ? null : refusal.order;
+      const order = LOST_ORDER.includes(refusal.code) ? (refusal.order ?? null) : refusal.order;
       if (order !== undefined) await cache.change((draft) => takeInOrder(draft, asSent, order));
-      const job = cachedJob(cache.value, step.order_id);
-      const stillToDo = job !== undefined && isWithDriver(job.status);
+      // A job that was taken away and given back may not be in the list again yet.
+      const job = cachedJob(cache.value, step.order_id) ?? order;
+      const stillToDo = !!job && isWithDriver(job.status);
       await this.records.changeOutbox((outbox) => refuseStep(outbox, step, refusal, stillToDo));
       return 'refused';
     }

@@ -3,7 +3,7 @@ import {
   type Company,
   type CompanyChanges,
   type ContainerType,
-  type NewContainerType,
+  type ContainerTypeChanges,
   type Page,
 } from '@dispatch/domain';
 import { api } from '../../services/api';
@@ -18,7 +18,7 @@ const companyApi = api.injectEndpoints({
     containerTypes: build.infiniteQuery<Page<ContainerType>, void, Cursor>(
       paged(containerTypeSchema, () => ({ url: '/container-types' })),
     ),
-    saveContainerType: build.mutation<ContainerType, Saving<NewContainerType>>({
+    saveContainerType: build.mutation<ContainerType, Saving<ContainerTypeChanges>>({
       query: saveCall('container-types'),
     }),
     deleteContainerType: build.mutation<unknown, string>({ query: deleteCall('container-types') }),

@@ -52,7 +52,7 @@ function TypeDialog(props: { type?: ContainerType; onClose: () => void }): React
     name: type?.name ?? '',
     volume_m3: String(type?.volume_m3 ?? ''),
   });
-  const saveType = useSaveOnce(type?.id, useSaveContainerTypeMutation()[0]);
+  const saveType = useSaveOnce(type, useSaveContainerTypeMutation()[0]);
 
   async function save(body: NewContainerType): Promise<void> {
     await saveType(body);

@@ -1,11 +1,5 @@
-import {
-  changedFields,
-  containerStateLabels,
-  fields,
-  newContainerSchema,
-  type Container,
-} from '@dispatch/domain';
-import { useState, type ReactElement } from 'react';
+import { containerStateLabels, fields, newContainerSchema, type Container } from '@dispatch/domain';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { FormChips } from '../../components/chips';
@@ -27,26 +21,23 @@ interface Props {
 }
 
 export function ContainerDialog({ container, onClose }: Props): ReactElement {
-  // A driver may move the container while this is open. Only what is changed here is sent.
-  const [opened] = useState(container);
   const form = useCheckedForm(withCustomer, {
-    number: opened?.number ?? '',
-    type_id: opened?.type_id ?? '',
-    state: opened?.state ?? 'in_yard',
-    customer_id: opened?.customer_id ?? null,
-    current_site_id: opened?.current_site_id ?? null,
+    number: container?.number ?? '',
+    type_id: container?.type_id ?? '',
+    state: container?.state ?? 'in_yard',
+    customer_id: container?.customer_id ?? null,
+    current_site_id: container?.current_site_id ?? null,
   });
   const atCustomer = useWatch({ control: form.control, name: 'state' }) === 'at_customer';
-  const saveContainer = useSaveOnce(opened?.id, useSaveContainerMutation()[0]);
+  const saveContainer = useSaveOnce(container, useSaveContainerMutation()[0]);
 
   async function save({ customer_id, ...values }: z.output<typeof withCustomer>): Promise<void> {
     const current_site_id = atCustomer ? values.current_site_id : null;
-    const body = changedFields(opened ?? {}, { ...values, current_site_id });
-    const { number } = await saveContainer(body);
+    const { number } = await saveContainer({ ...values, current_site_id });
     toast.done(`${number} saved`);
   }
 
-  const title = opened ? 'Edit container' : 'Add container';
+  const title = container ? 'Edit container' : 'Add container';
   return (
     <FormDialog title={title} form={form} onSave={save} onClose={onClose}>
       {({ control, ...field }) => (
@@ -57,7 +48,7 @@ export function ContainerDialog({ container, onClose }: Props): ReactElement {
             control={control}
             name="number"
             label="Container number"
-            autoFocus={!opened}
+            autoFocus={!container}
           />
           <ContainerTypeField control={control} name="type_id" />
           <FormChips control={control} name="state" label="State" labels={containerStateLabels} />

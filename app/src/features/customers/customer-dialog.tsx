@@ -33,7 +33,7 @@ export function CustomerDialog({ customer, suggestedName, onSaved, onClose }: Pr
     address: '',
     access_notes: '',
   });
-  const saveCustomer = useSaveOnce(customer?.id, useSaveCustomerMutation()[0]);
+  const saveCustomer = useSaveOnce(customer, useSaveCustomerMutation()[0]);
   const saveSite = useSaveOnce(undefined, useSaveSiteMutation()[0]);
 
   async function save(values: z.output<typeof withFirstSite>): Promise<void> {

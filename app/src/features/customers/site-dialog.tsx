@@ -21,7 +21,7 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
     address: site?.address ?? '',
     access_notes: site?.access_notes ?? '',
   });
-  const saveSite = useSaveOnce(site?.id, useSaveSiteMutation()[0]);
+  const saveSite = useSaveOnce(site, useSaveSiteMutation()[0]);
 
   async function save(values: NewSite): Promise<void> {
     const saved = await saveSite(values);

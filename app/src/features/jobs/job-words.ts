@@ -1,5 +1,5 @@
 import { isWithDriver, orderTypeLabels, type Job, type Slot } from '@dispatch/domain';
-import type { JobView } from '@dispatch/sync';
+import { type JobView, type StorageTrouble } from '@dispatch/sync';
 import { countOf } from '../../utils/format';
 
 export const SLOT_LABELS: Record<Slot, string> = {
@@ -19,4 +19,11 @@ export function isToDo({ job, withdrawn }: JobView): boolean {
 /** "2 jobs and 5 photos" */
 export function describeUnsent({ jobs, photos }: { jobs: number; photos: number }): string {
   return countOf(jobs, 'job') + (photos > 0 ? ` and ${countOf(photos, 'photo')}` : '');
+}
+
+/** What can be said when no unsent work is to be seen. */
+export function describeNothingUnsent(trouble: StorageTrouble | null): string {
+  return trouble
+    ? "This device's storage has trouble, so it may hold work that the office does not have."
+    : 'The office has all your work.';
 }

@@ -1,4 +1,4 @@
-import { isClosed, type Order } from '@dispatch/domain';
+import { isClosed, isEmpty, scheduleErrors, type Order } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { ActionButton, ButtonRow } from '../../components/buttons';
 import { Card, Fact } from '../../components/card';
@@ -37,9 +37,12 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
     ),
   }));
 
+  const edit = (): void => navigation.push('EditOrder', { id });
+  // A draft that was cancelled may lack more than the date that the dialog asks for.
+  const reopen = isEmpty(scheduleErrors(order)) ? () => open('reopen') : edit;
   const isDraft = status === 'draft';
   const actions = isClosed(status) ? (
-    <ActionButton label="Reopen" icon="restore" onPress={() => open('reopen')} />
+    <ActionButton label="Reopen" icon="restore" onPress={reopen} />
   ) : (
     <ButtonRow>
       {!isDraft && (
@@ -54,7 +57,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
         label="Edit"
         icon="pencil-outline"
         look={isDraft ? 'accent' : 'outlined'}
-        onPress={() => navigation.push('EditOrder', { id })}
+        onPress={edit}
       />
       <ActionButton label="Cancel order" look="danger" onPress={() => open('cancel')} />
       {isDraft && (

@@ -58,6 +58,8 @@ export function OrderEditor(start: Props): ReactElement {
             <ActionButton label="Save draft" large {...button('save')} />
             <MainButton label="Schedule" {...button('schedule')} />
           </>
+        ) : saved.status === 'cancelled' ? (
+          <MainButton label="Reopen" {...button('schedule')} />
         ) : (
           <MainButton label="Save" {...button('save')} />
         )}

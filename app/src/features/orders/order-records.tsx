@@ -25,6 +25,7 @@ export function Reports({ order, renewLinks }: Props): ReactElement[] {
       <ReportCard
         key={report.id}
         report={report}
+        address={order.site_address}
         photos={order.photos.filter(({ id }) => report.photo_ids.includes(id))}
         renewLinks={renewLinks}
       />

@@ -26,12 +26,14 @@ const refusals: Partial<Record<ErrorCode, string>> = {
 
 interface Props {
   report: Report;
+  /** The order's address as it is now. */
+  address: string | null;
   photos: Photo[];
   renewLinks: () => unknown;
 }
 
 /** What a driver sent, whether or not it could be applied. */
-export function ReportCard({ report, photos, renewLinks }: Props): ReactElement {
+export function ReportCard({ report, address, photos, renewLinks }: Props): ReactElement {
   const { id, kind, refusal, at, received_at, handled_at, needs_attention } = report;
   const { showInstant } = useCompanyTime();
   const [changeReport] = useChangeReportMutation();
@@ -44,6 +46,9 @@ export function ReportCard({ report, photos, renewLinks }: Props): ReactElement 
   const doubts = report.warnings.map(
     ({ number, warning }) => `${number}: ${containerWarningLabels[warning]}`,
   );
+  if (report.site_address && report.site_address !== address) {
+    doubts.push(`The driver was sent to ${report.site_address}.`);
+  }
   if (report.time_adjusted) doubts.push("The phone's clock was off, so the time is an estimate.");
 
   return (
@@ -79,7 +84,6 @@ export function ReportCard({ report, photos, renewLinks }: Props): ReactElement 
         <Banner tone="warning" title="Problem" message={report.problem} />
       )}
       {doubts.length > 0 && <Banner tone="warning" message={doubts.join('\n')} />}
-      <Fact label="Driver was at">{refusal && report.site_address}</Fact>
       <Fact label="Placed">{report.placed_number}</Fact>
       <Fact label="Collected">{report.collected_number}</Fact>
       <Fact label="Weight note">{report.weight_note}</Fact>

@@ -9,7 +9,7 @@ import {
   type Schedule,
 } from '@dispatch/domain';
 import { Refusal } from '@dispatch/sync';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useCheckedForm, type CheckedForm } from '../../components/form';
 import { device } from '../../services/device';
@@ -55,6 +55,7 @@ export function useOrderForm(
 ): OrderForm {
   const [saved, setSaved] = useState(start.order);
   const [id] = useState(() => start.order?.id ?? device.newId());
+  const firstSent = useRef<OrderFields>(undefined);
   const [notice, setNotice] = useState<Notice>();
   const form = useCheckedForm(
     orderFieldsSchema,
@@ -90,11 +91,14 @@ export function useOrderForm(
 
   async function write(values: OrderFields, status?: 'scheduled'): Promise<Order | undefined> {
     if (saved) return change(saved, values, status);
+    firstSent.current ??= values;
     const order = await saveOrder({ body: { ...values, id, status: status ?? 'draft' } }).unwrap();
     // After a lost reply this is what an earlier try created, and the form may have moved on since.
     const isAsWanted =
       isEmpty(changedFields(order, values)) && !(status && order.status === 'draft');
-    return isAsWanted ? order : change({ ...order, version: VERSION_AS_CREATED }, values, status);
+    if (isAsWanted) return order;
+    if (order.version === VERSION_AS_CREATED) return change(order, values, status);
+    reload({ ...order, ...firstSent.current }, order);
   }
 
   async function schedule(values: OrderFields): Promise<Order | undefined> {
@@ -104,7 +108,8 @@ export function useOrderForm(
     };
     if (isEmpty(fields)) return write(values, 'scheduled');
     // What was typed is worth a draft, but an empty form is not worth an order number.
-    const draft = Object.values(values).some(Boolean) && (await write(values));
+    const isWorthKeeping = saved?.status !== 'cancelled' && Object.values(values).some(Boolean);
+    const draft = isWorthKeeping && (await write(values));
     if (draft) {
       form.reset(typedValues(draft), { keepValues: true, keepIsSubmitted: true });
       setSaved(draft);

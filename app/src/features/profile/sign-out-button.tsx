@@ -2,16 +2,17 @@ import { countUnsent } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { ConfirmedButton } from '../../components/confirmed-button';
 import { account } from '../../services/account';
-import { describeUnsent } from '../jobs/job-words';
+import { describeNothingUnsent, describeUnsent } from '../jobs/job-words';
 import { useShift, useWorkday } from '../workday/use-workday';
 
 export function SignOutButton(): ReactElement {
   const { alerts } = useShift();
-  const unsent = countUnsent(useWorkday().jobs);
+  const { jobs, trouble } = useWorkday();
+  const unsent = countUnsent(jobs);
   const leftBehind =
     unsent.jobs > 0
       ? `Not sent yet: ${describeUnsent(unsent)}. Your work stays on this device, and goes to the office when you next sign in here.`
-      : 'The office has all your work.';
+      : describeNothingUnsent(trouble);
 
   return (
     <ConfirmedButton

@@ -29,6 +29,23 @@ export async function photosTakenIn(): Promise<void> {
   await last;
 }
 
+let picks = 0;
+
+/** Keeps the job on the phone, whatever the office does, until `pick` has put its photos in the form. */
+export async function expectingPhotos(
+  actions: JobActions,
+  orderId: string,
+  pick: () => Promise<unknown>,
+): Promise<void> {
+  // Not awaited: a browser opens its picker only straight after the tap. A failed write shows
+  // when the photo itself is saved.
+  const expectFor = (id: string | null): void =>
+    void actions.expectPhotos(id).catch(() => undefined);
+  const thisPick = ++picks;
+  expectFor(orderId);
+  await pick().finally(() => thisPick === picks && expectFor(null));
+}
+
 /** Android may end the app while the camera is open. The photo then arrives at the next launch. */
 export async function recoverPhotos({ view, actions }: DriverSync): Promise<void> {
   const orderId = view.value.cameraOrderId;

@@ -7,7 +7,7 @@ import { camera } from '../../services/camera';
 import { CameraDenied, type PhotoSource } from '../../services/camera-types';
 import { failureOf } from '../../services/failure';
 import { useShift } from '../workday/use-workday';
-import { photosTakenIn, takeInPhoto } from './photo-intake';
+import { expectingPhotos, photosTakenIn, takeInPhoto } from './photo-intake';
 
 export interface PhotoPicking {
   /** How many picked photos are not in the form yet. */
@@ -41,24 +41,19 @@ export function usePhotoPicking({ job, form }: JobView): PhotoPicking {
     setPreparing((count) => count - 1);
   }
 
-  // Not awaited: a browser opens its picker only straight after the tap. A failed write shows
-  // when the photo itself is saved.
-  const expectPhotosFor = (orderId: string | null): void =>
-    void actions.expectPhotos(orderId).catch(() => undefined);
-
   async function pick(source: PhotoSource): Promise<void> {
     const room = limits.photosPerReport - (form?.photos.length ?? 0) - preparing;
     setFailures([]);
     setCameraDenied(false);
     if (room <= 0) return report(messages.tooManyPhotos);
-    expectPhotosFor(job.id);
     try {
-      for (const uri of await camera.pick(source, room)) void takeIn(uri);
+      await expectingPhotos(actions, job.id, async () =>
+        Promise.all((await camera.pick(source, room)).map(takeIn)),
+      );
     } catch (error) {
       setCameraDenied(error instanceof CameraDenied);
       report(failureOf(error).message);
     }
-    expectPhotosFor(null);
   }
 
   async function settle(): Promise<boolean> {

@@ -36,6 +36,7 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
   const [notSaved, setNotSaved] = useState<string | null>(null);
   const [refusals, setRefusals] = useState(0);
   const [sending, setSending] = useState(false);
+  const submitting = useRef(false);
   const form = { ...(view.form ?? blankForm(job)), ...unsaved };
 
   // The driver may type on while a photo is being prepared, after the tap that sends.
@@ -66,6 +67,9 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
   }
 
   async function submit(): Promise<void> {
+    // A glove's second tap can land before the first is on disk.
+    if (submitting.current) return;
+    submitting.current = true;
     setSending(photos.preparing > 0);
     try {
       if (await send()) return kind.onSent();
@@ -74,6 +78,7 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
     } catch (error) {
       setNotSaved(failureOf(error).message);
     }
+    submitting.current = false;
     setSending(false);
   }
 

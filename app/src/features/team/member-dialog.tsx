@@ -106,7 +106,8 @@ function RoleDialog({ member, onClose }: Omit<Props, 'onResent'>): ReactElement 
           <FormChips control={control} name="role" label="Role" labels={roleLabels} />
           <QuietText>
             Staff run orders and manage drivers. Admins also manage office accounts and settings. A
-            driver who moves to the office gives up their open orders.
+            driver who moves to the office gives up their open orders
+            {member.status === 'invited' && ', and needs their invitation resent'}.
           </QuietText>
         </>
       )}

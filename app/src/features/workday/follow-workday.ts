@@ -7,6 +7,8 @@ import type { PushService } from '../../services/push';
 import { workdayChanged, workdayClosed } from './workday-slice';
 
 const REREAD_AFTER_FAILURE = 15 * SECOND;
+/** Containers move all day, and no message tells a driver of that. */
+const REREAD_AFTER_SUCCESS = 10 * MINUTE;
 
 /** Keeps the store equal to the queue, and its day equal to the company's. */
 export function mirrorWorkday(sync: DriverSync, connection: Connection, dispatch: Dispatch): Stop {
@@ -35,14 +37,15 @@ export function mirrorWorkday(sync: DriverSync, connection: Connection, dispatch
 /** Syncs now, and whenever there is a reason to think that it would bring something. */
 export function keepInSync(sync: DriverSync, push: PushService): Stop {
   let stopped = false;
-  let stopRetry: Stop | undefined;
+  let stopTimer: Stop | undefined;
 
-  function retryUnless(arrived: boolean): void {
-    stopRetry?.();
-    if (!arrived && !stopped) stopRetry = device.clock.after(REREAD_AFTER_FAILURE, refresh);
+  function planNextRead(arrived: boolean): void {
+    stopTimer?.();
+    const wait = arrived ? REREAD_AFTER_SUCCESS : REREAD_AFTER_FAILURE;
+    if (!stopped) stopTimer = device.clock.after(wait, refresh);
   }
-  const refresh = (): void => void sync.refresh().then(retryUnless);
-  const reconnect = (): void => void sync.reconnect().then(retryUnless);
+  const refresh = (): void => void sync.refresh().then(planNextRead);
+  const reconnect = (): void => void sync.reconnect().then(planNextRead);
 
   const stops = [
     onNetworkHint((hint) => (hint === 'link' ? reconnect() : refresh())),
@@ -51,7 +54,7 @@ export function keepInSync(sync: DriverSync, push: PushService): Stop {
   refresh();
   return () => {
     stopped = true;
-    stopRetry?.();
+    stopTimer?.();
     stops.forEach((stop) => stop());
   };
 }

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
+import { describeNothingUnsent } from '../../features/jobs/job-words';
 import { UnsentCard } from '../../features/unsent/unsent-card';
 import { useRefresh } from '../../features/workday/use-refresh';
 import { useWorkday } from '../../features/workday/use-workday';
 import { DriverOfflineBanner } from '../../features/workday/work-banners';
 
 export function UnsentScreen(): ReactElement {
-  const { jobs } = useWorkday();
+  const { jobs, trouble } = useWorkday();
   const refresh = useRefresh();
   return (
     <Screen title="Unsent work" banner={<DriverOfflineBanner />} onRefresh={refresh}>
@@ -21,7 +22,10 @@ export function UnsentScreen(): ReactElement {
           keyExtractor={({ job }) => job.id}
           renderItem={({ item }) => <UnsentCard view={item} />}
           ListEmptyComponent={
-            <EmptyState icon="cloud-check-outline" message="The office has all your work." />
+            <EmptyState
+              icon={trouble ? 'cloud-alert-outline' : 'cloud-check-outline'}
+              message={describeNothingUnsent(trouble)}
+            />
           }
         />
       )}

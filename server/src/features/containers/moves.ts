@@ -32,15 +32,18 @@ export async function recordMove(
     .execute();
 }
 
-/** Where the records have the container at a time, so that late news is judged by its own day. */
+/**
+ * Where the records have the container at a time, so that late news is judged by its own day. They
+ * do not say where it was before its first move.
+ */
 export async function whereaboutsAt(
   { db }: Scope,
   container: Row<'containers'>,
   at: string,
-): Promise<Whereabouts> {
-  const current = { state: container.state, site_id: container.current_site_id };
-  if (isLatest(at, container)) return current;
-  const moveBefore = await db
+): Promise<Whereabouts | undefined> {
+  if (isLatest(at, container))
+    return { state: container.state, site_id: container.current_site_id };
+  return db
     .selectFrom('container_moves')
     .select(['state', 'site_id'])
     .where('container_id', '=', container.id)
@@ -49,5 +52,4 @@ export async function whereaboutsAt(
     .orderBy('arrival', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return moveBefore ?? current;
 }

@@ -1,5 +1,6 @@
 import {
   changedFields,
+  historyStart,
   isClosed,
   isEmpty,
   limits,
@@ -80,6 +81,10 @@ function ruleErrors(write: Write, order: OrderRow, after: OrderRow, edit: Edit):
   if (isDraft && edit.status !== 'scheduled') {
     if (after.driver_id) errors.driver_id = 'Schedule the order before assigning it';
     return errors;
+  }
+  const isHandedOut = after.driver_id && after.driver_id !== order.driver_id;
+  if (isHandedOut && after.date && after.date < historyStart(today(write))) {
+    errors.date = `Drivers do not see orders older than ${limits.historyDays} days. Change the date first.`;
   }
   const setsDate = isDraft || after.date !== order.date;
   return {

@@ -47,7 +47,12 @@ export async function performOnce(
   if (refusal === null) return { action_id: action.action_id, order, server_time: isoTime(now) };
 
   const { code, message, fields } = JSON.parse(refusal) as ErrorReply;
-  throw new Refusal(code, message, ERROR_STATUS[code] === 409 ? { order } : { fields });
+  const isGivenBack = code === 'reassigned' && current.driver_id === scope.user.id;
+  throw new Refusal(
+    code,
+    message,
+    ERROR_STATUS[code] === 409 || isGivenBack ? { order } : { fields },
+  );
 }
 
 /** The refusals that come before any look at what the driver sent. */

@@ -34,7 +34,8 @@ export async function reportAttempt(write: ActionWrite, request: AttemptRequest)
   const report = await draftReport(write, 'attempt', request);
   const refusal =
     refuseIfWithdrawn(write) ?? refuseIfCompleted(write) ?? refuseForeignPhotos(request, report);
-  if (!refusal) {
+  // A drive that is blocked at the old address says nothing about the new one.
+  if (!refusal && !report.elsewhere) {
     await reviseOrder(write, write.order, { changes: { failed_attempt: request.problem } });
   }
   await fileReport(write, report, { refusal });

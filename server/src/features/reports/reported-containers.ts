@@ -16,12 +16,13 @@ export async function identifyContainers(
   moves: ContainerMove[],
   at: string,
 ): Promise<ReportedContainer[]> {
+  const asReported = { state: 'at_customer', site_id: work.site_id } as const;
   const identified: ReportedContainer[] = [];
   for (const move of moves) {
     const { number, slot, state, site_id: current_site_id } = move;
     const known = await findByNumber(write, number);
     const onRecord = known && {
-      ...(await whereaboutsAt(write, known, at)),
+      ...((await whereaboutsAt(write, known, at)) ?? asReported),
       type_id: known.type_id,
     };
     const type_id = work.container_type_id;

@@ -1,7 +1,7 @@
 import { isoTime, type CompletionRequest, type Report } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import { flag } from '../../db/schema';
-import { exists, requireRecord, updateRecord } from '../../services/records';
+import { exists, findRecord, requireRecord, updateRecord } from '../../services/records';
 import { notFound } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { declarePhotos, photosOfReports } from '../photos/photos';
@@ -11,7 +11,10 @@ import type { ActionWrite, Outcome } from './actions';
 export type ReportDraft = Omit<
   Report,
   'by_name' | 'refusal' | 'warnings' | 'needs_attention' | 'handled_at'
->;
+> & {
+  /** The driver was sent to an address that the order no longer has. */
+  elsewhere: boolean;
+};
 
 export async function draftReport(
   write: ActionWrite,
@@ -21,6 +24,7 @@ export async function draftReport(
   const { order, user, now, stamp } = write;
   const { at, adjusted } = stamp(request.at);
   const photos = request.photos.map(({ id, taken_at }) => ({ id, taken_at: stamp(taken_at).at }));
+  const site = order.site_id ? await findRecord(write, 'sites', order.site_id) : undefined;
   return {
     id: randomUUID(),
     action_id: request.action_id,
@@ -31,6 +35,7 @@ export async function draftReport(
     received_at: isoTime(now),
     time_adjusted: adjusted,
     site_address: request.site_address ?? null,
+    elsewhere: !!request.site_address && request.site_address !== site?.address,
     placed_number: request.placed_number ?? null,
     collected_number: request.collected_number ?? null,
     weight_note: request.weight_note ?? null,
@@ -41,11 +46,12 @@ export async function draftReport(
 
 export async function fileReport(
   write: ActionWrite,
-  { photo_ids, time_adjusted, ...report }: ReportDraft,
+  { photo_ids, time_adjusted, elsewhere, ...report }: ReportDraft,
   { refusal = null, warnings = [] }: { refusal?: Outcome; warnings?: Report['warnings'] },
 ): Promise<void> {
   const { db, company, order } = write;
-  const flagged = Boolean(refusal ?? report.problem) || warnings.length > 0 || time_adjusted;
+  const flagged =
+    Boolean(refusal ?? report.problem) || warnings.length > 0 || time_adjusted || elsewhere;
   await db
     .insertInto('reports')
     .values({

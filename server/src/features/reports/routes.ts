@@ -17,9 +17,10 @@ import { markHandled } from './reports';
 const onOrder = { params: byId, response: { 200: actionReplySchema } };
 
 export const reportRoutes: Routes = async (api) => {
+  // Having had the order is what counts: a driver who moved to the office may still have unsent work.
   api.post(
     '/orders/:id/start',
-    route('driver', 'Start a job', { ...onOrder, body: startRequestSchema }),
+    route('signed-in', 'Start a job', { ...onOrder, body: startRequestSchema }),
     ({ scope, params, body }) =>
       performOnce(
         scope,
@@ -30,7 +31,7 @@ export const reportRoutes: Routes = async (api) => {
 
   api.post(
     '/orders/:id/complete',
-    route('driver', 'Complete a job', { ...onOrder, body: completionRequestSchema }),
+    route('signed-in', 'Complete a job', { ...onOrder, body: completionRequestSchema }),
     ({ scope, params, body }) =>
       performOnce(
         scope,
@@ -41,7 +42,10 @@ export const reportRoutes: Routes = async (api) => {
 
   api.post(
     '/orders/:id/attempt',
-    route('driver', 'Report that a job cannot be done', { ...onOrder, body: attemptRequestSchema }),
+    route('signed-in', 'Report that a job cannot be done', {
+      ...onOrder,
+      body: attemptRequestSchema,
+    }),
     ({ scope, params, body }) =>
       performOnce(
         scope,

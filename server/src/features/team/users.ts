@@ -1,5 +1,6 @@
 import {
   changedFields,
+  isoTime,
   type Role,
   type User,
   type UserChanges,
@@ -47,7 +48,18 @@ export async function updateUser(write: Write, id: string, wanted: UserChanges):
     throw invalid({ [changes.role ? 'role' : 'status']: message });
   }
   if (leavesPost && user.role === 'driver') await releaseJobsOf(write, user.id);
+  if (changes.role && user.role === 'driver') await voidInvitation(write, user.id);
   return updateRecord(write, 'users', user, changes);
+}
+
+/** Staff see a driver's link, so it must never come to open an office account. */
+async function voidInvitation({ db, now }: Write, userId: string): Promise<void> {
+  await db
+    .updateTable('invitations')
+    .set({ expires_at: isoTime(now) })
+    .where('user_id', '=', userId)
+    .where('accepted_at', 'is', null)
+    .execute();
 }
 
 /** Reactivating someone who never accepted their invitation makes them invited again. */
