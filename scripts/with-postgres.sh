@@ -6,7 +6,7 @@ set -euo pipefail
 # Debian keeps the server's programs off the PATH.
 for folder in /usr/lib/postgresql/*/bin; do PATH=$folder:$PATH; done
 if ! command -v initdb >/dev/null; then
-  echo 'PostgreSQL is missing. Install it, or set TEST_DATABASE_URL to a database for tests.' >&2
+  echo 'PostgreSQL is missing. Install it, or set TEST_DATABASE_URL to one whose user may create databases.' >&2
   exit 1
 fi
 

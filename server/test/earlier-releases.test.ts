@@ -7,7 +7,7 @@ import { Client, jsonCall, succeeded } from './support/client';
 import { PASSWORD } from './support/company';
 import { scratchFolder, serveForTest } from './support/scratch-install';
 
-// Each folder was written by the release that it is named for. Never change one: add another.
+// Each folder was last written at the migration that it is named for. Never change one: add another.
 const fixtures = fileURLToPath(new URL('fixtures/', import.meta.url));
 
 test.each(await readdir(fixtures))(

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { freshSchema, postgresUrl } from './postgres';
+import { freshDatabase, postgresUrl } from './postgres';
 import { startProcess, type ServerProcess } from './process';
 
 export async function scratchFolder(): Promise<string> {
@@ -13,9 +13,9 @@ export async function scratchFolder(): Promise<string> {
 
 /** The settings of an empty install, on PostgreSQL when the tests run on it. */
 export async function scratchInstall(): Promise<{ DATA_DIR: string; DATABASE_URL?: string }> {
-  const schema = postgresUrl ? await freshSchema(postgresUrl) : undefined;
-  onTestFinished(() => schema?.drop());
-  return { DATA_DIR: await scratchFolder(), DATABASE_URL: schema?.url };
+  const database = postgresUrl ? await freshDatabase(postgresUrl) : undefined;
+  onTestFinished(() => database?.drop());
+  return { DATA_DIR: await scratchFolder(), DATABASE_URL: database?.url };
 }
 
 /** The shipped server in a process of its own, which ends with the test. */

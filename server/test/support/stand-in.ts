@@ -11,7 +11,7 @@ import type { Mail, Mailer } from '../../src/services/mailer';
 import type { Services } from '../../src/services/services';
 import { injectInto, type Server } from './client';
 import { Faults } from './faults';
-import { freshSchema, postgresUrl } from './postgres';
+import { freshDatabase, postgresUrl } from './postgres';
 
 export interface StandInOptions {
   /** A time to stand still at, or a clock of your own. By default, the real time. */
@@ -52,8 +52,8 @@ const UNLIMITED = { spend: async () => undefined, refund: async () => undefined 
 
 /** The real server on an in-memory database, or on PostgreSQL when TEST_DATABASE_URL is set. */
 export async function startStandIn(options: StandInOptions = {}): Promise<StandIn> {
-  const schema = postgresUrl ? await freshSchema(postgresUrl) : undefined;
-  const db = await (schema ? openPostgres(schema.url) : openSqlite(':memory:'));
+  const database = postgresUrl ? await freshDatabase(postgresUrl) : undefined;
+  const db = await (database ? openPostgres(database.url) : openSqlite(':memory:'));
   const photoFolder = await mkdtemp(join(tmpdir(), 'dispatch-photos-'));
   const clock = testClock(options.now);
   const mails: Mail[] = [];
@@ -99,7 +99,7 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
       await app.close();
       clearTimeout(cutOff);
       await db.destroy();
-      await schema?.drop();
+      await database?.drop();
       await rm(photoFolder, { recursive: true, force: true });
     },
   };
