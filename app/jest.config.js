@@ -6,13 +6,6 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    // The platform presets leave out the Babel preset that Metro applies by itself.
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', platform } },
-      ],
-    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED}))`, '/@react-native/babel-preset/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/install.ts'],
   };

@@ -23,6 +23,7 @@ const BUILDS = {
       'app/public',
       'app/index.ts',
       'app/app.json',
+      'app/babel.config.js',
       'app/metro.config.js',
     ],
     output: 'app/dist/index.html',

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's dark theme can be had only by running all of Paper, which slows every start.
+import { DefaultTheme as base, useTheme, type MD3Theme } from 'react-native-paper';
 
 export type Tone = 'neutral' | 'info' | 'accent' | 'success' | 'warning' | 'danger';
 
@@ -17,6 +18,7 @@ export const pageWidth = { form: 760, wide: 1240 } as const;
 const accent = { fill: '#05E6F2', text: '#04282B' };
 
 interface Palette {
+  dark: boolean;
   page: string;
   card: string;
   raised: string;
@@ -28,11 +30,12 @@ interface Palette {
   tones: Theme['tones'];
 }
 
-function themeOf(base: MD3Theme, palette: Palette): Theme {
-  const { page, card, raised, tones } = palette;
+function themeOf(palette: Palette): Theme {
+  const { dark, page, card, raised, tones } = palette;
   const { titleLarge, titleMedium, labelLarge, headlineSmall } = base.fonts;
   return {
     ...base,
+    dark,
     tones,
     // Paper multiplies this by three for a card and by five for a button.
     roundness: 2,
@@ -47,7 +50,7 @@ function themeOf(base: MD3Theme, palette: Palette): Theme {
       ...base.colors,
       // Paper draws text in its primary colour, so on light ground that cannot be the cyan.
       primary: palette.link,
-      onPrimary: base.dark ? accent.text : card,
+      onPrimary: dark ? accent.text : card,
       primaryContainer: accent.fill,
       onPrimaryContainer: accent.text,
       secondaryContainer: accent.fill,
@@ -60,9 +63,14 @@ function themeOf(base: MD3Theme, palette: Palette): Theme {
       onSurface: palette.text,
       surfaceVariant: tones.neutral.fill,
       onSurfaceVariant: palette.quietText,
+      surfaceDisabled: `${palette.text}1F`,
+      onSurfaceDisabled: `${palette.text}61`,
+      inverseSurface: palette.text,
+      inverseOnSurface: card,
       outline: palette.fieldBorder,
       outlineVariant: palette.border,
       error: tones.danger.text,
+      onError: tones.danger.fill,
       errorContainer: tones.danger.fill,
       onErrorContainer: tones.danger.text,
       backdrop: 'rgba(0, 0, 0, 0.55)',
@@ -78,7 +86,8 @@ function themeOf(base: MD3Theme, palette: Palette): Theme {
   };
 }
 
-export const lightTheme = themeOf(MD3LightTheme, {
+export const lightTheme = themeOf({
+  dark: false,
   page: '#F9F9F9',
   card: '#FFFFFF',
   raised: '#FFFFFF',
@@ -97,7 +106,8 @@ export const lightTheme = themeOf(MD3LightTheme, {
   },
 });
 
-export const darkTheme = themeOf(MD3DarkTheme, {
+export const darkTheme = themeOf({
+  dark: true,
   page: '#121212',
   card: '#1E1E1E',
   raised: '#2A2C2D',

@@ -8,7 +8,7 @@ import { space } from '../../components/theme';
 import { formatDay } from '../../utils/format';
 import { JobCard } from './job-card';
 
-const ROWS_ON_FIRST_SCREEN = 6;
+const ROWS_ON_FIRST_SCREEN = 4;
 
 export type JobRow = { heading: string } | { empty: string } | ComponentProps<typeof JobCard>;
 
