@@ -143,12 +143,8 @@ describe('a job that was taken away and given back gets its form back', () => {
 
   test('when the phone had already dropped it from its list', async () => {
     const day = await begin();
-    const {
-      phone,
-      yard,
-      driver,
-      orders: [order],
-    } = day;
+    const { phone, yard, driver } = day;
+    const [order] = day.orders;
     await doJob(phone.app, phone, order, { submit: false });
     await yard.editOrder(order, { driver_id: null });
     void phone.app.sync.refresh();
@@ -161,12 +157,8 @@ describe('a job that was taken away and given back gets its form back', () => {
 
   test('when the first refusal was lost on its way', async () => {
     const day = await begin();
-    const {
-      phone,
-      yard,
-      driver,
-      orders: [order],
-    } = day;
+    const { phone, yard, driver } = day;
+    const [order] = day.orders;
     phone.goOffline();
     await doJob(phone.app, phone, order);
     await yard.editOrder(order, { driver_id: null });

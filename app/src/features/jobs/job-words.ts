@@ -1,5 +1,5 @@
 import { isWithDriver, orderTypeLabels, type Job, type Slot } from '@dispatch/domain';
-import { type JobView, type StorageTrouble } from '@dispatch/sync';
+import type { JobView, StorageTrouble } from '@dispatch/sync';
 import { countOf } from '../../utils/format';
 
 export const SLOT_LABELS: Record<Slot, string> = {
