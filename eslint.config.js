@@ -12,6 +12,11 @@ function layers(root, levels) {
   }));
 }
 
+/** Neither of two folders may import the other. */
+function apart(root, folders) {
+  return [...layers(root, folders), ...layers(root, [...folders].reverse())];
+}
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/']),
   expo,
@@ -28,7 +33,35 @@ export default defineConfig(
         {
           zones: [
             ...layers('.', ['app/src', 'sync/src', 'domain/src']),
+            ...layers('.', ['server/src', 'domain/src']),
+            ...apart('.', ['server/src', 'app/src']),
+            ...apart('.', ['server/src', 'sync/src']),
+            ...layers('./app/src/features', ['driver', 'access', 'photos', 'account']),
+            ...layers('./app/src/features', ['office', 'access', 'photos', 'account']),
+            ...apart('./app/src/features', ['driver', 'office']),
+            ...apart('./app/src', ['screens/driver', 'features/office']),
+            ...apart('./app/src', ['screens/office', 'features/driver']),
+            ...layers('./app/src/features/driver', [
+              'shift',
+              'profile',
+              'unsent',
+              'report',
+              'jobs',
+              'workday',
+              'alerts',
+            ]),
+            ...layers('./app/src/features/office', [
+              'planning',
+              'orders',
+              'containers',
+              'customers',
+              'spreadsheets',
+              'team',
+              'company',
+              'common',
+            ]),
             ...layers('./app/src', [
+              'navigation',
               'screens',
               'store',
               'features',
@@ -39,6 +72,24 @@ export default defineConfig(
             ...layers('./server/src', ['features', 'services', 'db']),
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['sync/src/stored/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@dispatch/domain', message: 'What a phone stores has schemas of its own.' },
+      ],
+    },
+  },
+  {
+    files: ['{app,sync,domain}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
       ],
     },
   },

@@ -2,7 +2,7 @@ import type { JobMessage } from '@dispatch/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { JobAlerts } from '../src/features/alerts/job-alerts';
+import { JobAlerts } from '../src/features/driver/alerts/job-alerts';
 import { currentConnection } from '../src/services/account';
 import { localPush } from './support/local-push';
 import { radio } from './support/native/networking';

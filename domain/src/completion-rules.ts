@@ -67,7 +67,7 @@ export function containerMoves(work: Work, numbers: SlotNumbers): ContainerMove[
   });
 }
 
-/** Where the records disagree with the driver. The driver reads the steel, so none of these refuses. */
+/** Where the records disagree with the driver. The driver sees the container, so none of these refuses. */
 export function containerWarnings(
   work: Work,
   slot: Slot,

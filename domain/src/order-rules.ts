@@ -24,6 +24,14 @@ export function isClosed(status: OrderStatus): boolean {
   return status === 'completed' || status === 'cancelled';
 }
 
+/** Planned for an earlier day, and not yet done. */
+export function isOverdue(
+  { status, date }: Pick<Order, 'status' | 'date'>,
+  today: string,
+): boolean {
+  return status !== 'draft' && !isClosed(status) && date !== null && date < today;
+}
+
 /** Editing one of these changes what the driver has to do; a note, date or stop number does not. */
 export const WORK_FIELDS = ['site_id', 'type', 'container_type_id'] as const;
 

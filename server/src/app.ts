@@ -13,6 +13,7 @@ import { customerRoutes } from './features/customers/routes';
 import { metaRoutes } from './features/meta/routes';
 import { orderRoutes } from './features/orders/routes';
 import { photoRoutes } from './features/photos/routes';
+import { planningRoutes } from './features/planning/routes';
 import { reportRoutes } from './features/reports/routes';
 import { teamRoutes } from './features/team/routes';
 import { workdayRoutes } from './features/workday/routes';
@@ -63,6 +64,7 @@ const FEATURES = [
   customerRoutes,
   containerRoutes,
   orderRoutes,
+  planningRoutes,
   reportRoutes,
   photoRoutes,
   workdayRoutes,

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
-export type Stop = () => void;
+/** Ends a subscription or a timer. */
+export type Cancel = () => void;
 
 export interface DeviceStorage {
   read(key: string): Promise<string | null>;
@@ -9,7 +10,7 @@ export interface DeviceStorage {
   /** Runs work while nothing else on the device, another browser tab included, holds this name. */
   exclusive<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
   /** Tells of another browser tab's writes. */
-  onWriteElsewhere(listener: (key: string) => void): Stop;
+  onWriteElsewhere(listener: (key: string) => void): Cancel;
 }
 
 export interface PhotoUpload {
@@ -28,7 +29,7 @@ export interface PhotoFiles {
 
 export interface Clock {
   now(): number;
-  after(delay: number, callback: () => void): Stop;
+  after(delay: number, callback: () => void): Cancel;
 }
 
 /** All that this package needs from the outside, so that one queue runs in the app and in Node. */

@@ -1,13 +1,7 @@
 import type { Device, PhotoFiles } from './device';
-import {
-  EMPTY_OUTBOX,
-  outboxSchema,
-  photoFileName,
-  photosInUse,
-  type Outbox,
-} from './outbox/outbox';
-import { StoredRecord } from './stored-record';
-import { EMPTY_CACHE, workdayCacheSchema, type WorkdayCache } from './workday/workday-cache';
+import { OUTBOX_FORMAT, photoFileName, photosInUse, type Outbox } from './stored/outbox';
+import { StoredRecord } from './stored/stored-record';
+import { WORKDAY_FORMAT, type WorkdayCache } from './stored/workday';
 
 /** One driver's share of a device, which several may use. */
 export class DriverRecords {
@@ -17,16 +11,8 @@ export class DriverRecords {
 
   constructor({ storage, photos }: Device, driverId: string) {
     this.photos = photos;
-    this.cache = new StoredRecord(storage, `driver/${driverId}/workday`, {
-      schema: workdayCacheSchema,
-      empty: EMPTY_CACHE,
-      replaceable: true,
-    });
-    this.outbox = new StoredRecord(storage, `driver/${driverId}/outbox`, {
-      schema: outboxSchema,
-      empty: EMPTY_OUTBOX,
-      replaceable: false,
-    });
+    this.cache = new StoredRecord(storage, `driver/${driverId}/workday`, WORKDAY_FORMAT);
+    this.outbox = new StoredRecord(storage, `driver/${driverId}/outbox`, OUTBOX_FORMAT);
   }
 
   /** Changes the outbox, and only then deletes the photo files that it has let go of. */

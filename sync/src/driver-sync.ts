@@ -1,15 +1,17 @@
 import { workdaySchema } from '@dispatch/domain';
-import type { Device, Stop } from './device';
+import type { Device, Cancel } from './device';
 import { DriverRecords } from './driver-records';
 import { JobActions } from './job-actions';
 import { releaseFinishedJobs } from './outbox/forms';
 import { Coalesced } from './replay/coalesced';
 import { Replay } from './replay/replay';
-import type { Connection } from './session/connection';
+import { userIfKnown, type Connection } from './session/connection';
 import { Refusal } from './session/transport';
-import { UnreadableRecord } from './stored-record';
+import { UnreadableRecord } from './stored/stored-record';
 import { Watched } from './watched';
 import { overlay, type WorkView } from './workday/overlay';
+
+const workdayReplySchema = workdaySchema.extend(userIfKnown);
 
 /** The device's storage failed while nobody was tapping anything. */
 export interface StorageTrouble {
@@ -26,7 +28,7 @@ export class DriverSync {
   private readonly records: DriverRecords;
   private readonly replay: Replay;
   private readonly refreshes = new Coalesced(() => this.readWorkday());
-  private readonly subscriptions: Stop[];
+  private readonly subscriptions: Cancel[];
 
   constructor(
     private readonly device: Device,
@@ -93,7 +95,7 @@ export class DriverSync {
   /** Stops sending. Whatever is unsent stays stored for this driver's next sign-in. */
   close(): void {
     this.replay.stop();
-    this.subscriptions.forEach((stop) => stop());
+    this.subscriptions.forEach((cancel) => cancel());
   }
 
   private async readWorkday(): Promise<void> {
@@ -105,7 +107,7 @@ export class DriverSync {
       const { answers } = await cache.load();
       const { jobs, stock } = await this.connection.call({
         url: '/workday',
-        expect: workdaySchema,
+        expect: workdayReplySchema,
       });
       try {
         const { before } = await cache.change((draft) => {

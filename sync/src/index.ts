@@ -3,9 +3,10 @@ export { Account } from './session/account';
 export { ChangeFeed } from './session/change-feed';
 export type { Connection } from './session/connection';
 export { photoUploadCall } from './session/photo-upload';
-export type { AccountRecord, Ending } from './session/sign-in';
-export { NoAnswer, Refusal, Transport, type Call } from './session/transport';
-export { NotSaved, UnreadableRecord } from './stored-record';
+export type { AccountRecord, Ending, SignIn } from './stored/account';
+export type { Job } from './stored/job';
+export { NoAnswer, Refusal, Transport, type Call, type RefusalReply } from './session/transport';
+export { NotSaved, UnreadableRecord } from './stored/stored-record';
 export { DriverSync, type StorageTrouble } from './driver-sync';
 export type { JobActions } from './job-actions';
 export { checkAttempt, checkCompletion } from './outbox/form-checks';
@@ -19,7 +20,7 @@ export {
   type PendingAction,
   type PendingPhoto,
   type ReportForm,
-} from './outbox/outbox';
+} from './stored/outbox';
 export { agendaOf, countUnsent, hasUnsentWork, historyOf, type Agenda } from './workday/agenda';
 export { adviseOnNumber, expectedContainers, type KnownContainer } from './workday/inventory';
 export type { JobView, Stock, WorkView } from './workday/overlay';

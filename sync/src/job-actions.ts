@@ -1,4 +1,4 @@
-import { isEmpty, isoTime, limits, messages, type FieldErrors, type Job } from '@dispatch/domain';
+import { isEmpty, isoTime, limits, messages, type FieldErrors } from '@dispatch/domain';
 import type { Device } from './device';
 import type { DriverRecords } from './driver-records';
 import { enqueueAttempt, enqueueCompletion, enqueueStart, type Tap } from './outbox/enqueue';
@@ -10,12 +10,13 @@ import {
   type LocalJob,
   type Outbox,
   type ReportForm,
-} from './outbox/outbox';
+} from './stored/outbox';
 import { discardStoppedPhoto, retryPhotos } from './outbox/outcomes';
 import type { Connection } from './session/connection';
-import { NotSaved } from './stored-record';
+import { NotSaved } from './stored/stored-record';
 import { withUnsentWork } from './workday/overlay';
 import { cachedJob } from './workday/workday-cache';
+import type { Job } from './stored/job';
 
 /**
  * What a driver can do to a job. None waits for the network. Each resolves once its effect is on
@@ -37,7 +38,7 @@ export class JobActions {
     this.send();
   }
 
-  /** Saves typed entries. With none it begins the form, which fixes the work that the driver saw. */
+  /** Saves typed entries. With none it begins the form, which records the work that the driver saw. */
   saveForm(orderId: string, entries: Partial<FormEntries> = {}): Promise<void> {
     return this.changeForm(orderId, (form) => Object.assign(form, entries));
   }

@@ -1,4 +1,4 @@
-import type { Stop } from './device';
+import type { Cancel } from './device';
 
 /** A value that tells its listeners when it is replaced. */
 export class Watched<Value> {
@@ -16,7 +16,7 @@ export class Watched<Value> {
     for (const listener of [...this.listeners]) listener(value);
   }
 
-  onChange(listener: (value: Value) => void): Stop {
+  onChange(listener: (value: Value) => void): Cancel {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

@@ -1,7 +1,7 @@
 import { SECOND } from '@dispatch/domain';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { workingDay } from './support/working-day';
 import { hashOf } from './support/yard';
 
@@ -10,8 +10,10 @@ const FIXTURE = join(import.meta.dirname, 'fixtures/phone-0.1.0');
 
 const begin = workingDay();
 
-test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", async () => {
-  const { phone, yard, driver, orders, pass } = await begin({ jobs: 5 });
+/** An offline phone that holds the fixture, with the app not yet started. */
+async function releasedPhone() {
+  const day = await begin({ jobs: 5 });
+  const { phone, driver, orders } = day;
   phone.app.kill();
   phone.disk.clear();
   phone.goOffline();
@@ -29,7 +31,11 @@ test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", 
   for (const name of readdirSync(join(FIXTURE, 'photos'))) {
     phone.files.set(name, readFileSync(join(FIXTURE, 'photos', name)));
   }
+  return day;
+}
 
+test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", async () => {
+  const { phone, yard, driver, orders, pass } = await releasedPhone();
   const app = await phone.launch();
   expect(app.view.cameraOrderId).toBe(orders[4].id);
   expect(orders.map(({ id }) => app.job(id))).toMatchObject([
@@ -62,3 +68,52 @@ test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", 
   expect((await yard.readOrder(orders[3])).failed_attempt).toBe('Drive blocked');
   expect([await yard.photosOf(orders[2]), await yard.photosOf(orders[3])]).toEqual(waiting);
 });
+
+test('what a phone stores is read without the schemas of any reply', async () => {
+  vi.resetModules();
+  vi.doMock('@dispatch/domain', () => ({}));
+  const { StoredRecord } = await import('../src/stored/stored-record');
+  const formats = {
+    account: (await import('../src/stored/account')).ACCOUNT_FORMAT,
+    outbox: (await import('../src/stored/outbox')).OUTBOX_FORMAT,
+    workday: (await import('../src/stored/workday')).WORKDAY_FORMAT,
+  };
+  vi.doUnmock('@dispatch/domain');
+
+  const stored = JSON.parse(readFileSync(join(FIXTURE, 'storage.json'), 'utf8'));
+  const storage = {
+    read: async (key) => JSON.stringify(stored[key]),
+    exclusive: (_, work) => work(),
+  };
+  const open = (name) => {
+    const key = Object.keys(stored).find((each) => each.endsWith(name));
+    return new StoredRecord(storage, key, formats[name]).load();
+  };
+  expect((await open('account')).sign_in.clock_reading).toEqual(stored.account.sign_in.sighting);
+  expect((await open('outbox')).actions).not.toHaveLength(0);
+  expect((await open('workday')).jobs).toHaveLength(5);
+});
+
+test.each(['before', 'after'])(
+  'an upgrade that is killed %s any of its writes loses nothing',
+  async (moment) => {
+    const { phone, orders, pass } = await releasedPhone();
+    const released = new Map(phone.disk);
+    const unsent = (app) => orders.map(({ id }) => app.job(id).unsent);
+    const expected = unsent(await phone.launch());
+
+    for (let lastWrite = 1, died = true; died; lastWrite++) {
+      phone.apps.forEach((app) => app.kill());
+      released.forEach((text, key) => phone.disk.set(key, text));
+      let writes = 0;
+      phone.diesAt = (kind, when) => kind === 'write' && when === moment && ++writes === lastWrite;
+      const app = await phone.launch();
+      void app.actions.saveForm(orders[4].id, { weight_note: '1 t' });
+      await pass(SECOND);
+      died = !app.alive;
+      expect(died || lastWrite > 1).toBe(true);
+      phone.diesAt = () => false;
+      expect(unsent(await phone.restart())).toEqual(expected);
+    }
+  },
+);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from './dialog';
 import { toast } from './toasts';
-import { useAttempt } from './use-attempt';
+import { useWrite } from './use-write';
 
 interface WriteDialogProps {
   title: string;
@@ -15,7 +15,7 @@ interface WriteDialogProps {
 
 /** Asks, writes, and closes only if the write went through. */
 export function WriteDialog({ write, doneMessage, ...dialog }: WriteDialogProps): ReactElement {
-  const { run, busy, complaint } = useAttempt();
+  const { run, busy, complaint } = useWrite();
   const confirm = (): Promise<void> =>
     run(async () => {
       await write();

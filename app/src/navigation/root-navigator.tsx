@@ -12,7 +12,7 @@ import { enableScreens } from 'react-native-screens';
 import { useAppTheme } from '../components/theme';
 import { linkPaths } from '../features/access/link-frame';
 import { SignedInContext, useAccount } from '../features/account/use-account';
-import type { OfficeRoutes } from '../features/office/routes';
+import type { OfficeRoutes } from '../features/office/common/routes';
 import { InvitationScreen } from '../screens/access/invitation-screen';
 import { MagicLinkScreen } from '../screens/access/magic-link-screen';
 import { SetupScreen } from '../screens/access/setup-screen';

@@ -1,10 +1,9 @@
-import type { ErrorCode, ErrorReply } from '@dispatch/domain';
-import { Refusal } from '@dispatch/sync';
+import { Refusal, type RefusalReply } from '@dispatch/sync';
 
 /** Why a call failed, as plain data that the store can hold and a form can show. */
-export interface Failure extends Omit<ErrorReply, 'code'> {
+export interface Failure extends Omit<RefusalReply, 'code'> {
   /** Left out when the server gave no verdict. */
-  code?: ErrorCode;
+  code?: RefusalReply['code'];
 }
 
 /** Takes what a call threw, or what the query cache kept of it. */

@@ -1,4 +1,4 @@
-import type { Stop } from '@dispatch/sync';
+import type { Cancel } from '@dispatch/sync';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
@@ -9,7 +9,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
  * Calls back when it is worth trying the server at once: the link came, went or changed, or the app
  * returned to the foreground. It is a hint, and says nothing about whether the server will answer.
  */
-export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Stop {
+export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Cancel {
   let link: string | undefined;
   const stopLink = NetInfo.addEventListener(({ type, isConnected }) => {
     const previous = link;

@@ -1,7 +1,7 @@
-import type { Stop } from '@dispatch/sync';
+import type { Cancel } from '@dispatch/sync';
 
 /** NetInfo ignores these events wherever `navigator.connection` exists, and so misses reconnects. */
-export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Stop {
+export function onNetworkHint(listener: (hint: 'link' | 'foreground') => void): Cancel {
   const listening = new AbortController();
   const { signal } = listening;
   window.addEventListener('online', () => listener('link'), { signal });

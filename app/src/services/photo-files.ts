@@ -1,4 +1,4 @@
-import type { PhotoFiles, Stop } from '@dispatch/sync';
+import type { PhotoFiles, Cancel } from '@dispatch/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 
 const folder = (): Directory => new Directory(Paths.document, 'photos');
@@ -20,7 +20,7 @@ export const photoFiles: PhotoFiles = {
 };
 
 /** Gives `show` an address that an Image can load until stopped, or null if the file is gone. */
-export function lendPhotoUri(name: string, show: (uri: string | null) => void): Stop {
+export function lendPhotoUri(name: string, show: (uri: string | null) => void): Cancel {
   const file = new File(folder(), name);
   show(file.exists ? file.uri : null);
   return () => undefined;

@@ -1,4 +1,4 @@
-import type { PhotoFiles, Stop } from '@dispatch/sync';
+import type { PhotoFiles, Cancel } from '@dispatch/sync';
 import { del, get, set } from 'idb-keyval';
 import { durableStore } from './browser-store';
 
@@ -16,7 +16,7 @@ export const photoFiles: PhotoFiles = {
   remove: (name) => del(name, photos),
 };
 
-export function lendPhotoUri(name: string, show: (uri: string | null) => void): Stop {
+export function lendPhotoUri(name: string, show: (uri: string | null) => void): Cancel {
   let stopped = false;
   const lent = get<Blob>(name, photos).then(
     (photo) => (photo ? URL.createObjectURL(photo) : null),

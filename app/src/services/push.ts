@@ -4,7 +4,7 @@ import {
   type JobMessage,
   type NewDeviceToken,
 } from '@dispatch/domain';
-import { ChangeFeed, type Connection, type Stop } from '@dispatch/sync';
+import { ChangeFeed, type Connection, type Cancel } from '@dispatch/sync';
 import { Platform } from 'react-native';
 import { device } from './device';
 import { onNetworkHint } from './network';
@@ -15,7 +15,7 @@ export interface PushService {
   register(userId: string): Promise<DeviceToken>;
   unregister(): Promise<void>;
   /** Hands over each batch of messages. An empty one says that some may have been missed. */
-  onMessage(handler: (batch: JobMessage[]) => void): Stop;
+  onMessage(handler: (batch: JobMessage[]) => void): Cancel;
 }
 
 /** The half of a PushService that keeps a DeviceToken on the server, wherever tokens come from. */
@@ -67,19 +67,19 @@ export function serverPush(connection: Connection): PushService {
   const feed = new ChangeFeed(connection, device.clock, (batch) =>
     handlers.forEach((handler) => handler(batch)),
   );
-  let stopHints: Stop | undefined;
+  let cancelHints: Cancel | undefined;
   return {
     ...tokenRegistry(connection, ownToken),
     onMessage(handler) {
       if (handlers.size === 0) {
-        stopHints = onNetworkHint(() => feed.start());
+        cancelHints = onNetworkHint(() => feed.start());
         feed.start();
       }
       handlers.add(handler);
       return () => {
         handlers.delete(handler);
         if (handlers.size > 0) return;
-        stopHints?.();
+        cancelHints?.();
         feed.stop();
       };
     },

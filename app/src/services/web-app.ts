@@ -1,4 +1,4 @@
-import type { Stop } from '@dispatch/sync';
+import type { Cancel } from '@dispatch/sync';
 
 /** What only a page in a browser has. */
 export interface WebApp {
@@ -10,7 +10,7 @@ export interface WebApp {
   keepOffline(onNewVersion: () => void): void;
   restart(): void;
   /** Has the browser ask before the page is closed or reloaded. */
-  askBeforeClosing(): Stop;
+  askBeforeClosing(): Cancel;
 }
 
 export const webApp = null as WebApp | null;

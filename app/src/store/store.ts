@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { accountChanged, accountSlice } from '../features/account/account-slice';
-import { revisionSlice } from '../features/office/revision-slice';
-import { workdaySlice } from '../features/workday/workday-slice';
+import { revisionSlice } from '../features/office/common/revision-slice';
+import { workdaySlice } from '../features/driver/workday/workday-slice';
 import { account } from '../services/account';
 import { api } from '../services/api';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SECOND } from '../calendar';
 import { line } from './fields';
 
-/** How long `GET /changes` waits for something to happen: less than a proxy's usual patience. */
+/** How long `GET /changes` waits for something to happen: less than a proxy's usual timeout. */
 export const CHANGES_WAIT = 25 * SECOND;
 
 export const jobMessageSchema = z.object({

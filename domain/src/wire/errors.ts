@@ -21,6 +21,9 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+/** On every error of ours. It tells a code that a client does not know from a proxy's own JSON. */
+export const ERROR_HEADER = 'dispatch-error';
+
 /** A message for each field that is wrong, by the field's name. */
 export type FieldErrors = Record<string, string>;
 

@@ -4,7 +4,7 @@ import { containerStateSchema } from './containers';
 import { orderSchema, orderTypeSchema } from './orders';
 
 /** An order that a driver has, and which therefore has everything that scheduling needs. */
-export const jobSchema = orderSchema.extend({
+export const assignedOrderSchema = orderSchema.extend({
   type: orderTypeSchema,
   customer_name: z.string(),
   site_id: z.string(),
@@ -13,7 +13,7 @@ export const jobSchema = orderSchema.extend({
   container_type_name: z.string(),
   date: z.string(),
 });
-export type Job = z.infer<typeof jobSchema>;
+export type AssignedOrder = z.infer<typeof assignedOrderSchema>;
 
 /** Containers that are alike but for their numbers. Grouping keeps thousands of them to a few kB. */
 export const stockGroupSchema = z.object({
@@ -28,7 +28,7 @@ export type StockGroup = z.infer<typeof stockGroupSchema>;
 
 /** `GET /workday`: all that a phone needs in order to work without signal. */
 export const workdaySchema = identitySchema.extend({
-  jobs: z.array(jobSchema),
+  jobs: z.array(assignedOrderSchema),
   stock: z.array(stockGroupSchema),
 });
 export type Workday = z.infer<typeof workdaySchema>;

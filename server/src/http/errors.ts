@@ -1,4 +1,5 @@
 import {
+  ERROR_HEADER,
   ERROR_STATUS,
   errorReplySchema,
   fieldErrorsOf,
@@ -20,6 +21,7 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   void reply
     .code(ERROR_STATUS[answer.code])
     .type('application/json')
+    .header(ERROR_HEADER, answer.code)
     .header('cache-control', 'no-store')
     .send(JSON.stringify(errorReplySchema.parse(answer)));
 }

@@ -1,7 +1,14 @@
-import { isoTime, tidyText, type Job, type PhotoReference } from '@dispatch/domain';
+import { isoTime, tidyText, type PhotoReference } from '@dispatch/domain';
 import { findingsOf } from './form-checks';
 import { holdJob } from './forms';
-import { isPhoto, isStep, type Outbox, type PendingAction, type ReportForm } from './outbox';
+import {
+  isPhoto,
+  isStep,
+  type Outbox,
+  type PendingAction,
+  type ReportForm,
+} from '../stored/outbox';
+import type { Job } from '../stored/job';
 
 /** A tap on Start, Complete or "Can't do this job". */
 export interface Tap {

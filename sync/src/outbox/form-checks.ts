@@ -10,11 +10,11 @@ import {
   tidyText,
   workChangedSince,
   type FieldErrors,
-  type Job,
   type Slot,
 } from '@dispatch/domain';
 import type { z } from 'zod';
-import type { ReportForm } from './outbox';
+import type { ReportForm } from '../stored/outbox';
+import type { Job } from '../stored/job';
 
 interface Findings {
   placed_number: string | null;

@@ -1,5 +1,6 @@
-import { isWithDriver, type Job } from '@dispatch/domain';
-import type { Basis, FormEntries, LocalJob, Outbox, ReportForm } from './outbox';
+import { isWithDriver } from '@dispatch/domain';
+import type { Basis, FormEntries, LocalJob, Outbox, ReportForm } from '../stored/outbox';
+import type { Job } from '../stored/job';
 
 const BLANK_ENTRIES: FormEntries = {
   placed_number: '',

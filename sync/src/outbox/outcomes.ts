@@ -1,4 +1,5 @@
-import { MINUTE, SECOND, type ErrorReply } from '@dispatch/domain';
+import { MINUTE, SECOND } from '@dispatch/domain';
+import type { RefusalReply } from '../session/transport';
 import {
   isPhoto,
   type Notice,
@@ -6,7 +7,7 @@ import {
   type PendingAction,
   type PendingPhoto,
   type PendingStep,
-} from './outbox';
+} from '../stored/outbox';
 
 /** The wait after each failed upload. After one more failure the photo is "Not uploaded". */
 export const PHOTO_RETRY_DELAYS = [5 * SECOND, 30 * SECOND, 2 * MINUTE, 10 * MINUTE];
@@ -56,7 +57,7 @@ export function acceptAction(outbox: Outbox, action: PendingAction): void {
 export function refuseStep(
   outbox: Outbox,
   step: PendingStep,
-  reply: ErrorReply,
+  reply: RefusalReply,
   stillToDo: boolean,
 ): void {
   const local = outbox.jobs[step.order_id];

@@ -1,4 +1,4 @@
-import { actionReplySchema, isWithDriver, SECOND, type ErrorReply } from '@dispatch/domain';
+import { actionReplySchema, isWithDriver, SECOND } from '@dispatch/domain';
 import type { PhotoFiles } from '../device';
 import type { DriverRecords } from '../driver-records';
 import {
@@ -6,11 +6,11 @@ import {
   type PendingAction,
   type PendingPhoto,
   type PendingStep,
-} from '../outbox/outbox';
+} from '../stored/outbox';
 import { acceptAction, countFailure, refuseStep, stopPhoto } from '../outbox/outcomes';
 import type { Connection } from '../session/connection';
 import { photoUploadCall } from '../session/photo-upload';
-import { Refusal, type Call } from '../session/transport';
+import { Refusal, type Call, type RefusalReply } from '../session/transport';
 import { cachedJob, movesOf, takeInOrder } from '../workday/workday-cache';
 
 /** Failed is this action's own trouble. Unreachable is the link's, and costs the action nothing. */
@@ -20,9 +20,9 @@ export type Delivery = 'accepted' | 'refused' | 'failed' | 'unreachable';
 const STEP_TIMEOUT = 12 * SECOND;
 const STEP_CHECK_TIMEOUT = 3 * SECOND;
 
-const LOST_ORDER: readonly ErrorReply['code'][] = ['reassigned', 'forbidden', 'not_found'];
+const LOST_ORDER: readonly RefusalReply['code'][] = ['reassigned', 'forbidden', 'not_found'];
 
-function finalRefusal(error: unknown): ErrorReply | null {
+function finalRefusal(error: unknown): RefusalReply | null {
   return error instanceof Refusal && error.isFinal ? error.reply : null;
 }
 
@@ -53,7 +53,7 @@ export class Courier {
       });
     } catch (error) {
       const refusal = finalRefusal(error);
-      if (!refusal) return this.blame(step, { timeout: STEP_CHECK_TIMEOUT, signal });
+      if (!refusal) return this.classifyFailure(step, { timeout: STEP_CHECK_TIMEOUT, signal });
       const order = LOST_ORDER.includes(refusal.code) ? (refusal.order ?? null) : refusal.order;
       if (order !== undefined) await cache.change((draft) => takeInOrder(draft, asSent, order));
       // A job that was taken away and given back may not be in the list again yet.
@@ -83,7 +83,7 @@ export class Courier {
       const refusal = finalRefusal(error);
       return refusal
         ? this.stop(photo, refusal.code, refusal.message)
-        : this.blame(photo, { signal });
+        : this.classifyFailure(photo, { signal });
     }
     await this.records.changeOutbox((outbox) => acceptAction(outbox, photo));
     return 'accepted';
@@ -95,11 +95,11 @@ export class Courier {
   }
 
   /** A failure counts against the action only if the server answers something else right after. */
-  private async blame(
+  private async classifyFailure(
     action: PendingAction,
-    patience: Pick<Call, 'timeout' | 'signal'>,
+    limits: Pick<Call, 'timeout' | 'signal'>,
   ): Promise<Delivery> {
-    if (!(await this.connection.checkIn(patience))) return 'unreachable';
+    if (!(await this.connection.checkIn(limits))) return 'unreachable';
     await this.records.changeOutbox((outbox) => countFailure(outbox, action));
     return 'failed';
   }

@@ -5,7 +5,7 @@ import {
   type PendingAction,
   type PendingPhoto,
   type PendingStep,
-} from '../outbox/outbox';
+} from '../stored/outbox';
 
 /** After this many failures a step no longer holds back the later steps of its job. */
 const FAILURES_BEFORE_OVERTAKING = 3;

@@ -1,7 +1,7 @@
 import { SECOND } from '@dispatch/domain';
-import type { Device, Stop } from '../device';
+import type { Device, Cancel } from '../device';
 import type { DriverRecords } from '../driver-records';
-import { isStep, type PendingPhoto } from '../outbox/outbox';
+import { isStep, type PendingPhoto } from '../stored/outbox';
 import { PHOTO_RETRY_DELAYS } from '../outbox/outcomes';
 import type { Connection } from '../session/connection';
 import { Coalesced } from './coalesced';
@@ -26,10 +26,10 @@ export class Replay {
   private readonly rounds = new Coalesced(() => this.round());
   private readonly uploads = new Map<string, Promise<void>>();
   /** Photos that are waiting out a retry delay. */
-  private readonly resting = new Map<string, Stop>();
+  private readonly resting = new Map<string, Cancel>();
   private readonly lifetime = new AbortController();
   private link = new AbortController();
-  private stopRetryTimer: Stop | undefined;
+  private cancelRetryTimer: Cancel | undefined;
   private unreachable = false;
 
   constructor(
@@ -68,15 +68,15 @@ export class Replay {
   stop(): void {
     this.lifetime.abort();
     this.link.abort();
-    this.stopRetryTimer?.();
-    this.resting.forEach((stopTimer) => stopTimer());
+    this.cancelRetryTimer?.();
+    this.resting.forEach((cancelTimer) => cancelTimer());
   }
 
   private async round(): Promise<void> {
     const { clock } = this.device;
     const { signal } = this.link;
     const began = clock.now();
-    this.stopRetryTimer?.();
+    this.cancelRetryTimer?.();
     await this.sendSteps(signal).catch((error: unknown) => this.listener.storageFailed(error));
     const { actions } = this.records.outbox.value;
     const photos = photosToSend(actions).filter(
@@ -96,7 +96,7 @@ export class Replay {
     if (stepsLeft || (this.unreachable && photos.length > 0)) {
       const period = this.unreachable ? RETRY_WHILE_UNREACHABLE : RETRY_AFTER_FAILURE;
       const spent = Math.min(Math.max(clock.now() - began, 0), period);
-      this.stopRetryTimer = clock.after(period - spent, () => this.wake());
+      this.cancelRetryTimer = clock.after(period - spent, () => this.wake());
     }
   }
 
@@ -137,10 +137,10 @@ export class Replay {
 
   private rest({ id }: PendingPhoto, delay: number | undefined): void {
     if (delay === undefined || this.lifetime.signal.aborted) return;
-    const stopTimer = this.device.clock.after(delay, () => {
+    const cancelTimer = this.device.clock.after(delay, () => {
       this.resting.delete(id);
       this.wake();
     });
-    this.resting.set(id, stopTimer);
+    this.resting.set(id, cancelTimer);
   }
 }

@@ -1,9 +1,9 @@
 import { sessionSchema } from '@dispatch/domain';
 import type { Device } from '../device';
-import { StoredRecord } from '../stored-record';
+import { StoredRecord } from '../stored/stored-record';
 import { Watched } from '../watched';
 import { Connection } from './connection';
-import { accountRecordSchema, type AccountRecord, type SignIn } from './sign-in';
+import { ACCOUNT_FORMAT, type AccountRecord, type SignIn } from '../stored/account';
 import { Transport } from './transport';
 
 export type SignInRoute =
@@ -16,11 +16,7 @@ export class Account {
   private readonly stored: StoredRecord<AccountRecord>;
 
   constructor(private readonly device: Device) {
-    this.stored = new StoredRecord(device.storage, 'account', {
-      schema: accountRecordSchema,
-      empty: { format: 1, server_url: '', sign_in: null, ending: null },
-      replaceable: true,
-    });
+    this.stored = new StoredRecord(device.storage, 'account', ACCOUNT_FORMAT);
     this.stored.state.onChange((record) => this.connect(record));
     this.stored.follow();
   }
@@ -41,8 +37,8 @@ export class Account {
       body,
       expect: sessionSchema,
     });
-    const sighting = { server: Date.parse(server_time), device: this.device.clock.now() };
-    await this.replaceSignIn({ ...session, id: this.device.newId(), sighting }, serverUrl);
+    const clock_reading = { server: Date.parse(server_time), device: this.device.clock.now() };
+    await this.replaceSignIn({ ...session, id: this.device.newId(), clock_reading }, serverUrl);
   }
 
   /**

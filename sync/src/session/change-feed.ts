@@ -1,9 +1,9 @@
 import { CHANGES_WAIT, changesSchema, SECOND, type JobMessage } from '@dispatch/domain';
-import type { Clock, Stop } from '../device';
+import type { Clock, Cancel } from '../device';
 import type { Connection } from './connection';
 
 const RETRY_DELAY = 2 * SECOND;
-const PATIENCE = CHANGES_WAIT + 10 * SECOND;
+const POLL_TIMEOUT = CHANGES_WAIT + 10 * SECOND;
 
 /**
  * Long-polls the server for changes. The listener is called when something changed, and also on
@@ -11,7 +11,7 @@ const PATIENCE = CHANGES_WAIT + 10 * SECOND;
  */
 export class ChangeFeed {
   private revision: number | undefined;
-  private stopWaiting: Stop | undefined;
+  private cancelWait: Cancel | undefined;
 
   constructor(
     private readonly connection: Connection,
@@ -26,24 +26,24 @@ export class ChangeFeed {
   }
 
   stop(): void {
-    this.stopWaiting?.();
+    this.cancelWait?.();
   }
 
   private async poll(afterGap: boolean): Promise<void> {
     const request = new AbortController();
-    this.stopWaiting = () => request.abort();
+    this.cancelWait = () => request.abort();
     const changes = await this.connection
       .call({
         url: '/changes',
         params: { after: this.revision, ...(afterGap && { wait: false }) },
         expect: changesSchema,
-        timeout: PATIENCE,
+        timeout: POLL_TIMEOUT,
         signal: request.signal,
       })
       .catch(() => null);
     if (request.signal.aborted) return;
     if (!changes) {
-      this.stopWaiting = this.clock.after(RETRY_DELAY, () => void this.poll(true));
+      this.cancelWait = this.clock.after(RETRY_DELAY, () => void this.poll(true));
       return;
     }
     const changed = afterGap || changes.revision !== this.revision;

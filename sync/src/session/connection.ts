@@ -1,10 +1,15 @@
-import { companyDay, identitySchema, sessionSchema, type User } from '@dispatch/domain';
+import { companyDay, identitySchema, sessionSchema, userSchema } from '@dispatch/domain';
 import type { Clock, Device } from '../device';
 import { Watched } from '../watched';
-import type { Ending, SignIn } from './sign-in';
+import type { Ending, SignIn } from '../stored/account';
 import { NoAnswer, Refusal, Transport, type Call } from './transport';
 
-const newsSchema = sessionSchema.partial();
+/** A role or status that this release does not know must not stop the sending of work. */
+export const userIfKnown = { user: userSchema.nullable() };
+
+const checkInSchema = identitySchema.extend(userIfKnown);
+const renewalSchema = sessionSchema.extend(userIfKnown);
+const newsSchema = renewalSchema.partial();
 
 interface SignInKeeper {
   save(signIn: SignIn): void;
@@ -33,7 +38,7 @@ export class Connection {
     this.clock = device.clock;
   }
 
-  get user(): User {
+  get user(): SignIn['user'] {
     return this.signIn.user;
   }
 
@@ -43,7 +48,7 @@ export class Connection {
 
   /** The server's time, carried forward on the device's clock. */
   now(): number {
-    const { server, device } = this.signIn.sighting;
+    const { server, device } = this.signIn.clock_reading;
     return server + Math.max(0, this.clock.now() - device);
   }
 
@@ -64,9 +69,9 @@ export class Connection {
   }
 
   /** Whether the server answers right now. Also picks up a new name, role or time zone. */
-  async checkIn(patience?: Pick<Call, 'timeout' | 'signal'>): Promise<boolean> {
+  async checkIn(limits?: Pick<Call, 'timeout' | 'signal'>): Promise<boolean> {
     try {
-      await this.call({ url: '/me', expect: identitySchema, ...patience });
+      await this.call({ url: '/me', expect: checkInSchema, ...limits });
       return true;
     } catch {
       return false;
@@ -94,7 +99,7 @@ export class Connection {
 
   /** Takes note of what a reply says about the time, the tokens, the user and the company. */
   private learnFrom(reply: unknown, sentAt: number): void {
-    const { server_time, ...news } = newsSchema.safeParse(reply).data ?? {};
+    const { server_time, user, ...news } = newsSchema.safeParse(reply).data ?? {};
     if (!server_time) return;
     // The reply may have lain around for its whole round trip, say while the app was suspended.
     // So it corrects our estimate only as far as it proves it wrong.
@@ -102,7 +107,12 @@ export class Connection {
     const earliest = Date.parse(server_time);
     const latest = earliest + Math.max(0, device - sentAt);
     const server = Math.min(Math.max(this.now(), earliest), latest);
-    this.signIn = { ...this.signIn, ...news, sighting: { server, device } };
+    this.signIn = {
+      ...this.signIn,
+      ...news,
+      user: user ?? this.user,
+      clock_reading: { server, device },
+    };
     this.keeper.save(this.signIn);
   }
 
@@ -113,7 +123,7 @@ export class Connection {
       method: 'POST',
       url: '/auth/refresh',
       body,
-      expect: sessionSchema,
+      expect: renewalSchema,
       signal,
     })
       .catch((error: unknown) => {

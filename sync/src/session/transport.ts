@@ -1,13 +1,15 @@
 import {
+  ERROR_HEADER,
   ERROR_STATUS,
+  errorCodeSchema,
   errorReplySchema,
   messages,
   SECOND,
-  type ErrorReply,
 } from '@dispatch/domain';
 import { create, type AxiosInstance, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Clock, Device } from '../device';
+import { parseKnownParts } from './known-parts';
 
 const READ_TIMEOUT = 15 * SECOND;
 
@@ -22,15 +24,26 @@ export interface Call<Reply = unknown> {
   signal?: AbortSignal;
 }
 
+/** A newer server may refuse with a code that this release does not know. */
+const refusalReplySchema = errorReplySchema.extend({
+  code: errorCodeSchema.or(z.string().transform(() => 'unknown' as const)),
+});
+export type RefusalReply = z.infer<typeof refusalReplySchema>;
+
+const TRY_AGAIN_STATUSES = [401, 408, 429];
+
 /** Our server answered, with its own JSON error. */
 export class Refusal extends Error {
-  constructor(readonly reply: ErrorReply) {
-    super(reply.message);
-  }
-
   /** False when the trouble is the sign-in or the server's load, and not the request itself. */
-  get isFinal(): boolean {
-    return !['unauthorized', 'deactivated', 'slow_down', 'server_error'].includes(this.reply.code);
+  readonly isFinal: boolean;
+
+  constructor(
+    readonly reply: RefusalReply,
+    status: number = ERROR_STATUS.invalid,
+  ) {
+    super(reply.message);
+    this.isFinal =
+      status < 500 && !TRY_AGAIN_STATUSES.includes(status) && reply.code !== 'deactivated';
   }
 }
 
@@ -41,13 +54,19 @@ export class NoAnswer extends Error {
   }
 }
 
-function readReply<Reply>({ status, data }: AxiosResponse<unknown>, call: Call<Reply>): Reply {
-  if (status >= 300) {
-    const error = errorReplySchema.safeParse(data).data;
-    throw error && ERROR_STATUS[error.code] === status ? new Refusal(error) : new NoAnswer();
-  }
+function errorOf({ status, data, headers }: AxiosResponse<unknown>): Refusal | NoAnswer {
+  const reply = parseKnownParts(refusalReplySchema, data).data;
+  if (!reply) return new NoAnswer();
+  const isOurs =
+    reply.code === 'unknown' ? !!headers[ERROR_HEADER] : ERROR_STATUS[reply.code] === status;
+  return isOurs ? new Refusal(reply, status) : new NoAnswer();
+}
+
+function readReply<Reply>(response: AxiosResponse<unknown>, call: Call<Reply>): Reply {
+  const { status, data } = response;
+  if (status >= 300) throw errorOf(response);
   if (call.expect) {
-    const reply = call.expect.safeParse(data);
+    const reply = parseKnownParts(call.expect, data);
     if (!reply.success) throw new NoAnswer(reply.error);
     return reply.data;
   }
@@ -69,7 +88,7 @@ export class Transport {
     if (call.signal?.aborted) throw new NoAnswer();
     const request = new AbortController();
     const abort = (): void => request.abort();
-    const stopDeadline = this.clock.after(call.timeout ?? READ_TIMEOUT, abort);
+    const cancelDeadline = this.clock.after(call.timeout ?? READ_TIMEOUT, abort);
     call.signal?.addEventListener('abort', abort);
     const response = await this.http
       .request<unknown>({
@@ -90,7 +109,7 @@ export class Transport {
         throw new NoAnswer(cause);
       })
       .finally(() => {
-        stopDeadline();
+        cancelDeadline();
         call.signal?.removeEventListener('abort', abort);
       });
     return readReply(response, call);

@@ -1,4 +1,4 @@
-import { companyDay, compareStops, historyStart, isWithDriver } from '@dispatch/domain';
+import { companyDay, compareStops, historyStart, isOverdue, isWithDriver } from '@dispatch/domain';
 import type { JobView } from './overlay';
 
 export interface Agenda {
@@ -12,8 +12,7 @@ export interface Agenda {
 }
 
 function sectionOf(view: JobView, today: string, timeZone: string): keyof Agenda | null {
-  const { job, withdrawn, hasDraft, notice, unsent } = view;
-  const holdsWork = hasDraft || notice !== null || unsent.length > 0;
+  const { job, withdrawn, holdsWork } = view;
   if (job.completed_at) {
     const doneToday = companyDay(Date.parse(job.completed_at), timeZone) === today;
     return job.date === today || doneToday || holdsWork ? 'today' : null;
@@ -21,7 +20,7 @@ function sectionOf(view: JobView, today: string, timeZone: string): keyof Agenda
   if (withdrawn || !isWithDriver(job.status)) {
     return holdsWork ? 'withdrawn' : job.date === today ? 'today' : null;
   }
-  return job.date < today ? 'overdue' : job.date > today ? 'later' : 'today';
+  return isOverdue(job, today) ? 'overdue' : job.date > today ? 'later' : 'today';
 }
 
 /** The Today screen's sections, each in stop order. */

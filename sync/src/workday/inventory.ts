@@ -9,7 +9,7 @@ import {
 import { distance } from 'fastest-levenshtein';
 import { weakMapMemoize } from 'reselect';
 import type { Stock } from './overlay';
-import type { OwnMove } from './workday-cache';
+import type { OwnMove } from '../stored/workday';
 
 export type KnownContainer = OwnMove;
 
@@ -18,7 +18,7 @@ export interface NumberAdvice {
   match: KnownContainer | undefined;
   /** Empty while nothing is typed. */
   warnings: ContainerWarning[];
-  /** Best first. Nothing is preselected: the driver reads the steel. */
+  /** Best first. Nothing is preselected: the driver must read the number on the container. */
   suggestions: KnownContainer[];
 }
 

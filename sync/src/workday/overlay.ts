@@ -1,4 +1,4 @@
-import { workChangedSince, type Job, type StockGroup } from '@dispatch/domain';
+import { workChangedSince } from '@dispatch/domain';
 import { weakMapMemoize } from 'reselect';
 import { holdsWork, isFilledIn } from '../outbox/forms';
 import {
@@ -10,8 +10,10 @@ import {
   type Outbox,
   type PendingAction,
   type ReportForm,
-} from '../outbox/outbox';
-import { movesOf, type OwnMove, type WorkdayCache } from './workday-cache';
+} from '../stored/outbox';
+import { movesOf } from './workday-cache';
+import type { Job } from '../stored/job';
+import type { OwnMove, StockGroup, WorkdayCache } from '../stored/workday';
 
 /** How much of a job's work the office has. */
 export type Receipt =
@@ -24,6 +26,8 @@ export interface JobView {
   job: Job;
   /** The office has taken the job away. It stays while it holds work or a notice. */
   withdrawn: boolean;
+  /** The driver still has something of it to send, finish or read. */
+  holdsWork: boolean;
   receipt: Receipt | null;
   unsent: readonly PendingAction[];
   form: ReportForm | null;
@@ -88,6 +92,7 @@ const viewOf = weakMapMemoize(
   (
     job: Job,
     withdrawn: boolean,
+    holdsWork: boolean,
     local: LocalJob | undefined,
     ...unsent: PendingAction[]
   ): JobView => {
@@ -95,6 +100,7 @@ const viewOf = weakMapMemoize(
     return {
       job: withUnsentWork(job, unsent),
       withdrawn,
+      holdsWork,
       receipt: receiptOf(job, local?.photo_count ?? 0, unsent),
       unsent,
       form,
@@ -118,8 +124,11 @@ export function overlay(cache: WorkdayCache, outbox: Outbox): WorkView {
   for (const action of outbox.actions) {
     unsent.set(action.order_id, [...(unsent.get(action.order_id) ?? []), action]);
   }
-  const view = (job: Job, withdrawn: boolean): JobView =>
-    viewOf(job, withdrawn, outbox.jobs[job.id], ...(unsent.get(job.id) ?? []));
+  const view = (job: Job, withdrawn: boolean): JobView => {
+    const local = outbox.jobs[job.id];
+    const isHeld = !!local && holdsWork(outbox, local);
+    return viewOf(job, withdrawn, isHeld, local, ...(unsent.get(job.id) ?? []));
+  };
   const listed = new Set(cache.jobs.map(({ id }) => id));
   const held = Object.values(outbox.jobs).filter(
     (local) => !listed.has(local.job.id) && holdsWork(outbox, local),

@@ -1,45 +1,7 @@
-import {
-  containerMoves,
-  containerStateSchema,
-  jobSchema,
-  stockGroupSchema,
-  type Job,
-  type Order,
-} from '@dispatch/domain';
-import { z } from 'zod';
-import type { PendingStep } from '../outbox/outbox';
-
-/** Where the driver's own completion left a container, and the type it has if it is new. */
-const ownMoveSchema = z.object({
-  number: z.string(),
-  state: containerStateSchema,
-  site_id: z.string().nullable(),
-  type_id: z.string(),
-  type_name: z.string(),
-});
-export type OwnMove = z.infer<typeof ownMoveSchema>;
-
-/** The server's last word, kept for working without signal. */
-export const workdayCacheSchema = z.object({
-  format: z.literal(1),
-  /** Counts the answers taken in, so that a list which was overtaken on its way can be told. */
-  answers: z.number(),
-  loaded: z.boolean(),
-  jobs: z.array(jobSchema),
-  stock: z.array(stockGroupSchema),
-  /** Accepted since the stock was read. */
-  moves: z.array(ownMoveSchema),
-});
-export type WorkdayCache = z.infer<typeof workdayCacheSchema>;
-
-export const EMPTY_CACHE: WorkdayCache = {
-  format: 1,
-  answers: 0,
-  loaded: false,
-  jobs: [],
-  stock: [],
-  moves: [],
-};
+import { containerMoves, type Order } from '@dispatch/domain';
+import { jobSchema, type Job } from '../stored/job';
+import type { PendingStep } from '../stored/outbox';
+import type { OwnMove, WorkdayCache } from '../stored/workday';
 
 export function movesOf(step: PendingStep): OwnMove[] {
   if (step.kind !== 'complete') return [];

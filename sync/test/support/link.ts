@@ -9,7 +9,9 @@ export const fates = {
   unanswered: { back: Infinity },
   slow: (travel, back = 50) => ({ travel, back }),
   page: (status) => ({ answer: { status, body: '<html><h1>Welcome to Quarry Wi-Fi</h1></html>' } }),
-  json: (status, body) => ({ answer: { status, body: JSON.stringify(body) } }),
+  json: (status, body, headers) => ({ answer: { status, headers, body: JSON.stringify(body) } }),
+  /** The real server's reply, as a later release might word it. */
+  reworded: (reword) => ({ reword }),
 };
 
 async function encode({ data, headers }) {
@@ -47,17 +49,16 @@ export class Link {
       sentAt: this.timeline.now,
     };
     this.log.push(request);
-    const { travel = 50, back = 50, error, answer } = this.weather(request) ?? fates.normal;
+    const { travel = 50, back = 50, error, answer, reword } = this.weather(request) ?? fates.normal;
     return new Promise((resolve, reject) => {
       // A request that the phone gives up on still arrives, as on a real network.
       config.signal.addEventListener('abort', () => reject(new CanceledError()));
       this.timeline.after(travel, async () => {
         if (error === 'before') return reject(new Error('Network Error'));
-        const { status, body } = answer ?? (await this.deliver(config, request));
+        const { status, headers = {}, body } = answer ?? (await this.deliver(config, request));
+        const data = reword ? JSON.stringify(reword(JSON.parse(body))) : body;
         this.timeline.after(back, () =>
-          error
-            ? reject(new Error('Network Error'))
-            : resolve({ status, data: body, headers: {}, config }),
+          error ? reject(new Error('Network Error')) : resolve({ status, data, headers, config }),
         );
       });
     });
@@ -72,6 +73,6 @@ export class Link {
       ...(await encode(config)),
     });
     Object.assign(request, { status: reply.statusCode, reply: reply.body ? reply.json() : null });
-    return { status: reply.statusCode, body: reply.body };
+    return { status: reply.statusCode, headers: reply.headers, body: reply.body };
   }
 }

@@ -34,9 +34,9 @@ export class Timeline {
   }
 
   /** Lets time pass until a promise settles. One that a crash leaves hanging gives undefined. */
-  async settle(promise, patience = 60_000) {
+  async settle(promise, timeout = 60_000) {
     let settled = false;
     promise.finally(() => (settled = true)).catch(() => undefined);
-    return (await this.pass(patience, () => settled)) ? promise : undefined;
+    return (await this.pass(timeout, () => settled)) ? promise : undefined;
   }
 }

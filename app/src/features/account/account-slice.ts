@@ -1,11 +1,10 @@
-import type { Company, User } from '@dispatch/domain';
-import type { AccountRecord, Ending } from '@dispatch/sync';
+import type { AccountRecord, Ending, SignIn } from '@dispatch/sync';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A mirror of the stored account, without its tokens. */
 export interface AccountView {
   serverUrl: string;
-  signedIn: { user: User; company: Company } | null;
+  signedIn: Pick<SignIn, 'user' | 'company'> | null;
   /** Changes at each sign-in, and not at a sign-out. */
   lastSignInId: string | null;
   ending: Ending | null;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { toast } from '../../components/toasts';
-import type { DriverScreenProps } from '../../features/jobs/driver-routes';
-import { MissingJob } from '../../features/jobs/missing-job';
-import { AttemptForm } from '../../features/report/attempt-form';
-import { CompletedJob } from '../../features/report/completed-job';
-import { useJob } from '../../features/workday/use-workday';
+import type { DriverScreenProps } from '../../features/driver/jobs/driver-routes';
+import { MissingJob } from '../../features/driver/jobs/missing-job';
+import { AttemptForm } from '../../features/driver/report/attempt-form';
+import { CompletedJob } from '../../features/driver/report/completed-job';
+import { useJob } from '../../features/driver/workday/use-workday';
 
 export function AttemptScreen({ navigation, route }: DriverScreenProps<'Attempt'>): ReactElement {
   const view = useJob(route.params.id);

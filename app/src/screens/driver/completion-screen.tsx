@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import type { DriverScreenProps } from '../../features/jobs/driver-routes';
-import { MissingJob } from '../../features/jobs/missing-job';
-import { CompletedJob } from '../../features/report/completed-job';
-import { CompletionForm } from '../../features/report/completion-form';
-import { useJob } from '../../features/workday/use-workday';
+import type { DriverScreenProps } from '../../features/driver/jobs/driver-routes';
+import { MissingJob } from '../../features/driver/jobs/missing-job';
+import { CompletedJob } from '../../features/driver/report/completed-job';
+import { CompletionForm } from '../../features/driver/report/completion-form';
+import { useJob } from '../../features/driver/workday/use-workday';
 
 /** Long enough to see the receipt, and for a glove's second tap to land on nothing. */
 const RECEIPT_TIME = 700;

@@ -3,10 +3,10 @@ import { historyOf, type JobView } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/screen';
 import { useSignedIn } from '../../features/account/use-account';
-import { JobList, rowsByDay } from '../../features/jobs/job-list';
-import { useRefresh } from '../../features/workday/use-refresh';
-import { withWorkday } from '../../features/workday/with-workday';
-import { DriverOfflineBanner } from '../../features/workday/work-banners';
+import { JobList, rowsByDay } from '../../features/driver/jobs/job-list';
+import { useRefresh } from '../../features/driver/workday/use-refresh';
+import { withWorkday } from '../../features/driver/workday/with-workday';
+import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 const EMPTY = [{ empty: `Jobs that you complete stay here for ${limits.historyDays} days.` }];
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActionButton, MainButton } from '../../components/buttons';
 import { Screen } from '../../components/screen';
-import type { DriverScreenProps } from '../../features/jobs/driver-routes';
-import { ReportCard, SiteCard, WorkCard } from '../../features/jobs/job-details';
-import { JobNotice } from '../../features/jobs/job-notice';
-import { isToDo, jobName } from '../../features/jobs/job-words';
-import { MissingJob } from '../../features/jobs/missing-job';
-import { NextStepButton } from '../../features/jobs/next-step-button';
-import { WithdrawnBanner } from '../../features/jobs/withdrawn-banner';
-import { useJob } from '../../features/workday/use-workday';
-import { DriverOfflineBanner } from '../../features/workday/work-banners';
+import type { DriverScreenProps } from '../../features/driver/jobs/driver-routes';
+import { OwnWorkCard, SiteCard, WorkCard } from '../../features/driver/jobs/job-details';
+import { JobNotice } from '../../features/driver/jobs/job-notice';
+import { isToDo, jobName } from '../../features/driver/jobs/job-words';
+import { MissingJob } from '../../features/driver/jobs/missing-job';
+import { NextStepButton } from '../../features/driver/jobs/next-step-button';
+import { WithdrawnBanner } from '../../features/driver/jobs/withdrawn-banner';
+import { useJob } from '../../features/driver/workday/use-workday';
+import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 export function JobScreen({ navigation, route }: DriverScreenProps<'Job'>): ReactElement {
   const { id } = route.params;
@@ -29,7 +29,7 @@ export function JobScreen({ navigation, route }: DriverScreenProps<'Job'>): Reac
     <Screen title={jobName(job)} banner={<DriverOfflineBanner />} footer={footer}>
       <JobNotice view={view} withLinks />
       {!toDo && (hasDraft || job.status !== 'completed') && <WithdrawnBanner view={view} />}
-      <ReportCard view={view} />
+      <OwnWorkCard view={view} />
       <SiteCard job={job} />
       <WorkCard view={view} />
       {toDo && (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/screen';
-import { NotificationSwitch } from '../../features/alerts/notification-switch';
-import { ProfileForm } from '../../features/profile/profile-form';
-import { SignOutButton } from '../../features/profile/sign-out-button';
-import { UnsentButton } from '../../features/unsent/unsent-button';
-import { DriverOfflineBanner } from '../../features/workday/work-banners';
+import { NotificationSwitch } from '../../features/driver/profile/notification-switch';
+import { ProfileForm } from '../../features/driver/profile/profile-form';
+import { SignOutButton } from '../../features/driver/profile/sign-out-button';
+import { UnsentButton } from '../../features/driver/jobs/unsent-button';
+import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 export function ProfileScreen(): ReactElement {
   return (

@@ -4,13 +4,13 @@ import { useIsOffline } from '../../components/offline-banner';
 import { Screen } from '../../components/screen';
 import { ErrorState, WaitingState } from '../../components/states';
 import { useSignedIn } from '../../features/account/use-account';
-import { agendaRows } from '../../features/jobs/agenda-rows';
-import { DaySummary } from '../../features/jobs/day-summary';
-import { JobList } from '../../features/jobs/job-list';
-import { PinnedNotices } from '../../features/jobs/pinned-notices';
-import { useRefresh } from '../../features/workday/use-refresh';
-import { withWorkday } from '../../features/workday/with-workday';
-import { DriverOfflineBanner } from '../../features/workday/work-banners';
+import { agendaRows } from '../../features/driver/jobs/agenda-rows';
+import { DaySummary } from '../../features/driver/jobs/day-summary';
+import { JobList } from '../../features/driver/jobs/job-list';
+import { PinnedNotices } from '../../features/driver/jobs/pinned-notices';
+import { useRefresh } from '../../features/driver/workday/use-refresh';
+import { withWorkday } from '../../features/driver/workday/with-workday';
+import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 const NOT_LOADED = 'Your jobs are not on this device yet. They load as soon as there is a signal.';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
-import { describeNothingUnsent } from '../../features/jobs/job-words';
-import { UnsentCard } from '../../features/unsent/unsent-card';
-import { useRefresh } from '../../features/workday/use-refresh';
-import { useWorkday } from '../../features/workday/use-workday';
-import { DriverOfflineBanner } from '../../features/workday/work-banners';
+import { describeNothingUnsent } from '../../features/driver/jobs/job-words';
+import { UnsentCard } from '../../features/driver/unsent/unsent-card';
+import { useRefresh } from '../../features/driver/workday/use-refresh';
+import { useWorkday } from '../../features/driver/workday/use-workday';
+import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 export function UnsentScreen(): ReactElement {
   const { jobs, trouble } = useWorkday();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { SectionTitle, TwoColumns } from '../../components/layout';
-import { ContainerCard } from '../../features/containers/container-card';
-import { useContainerDetail } from '../../features/containers/containers-api';
-import { Timeline } from '../../features/containers/timeline';
-import { Loaded } from '../../features/office/loaded';
-import { OfficeScreen } from '../../features/office/office-screen';
-import type { RecordScreenProps } from '../../features/office/routes';
+import { ContainerCard } from '../../features/office/containers/container-card';
+import { useContainerDetail } from '../../features/office/containers/containers-api';
+import { Timeline } from '../../features/office/containers/timeline';
+import { Loaded } from '../../features/office/common/loaded';
+import { OfficeScreen } from '../../features/office/common/office-screen';
+import type { RecordScreenProps } from '../../features/office/common/routes';
 
 export function ContainerDetailScreen({ route }: RecordScreenProps): ReactElement {
   const source = useContainerDetail(route.params.id);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { SectionTitle, TwoColumns } from '../../components/layout';
-import { CustomerCard, SitesCard } from '../../features/customers/customer-cards';
-import { useCustomer } from '../../features/customers/customers-api';
-import { Loaded, LoadedItems } from '../../features/office/loaded';
-import { OfficeScreen } from '../../features/office/office-screen';
-import type { RecordScreenProps } from '../../features/office/routes';
-import { OrderRow } from '../../features/orders/order-row';
-import { useOrders } from '../../features/orders/orders-api';
+import { CustomerCard, SitesCard } from '../../features/office/customers/customer-cards';
+import { useCustomer } from '../../features/office/customers/customers-api';
+import { Loaded, LoadedItems } from '../../features/office/common/loaded';
+import { OfficeScreen } from '../../features/office/common/office-screen';
+import type { RecordScreenProps } from '../../features/office/common/routes';
+import { OrderRow } from '../../features/office/orders/order-row';
+import { useOrders } from '../../features/office/orders/orders-api';
 
 export function CustomerScreen({ route }: RecordScreenProps): ReactElement {
   const source = useCustomer(route.params.id);

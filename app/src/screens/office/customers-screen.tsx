@@ -3,10 +3,10 @@ import { Chip } from '../../components/chips';
 import { Pill } from '../../components/pill';
 import { RecordRow } from '../../components/record-row';
 import { useSearch } from '../../components/search-field';
-import { CustomerDialog } from '../../features/customers/customer-dialog';
-import { useCustomers } from '../../features/customers/customers-api';
-import { ListScreen } from '../../features/office/list-screen';
-import { useOfficeNavigation } from '../../features/office/routes';
+import { CustomerDialog } from '../../features/office/customers/customer-dialog';
+import { useCustomers } from '../../features/office/customers/customers-api';
+import { ListScreen } from '../../features/office/common/list-screen';
+import { useOfficeNavigation } from '../../features/office/common/routes';
 
 export function CustomersScreen(): ReactElement {
   const navigation = useOfficeNavigation();

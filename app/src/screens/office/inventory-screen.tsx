@@ -2,13 +2,13 @@ import { containerStateLabels, type ContainerState, type ContainerType } from '@
 import { useState, type ReactElement } from 'react';
 import { RecordRow } from '../../components/record-row';
 import { useSearch } from '../../components/search-field';
-import { useContainerTypes } from '../../features/company/company-api';
-import { ContainerDialog } from '../../features/containers/container-dialog';
-import { useContainers } from '../../features/containers/containers-api';
-import { StatePill } from '../../features/containers/state-pill';
-import { ListScreen } from '../../features/office/list-screen';
-import { LabelFilter, RecordFilter } from '../../features/office/pickers';
-import { useOfficeNavigation } from '../../features/office/routes';
+import { useContainerTypes } from '../../features/office/company/company-api';
+import { ContainerDialog } from '../../features/office/containers/container-dialog';
+import { useContainers } from '../../features/office/containers/containers-api';
+import { StatePill } from '../../features/office/containers/state-pill';
+import { ListScreen } from '../../features/office/common/list-screen';
+import { LabelFilter, RecordFilter } from '../../features/office/common/pickers';
+import { useOfficeNavigation } from '../../features/office/common/routes';
 
 export function InventoryScreen(): ReactElement {
   const navigation = useOfficeNavigation();

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/buttons';
 import { Card, Fact, QuietText } from '../../components/card';
 import { TwoColumns } from '../../components/layout';
-import { useAttempt } from '../../components/use-attempt';
+import { useWrite } from '../../components/use-write';
 import { useSignedIn } from '../../features/account/use-account';
-import { CompanyCard } from '../../features/company/company-card';
-import { ContainerTypesCard } from '../../features/company/container-types-card';
-import { OfficeScreen } from '../../features/office/office-screen';
+import { CompanyCard } from '../../features/office/company/company-card';
+import { ContainerTypesCard } from '../../features/office/company/container-types-card';
+import { OfficeScreen } from '../../features/office/common/office-screen';
 import { account } from '../../services/account';
 
 export function OfficeSettingsScreen(): ReactElement {
   const { user, company } = useSignedIn();
-  const { run, complaint } = useAttempt();
+  const { run, complaint } = useWrite();
   const ownAccount = (
     <Card
       title="Your account"

@@ -1,10 +1,10 @@
 import type { RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Loaded } from '../../features/office/loaded';
-import { OfficeScreen } from '../../features/office/office-screen';
-import type { OfficeRoutes, RecordScreenProps } from '../../features/office/routes';
-import { OrderEditor } from '../../features/orders/order-editor';
-import { useOrder } from '../../features/orders/orders-api';
+import { Loaded } from '../../features/office/common/loaded';
+import { OfficeScreen } from '../../features/office/common/office-screen';
+import type { OfficeRoutes, RecordScreenProps } from '../../features/office/common/routes';
+import { OrderEditor } from '../../features/office/orders/order-editor';
+import { useOrder } from '../../features/office/orders/orders-api';
 
 export function NewOrderScreen(props: {
   route: RouteProp<OfficeRoutes, 'NewOrder'>;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { TwoColumns } from '../../components/layout';
-import { Loaded } from '../../features/office/loaded';
-import { OfficeScreen } from '../../features/office/office-screen';
-import type { RecordScreenProps } from '../../features/office/routes';
-import { OrderCard } from '../../features/orders/order-card';
-import { OtherPhotos, Reports, StatusHistory } from '../../features/orders/order-records';
-import { useOrder } from '../../features/orders/orders-api';
+import { Loaded } from '../../features/office/common/loaded';
+import { OfficeScreen } from '../../features/office/common/office-screen';
+import type { RecordScreenProps } from '../../features/office/common/routes';
+import { OrderCard } from '../../features/office/orders/order-card';
+import { OtherPhotos, Reports, StatusHistory } from '../../features/office/orders/order-records';
+import { useOrder } from '../../features/office/orders/orders-api';
 
 export function OrderScreen({ route }: RecordScreenProps): ReactElement {
   const source = useOrder(route.params.id);

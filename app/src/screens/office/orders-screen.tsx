@@ -2,11 +2,11 @@ import { orderStatusLabels } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { SectionTitle } from '../../components/layout';
 import { useSearch } from '../../components/search-field';
-import { ListScreen } from '../../features/office/list-screen';
-import { useOfficeNavigation } from '../../features/office/routes';
-import { OrderFilters, type ChosenFilters } from '../../features/orders/order-filters';
-import { OrderRow } from '../../features/orders/order-row';
-import { useOrders } from '../../features/orders/orders-api';
+import { ListScreen } from '../../features/office/common/list-screen';
+import { useOfficeNavigation } from '../../features/office/common/routes';
+import { OrderFilters, type ChosenFilters } from '../../features/office/orders/order-filters';
+import { OrderRow } from '../../features/office/orders/order-row';
+import { useOrders } from '../../features/office/orders/orders-api';
 
 export function OrdersScreen(): ReactElement {
   const navigation = useOfficeNavigation();

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Loaded } from '../../features/office/loaded';
-import { OfficeScreen } from '../../features/office/office-screen';
-import { useCompanyTime } from '../../features/office/use-company-time';
-import { DayStepper } from '../../features/planning/day-stepper';
-import { PlanBoard } from '../../features/planning/plan-board';
-import { usePlan } from '../../features/planning/planning-api';
+import { Loaded } from '../../features/office/common/loaded';
+import { OfficeScreen } from '../../features/office/common/office-screen';
+import { useCompanyTime } from '../../features/office/common/use-company-time';
+import { DayStepper } from '../../features/office/planning/day-stepper';
+import { PlanBoard } from '../../features/office/planning/plan-board';
+import { usePlan } from '../../features/office/planning/planning-api';
 
 export function PlanningScreen(): ReactElement {
   const { today } = useCompanyTime();

@@ -8,11 +8,11 @@ import { useState, type ReactElement } from 'react';
 import { Pill } from '../../components/pill';
 import { RecordRow } from '../../components/record-row';
 import type { Tone } from '../../components/theme';
-import { ListScreen } from '../../features/office/list-screen';
-import { InviteDialog, SentDialog } from '../../features/team/invitation-dialogs';
-import { MemberDialog } from '../../features/team/member-dialog';
-import { useTeam } from '../../features/team/team-api';
-import { useLastInTouch } from '../../features/team/use-last-in-touch';
+import { ListScreen } from '../../features/office/common/list-screen';
+import { InviteDialog, SentDialog } from '../../features/office/team/invitation-dialogs';
+import { MemberDialog } from '../../features/office/team/member-dialog';
+import { useTeam } from '../../features/office/team/team-api';
+import { useLastInTouch } from '../../features/office/team/use-last-in-touch';
 
 const tones: Record<UserStatus, Tone> = {
   invited: 'warning',

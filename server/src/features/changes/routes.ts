@@ -17,12 +17,12 @@ export const changeRoutes: Routes = async (api) => {
       response: { 200: changesSchema },
     }),
     async ({ scope, query }, reply) => {
-      const patience = new AbortController();
-      const giveUp = (): void => patience.abort();
+      const waiting = new AbortController();
+      const giveUp = (): void => waiting.abort();
       const deadline = setTimeout(giveUp, query.wait ? CHANGES_WAIT : 0);
       reply.raw.once('close', giveUp);
       try {
-        return await awaitChanges(scope, query.after, patience.signal);
+        return await awaitChanges(scope, query.after, waiting.signal);
       } finally {
         clearTimeout(deadline);
       }

@@ -15,7 +15,7 @@ import { findRecord } from '../../services/records';
 import { invalid } from '../../services/refusal';
 import { today, type Write } from '../../services/scope';
 import type { OrderRow } from './order-views';
-import type { Revision, StatusStep } from './revisions';
+import type { OrderUpdate, StatusStep } from './order-updates';
 
 export type Edit = Omit<OrderChanges, 'version'>;
 
@@ -36,7 +36,7 @@ export async function planEdit(
   write: Write,
   order: OrderRow,
   edit: Edit,
-): Promise<Required<Revision>> {
+): Promise<Required<OrderUpdate>> {
   const { status, cancel_reason, sequence, ...fields } = edit;
   const reopens = isClosed(order.status);
   const before = reopens ? { ...order, ...CLEARED_BY_REOPENING } : order;

@@ -12,7 +12,7 @@ import { planEdit } from './edit-plan';
 import { tellDrivers, unfinishedJobs } from './job-messages';
 import { listKey } from './list-key';
 import { conflict, readOrder, type OrderRow } from './order-views';
-import { reviseOrder, type Revision } from './revisions';
+import { updateOrder, type OrderUpdate } from './order-updates';
 
 /** A new order is a blank draft and its first edit, so both follow one set of rules. */
 export async function addOrder(write: Write, { id, status, ...fields }: NewOrder): Promise<Order> {
@@ -92,8 +92,8 @@ export async function deleteDraft(scope: Scope, id: string): Promise<void> {
   }
 }
 
-export async function saveEdit(write: Write, before: OrderRow, revision: Revision): Promise<void> {
-  const after = await reviseOrder(write, before, revision);
+export async function saveEdit(write: Write, before: OrderRow, update: OrderUpdate): Promise<void> {
+  const after = await updateOrder(write, before, update);
   if (after.driver_id && after.driver_id !== before.driver_id) {
     await write.db
       .insertInto('assignments')

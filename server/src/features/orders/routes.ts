@@ -1,20 +1,15 @@
 import {
-  dayPlanSchema,
   limits,
   newOrderSchema,
   orderChangesSchema,
   orderQuerySchema,
   orderSchema,
   pageOf,
-  planQuerySchema,
-  stopOrderSchema,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
-import { wholeList } from '../../services/paging';
-import { inSnapshot, inWrite } from '../../services/scope';
+import { inWrite } from '../../services/scope';
 import { addOrder, deleteDraft, editOrder } from './order-edits';
 import { listOrders } from './order-list';
-import { orderStops, readDayPlan } from './planning';
 
 export const orderRoutes: Routes = async (api) => {
   api.get(
@@ -52,23 +47,5 @@ export const orderRoutes: Routes = async (api) => {
     '/orders/:id',
     route('office', 'Delete a draft', { params: byId, response: noContent }),
     ({ scope, params }) => deleteDraft(scope, params.id),
-  );
-
-  api.get(
-    '/planning',
-    route('office', "Read a day's drivers and orders", {
-      querystring: planQuerySchema,
-      response: { 200: dayPlanSchema },
-    }),
-    ({ scope, query }) => inSnapshot(scope, (snapshot) => readDayPlan(snapshot, query.date)),
-  );
-
-  api.post(
-    '/planning/stops',
-    route('office', "Put a driver's stops in order", {
-      body: stopOrderSchema,
-      response: { 200: pageOf(orderSchema) },
-    }),
-    async ({ scope, body }) => wholeList(await inWrite(scope, (write) => orderStops(write, body))),
   );
 };

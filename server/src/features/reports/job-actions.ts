@@ -12,7 +12,7 @@ import {
 import { invalid, Refusal } from '../../services/refusal';
 import { recordMove } from '../containers/moves';
 import type { OrderRow } from '../orders/order-views';
-import { reviseOrder, type StatusStep } from '../orders/revisions';
+import { updateOrder, type StatusStep } from '../orders/order-updates';
 import { attachToContainer, photoOfAnotherOrder } from '../photos/photos';
 import { refuseIfWithdrawn, type ActionWrite, type Outcome } from './actions';
 import { identifyContainers } from './reported-containers';
@@ -22,7 +22,7 @@ import { draftReport, fileReport, forgiveIncompleteReports, type ReportDraft } f
 export async function startJob(write: ActionWrite, { at }: StartRequest): Promise<Outcome> {
   const refusal = refuseIfWithdrawn(write);
   if (!refusal && write.order.status === 'assigned') {
-    await reviseOrder(write, write.order, {
+    await updateOrder(write, write.order, {
       steps: [{ to: 'in_progress', at: write.stamp(at).at }],
     });
   }
@@ -36,7 +36,7 @@ export async function reportAttempt(write: ActionWrite, request: AttemptRequest)
     refuseIfWithdrawn(write) ?? refuseIfCompleted(write) ?? refuseForeignPhotos(request, report);
   // A drive that is blocked at the old address says nothing about the new one.
   if (!refusal && !report.elsewhere) {
-    await reviseOrder(write, write.order, { changes: { failed_attempt: request.problem } });
+    await updateOrder(write, write.order, { changes: { failed_attempt: request.problem } });
   }
   await fileReport(write, report, { refusal });
   return refusal;
@@ -81,7 +81,7 @@ async function applyCompletion(
     const startedAt = write.stamp(request.started_at ?? at).at;
     steps.unshift({ to: 'in_progress', at: startedAt < at ? startedAt : at });
   }
-  await reviseOrder(write, order, {
+  await updateOrder(write, order, {
     steps,
     changes: {
       placed_container_id: moved.find(({ slot }) => slot === 'placed')?.container.id,

@@ -9,7 +9,7 @@ interface ReportedContainer extends ContainerMove {
   warnings: Report['warnings'];
 }
 
-/** The driver reads the steel, so a number that the inventory lacks is added to it and flagged. */
+/** The driver sees the container, so a number that the inventory lacks is added to it and flagged. */
 export async function identifyContainers(
   write: Write,
   work: Work,

@@ -1,6 +1,8 @@
 import {
   changedFields,
   isoTime,
+  mayChangeRoles,
+  mayManage,
   type Role,
   type User,
   type UserChanges,
@@ -13,9 +15,8 @@ import type { Scope, Write } from '../../services/scope';
 import { requireFreeAddress } from '../accounts/accounts';
 import { releaseJobsOf } from '../orders/order-edits';
 
-/** Staff manage drivers. Only an admin manages staff and admins. */
 export function requireAuthorityOver({ user }: Scope, role: Role): void {
-  if (user.role === 'admin' || (user.role === 'staff' && role === 'driver')) return;
+  if (mayManage(user.role, role)) return;
   const who =
     role === 'driver' ? 'the office can manage drivers' : 'an admin can manage the office';
   throw new Refusal('forbidden', `Only ${who}`);
@@ -37,7 +38,7 @@ export async function updateUser(write: Write, id: string, wanted: UserChanges):
   const user = await readUser(write, id);
   const changes = changedFields(user, { ...wanted, status: statusFor(user, wanted.status) });
   if (user.id !== write.user.id || changes.status) requireAuthorityOver(write, user.role);
-  if (changes.role && write.user.role !== 'admin') {
+  if (changes.role && !mayChangeRoles(write.user.role)) {
     throw new Refusal('forbidden', 'Only an admin can change roles');
   }
   if (changes.status === 'active') await requireFreeAddress(write.db, user.email);

@@ -1,4 +1,4 @@
-import { isWithDriver, type Job, type StockGroup, type Workday } from '@dispatch/domain';
+import { isWithDriver, type AssignedOrder, type StockGroup, type Workday } from '@dispatch/domain';
 import { sql } from 'kysely';
 import type { Scope } from '../../services/scope';
 import { identityOf } from '../accounts/sessions';
@@ -6,7 +6,7 @@ import { listOrders } from '../orders/order-list';
 
 export async function readWorkday(scope: Scope): Promise<Workday> {
   // An order reaches a driver only once it is scheduled, and the reply's schema holds us to that.
-  const jobs = (await listOrders(scope, {})).items as Job[];
+  const jobs = (await listOrders(scope, {})).items as AssignedOrder[];
   const ownSites = jobs.filter(({ status }) => isWithDriver(status)).map(({ site_id }) => site_id);
   return { ...identityOf(scope), jobs, stock: await readStock(scope, ownSites) };
 }

@@ -1,0 +1,69 @@
+import { MINUTE, SECOND, type Page } from '@dispatch/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
+import { failureOf, type Failure } from '../../../services/failure';
+
+const RETRY_DELAY = 5 * SECOND;
+/** Photo links and "last in touch" grow old without any change that the server announces. */
+const FRESH_FOR = MINUTE;
+
+export interface Live<Data> {
+  /** The latest that has loaded. Beside a failure it is out of date. */
+  data?: Data;
+  failure?: Failure;
+  refresh: () => PromiseLike<unknown>;
+}
+
+export interface LiveList<Item> extends Live<Item[]> {
+  /** Left out at the end of the list. */
+  loadMore?: () => void;
+}
+
+interface Query<Data> {
+  data?: Data;
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
+
+/** Keeps a query up to date while its screen is in front, and catches up when it comes back. */
+export function useLive<Data>(query: Query<Data>): Live<Data> {
+  const { data, currentData, error, isFetching, isUninitialized, refetch } = query;
+  const revision = useSelector((state: { revision: number }) => state.revision);
+  const readAt = useRef(revision);
+  // A change during a read may have missed it, so it waits for that read to end.
+  const mayRead = useIsFocused() && !isFetching && !isUninitialized;
+
+  useEffect(() => {
+    if (!mayRead) return;
+    const read = (): void => {
+      readAt.current = revision;
+      void refetch();
+    };
+    if (readAt.current !== revision) read();
+    const timer = setInterval(read, error ? RETRY_DELAY : FRESH_FOR);
+    return () => clearInterval(timer);
+  }, [mayRead, revision, error, refetch]);
+
+  if (!error) return { data: currentData ?? data, refresh: refetch };
+  const failure = failureOf(error);
+  const gone = failure.code === 'not_found' || failure.code === 'forbidden';
+  return { data: gone ? undefined : currentData, failure, refresh: refetch };
+}
+
+interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export function useLiveList<Item>(query: PagedQuery<Item>): LiveList<Item> {
+  const { data, ...live } = useLive(query);
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const loadMore = query.hasNextPage ? () => void query.fetchNextPage() : undefined;
+  // The last filter's rows may stand in while the next loads, but its emptiness says nothing.
+  const known = query.currentData || items?.length;
+  return { ...live, data: known ? items : undefined, loadMore };
+}
