@@ -14,7 +14,9 @@ import { metaRoutes } from './features/meta/routes';
 import { orderRoutes } from './features/orders/routes';
 import { photoRoutes } from './features/photos/routes';
 import { planningRoutes } from './features/planning/routes';
+import { proofRoutes } from './features/proof/routes';
 import { reportRoutes } from './features/reports/routes';
+import { spreadsheetRoutes } from './features/spreadsheets/routes';
 import { teamRoutes } from './features/team/routes';
 import { workdayRoutes } from './features/workday/routes';
 import { guardRoutes } from './http/access';
@@ -67,6 +69,8 @@ const FEATURES = [
   planningRoutes,
   reportRoutes,
   photoRoutes,
+  proofRoutes,
+  spreadsheetRoutes,
   workdayRoutes,
   changeRoutes,
 ];

@@ -134,6 +134,7 @@ async function nextStop({ db }: Write, order: OrderRow): Promise<number | null> 
     .where('company_id', '=', order.company_id)
     .where('driver_id', '=', order.driver_id)
     .where('date', '=', order.date)
+    .where('status', '!=', 'cancelled')
     .executeTakeFirstOrThrow();
   return Math.min((last ?? 0) + 1, limits.stopsPerDay);
 }

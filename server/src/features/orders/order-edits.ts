@@ -13,6 +13,7 @@ import { tellDrivers, unfinishedJobs } from './job-messages';
 import { listKey } from './list-key';
 import { conflict, readOrder, type OrderRow } from './order-views';
 import { updateOrder, type OrderUpdate } from './order-updates';
+import { closeStopGaps } from './stop-numbers';
 
 /** A new order is a blank draft and its first edit, so both follow one set of rules. */
 export async function addOrder(write: Write, { id, status, ...fields }: NewOrder): Promise<Order> {
@@ -101,5 +102,6 @@ export async function saveEdit(write: Write, before: OrderRow, update: OrderUpda
       .onConflict((earlier) => earlier.doNothing())
       .execute();
   }
+  await closeStopGaps(write, before, after);
   await tellDrivers(write, before, after);
 }

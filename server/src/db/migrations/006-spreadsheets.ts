@@ -1,0 +1,3 @@
+import type { MigrationSteps } from './steps';
+
+export const spreadsheets: MigrationSteps = () => [];
