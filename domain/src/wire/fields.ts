@@ -72,10 +72,19 @@ export const containerNumber = z
 
 export const day = z.string('Choose a date').trim().pipe(z.iso.date('Enter a date as YYYY-MM-DD'));
 
+const TYPED_TIME = /^(\d{1,2})(?:[:.,h ]?(\d{2}))? ?(am|pm)?$/i;
+
+/** "8", "0800", "8.30" and "2pm" as HH:MM. Anything else is left for the check to refuse. */
+function tidyTime(typed: string): string {
+  const [, hours, minutes = '00', half] = TYPED_TIME.exec(tidyLine(typed.normalize('NFKC'))) ?? [];
+  if (!hours || (half && (Number(hours) < 1 || Number(hours) > 12))) return typed;
+  const hour = half ? (Number(hours) % 12) + (/pm/i.test(half) ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
 export const timeOfDay = z
   .string()
-  .trim()
-  .overwrite((typed) => typed.replace('.', ':').padStart(5, '0'))
+  .overwrite(tidyTime)
   .pipe(z.iso.time({ precision: -1, error: 'Enter a time as HH:MM' }));
 
 /** A client's time, in any offset. Times in replies are always UTC. */
