@@ -26,18 +26,17 @@ describe('a driver hears', () => {
   test('of each thing that the office does to their job', async () => {
     const { admin, company, driver } = yard;
     const colleague = await company.addDriver();
-    const job = await company.addJob(driver, { sequence: 5 });
+    const job = await company.addJob(driver);
     await company.editOrder(job, { notes: 'New' });
     await admin.patch(`/sites/${job.site_id}`, { access_notes: 'Gate code 1' });
     await admin.patch(`/customers/${job.customer_id}`, { phone: '1' });
-    await admin.post('/planning/stops', { driver_id: driver.id, order_ids: [job.id] });
     await company.editOrder(job, { driver_id: colleague.id });
     await company.editOrder(job, { status: 'cancelled', cancel_reason: 'No' });
     await company.editOrder(job, { status: 'scheduled', driver_id: colleague.id });
 
     expect(await heardBy(driver)).toEqual([
       'job_assigned',
-      ...Array(4).fill('job_changed'),
+      ...Array(3).fill('job_changed'),
       'job_removed',
     ]);
     expect(await heardBy(colleague)).toEqual(['job_assigned', 'job_cancelled', 'job_assigned']);
@@ -53,6 +52,18 @@ describe('a driver hears', () => {
     await admin.patch(`/sites/${job.site_id}`, { address: 'Renamed' });
     await company.addJob(await company.addDriver());
     expect(await revisionOf(driver)).toBe(before);
+  });
+
+  test('nothing of a price note, and a new stop number only makes the phone read again', async () => {
+    const { company, driver } = yard;
+    const job = await company.addJob(driver);
+    const before = await revisionOf(driver);
+    await company.editOrder(job, { price_note: 'Cash' });
+    expect(await revisionOf(driver)).toBe(before);
+
+    await company.editOrder(job, { sequence: 5 });
+    expect(await revisionOf(driver)).toBeGreaterThan(before);
+    expect(await heardBy(driver)).toEqual(['job_assigned']);
   });
 
   test('by waiting, through writes that do not concern them', async () => {

@@ -1,36 +1,56 @@
-import { isClosed, isoTime, isWithDriver, type JobMessage } from '@dispatch/domain';
+import { isClosed, isoTime, isWithDriver, WORK_FIELDS, type JobMessage } from '@dispatch/domain';
 import type { Write } from '../../services/scope';
 import { inStatuses } from './list-key';
 import type { OrderRow } from './order-views';
 
+/** What a job's driver reads. A price note is not among these, and a stop number is no news. */
+const NEWS_FIELDS = [
+  ...WORK_FIELDS,
+  'material',
+  'date',
+  'window_start',
+  'window_end',
+  'notes',
+] as const;
+
+/** Makes the driver's phone read its workday again, without a message. */
+export async function nudgeDriver({ db, revision }: Write, driverId: string): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ job_revision: revision })
+    .where('id', '=', driverId)
+    .execute();
+}
+
 /** Stored with the change itself, so a driver hears of every change that holds and of no other. */
 async function tellDriver(
-  { db, revision, now }: Write,
+  write: Write,
   { driver_id, id: order_id, number: order_number }: OrderRow,
   kind: JobMessage['kind'],
 ): Promise<void> {
   if (!driver_id) return;
+  const { db, revision, now } = write;
   await db
     .insertInto('job_messages')
     .values({ driver_id, revision, kind, order_id, order_number, created_at: isoTime(now) })
     .execute();
-  await db
-    .updateTable('users')
-    .set({ job_revision: revision })
-    .where('id', '=', driver_id)
-    .execute();
+  await nudgeDriver(write, driver_id);
+}
+
+function messageAbout(before: OrderRow, after: OrderRow): JobMessage['kind'] | null {
+  if (after.status === 'cancelled') return before.status === 'cancelled' ? null : 'job_cancelled';
+  if (!isWithDriver(after.status)) return null;
+  if (after.driver_id !== before.driver_id || isClosed(before.status)) return 'job_assigned';
+  return NEWS_FIELDS.some((field) => after[field] !== before[field]) ? 'job_changed' : null;
 }
 
 /** Tells the drivers who had the order, or now have it, what the office did. */
 export async function tellDrivers(write: Write, before: OrderRow, after: OrderRow): Promise<void> {
-  const changedHands = after.driver_id !== before.driver_id;
-  if (changedHands) await tellDriver(write, before, 'job_removed');
-  if (isWithDriver(after.status)) {
-    const isNew = changedHands || isClosed(before.status);
-    await tellDriver(write, after, isNew ? 'job_assigned' : 'job_changed');
-  } else if (after.status === 'cancelled' && before.status !== 'cancelled') {
-    await tellDriver(write, after, 'job_cancelled');
-  }
+  if (after.driver_id !== before.driver_id) await tellDriver(write, before, 'job_removed');
+  const kind = messageAbout(before, after);
+  const isMoved = after.sequence !== before.sequence || after.status !== before.status;
+  if (kind) await tellDriver(write, after, kind);
+  else if (isMoved && after.driver_id) await nudgeDriver(write, after.driver_id);
 }
 
 /** The orders with this driver, customer or site that a driver has yet to complete. */
