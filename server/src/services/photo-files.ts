@@ -25,6 +25,11 @@ export class PhotoFiles {
     return join(this.#folder, storagePath);
   }
 
+  /** Asked each time, since a file is back as soon as its volume is. */
+  holds(storagePath: string): boolean {
+    return existsSync(this.original(storagePath));
+  }
+
   /** Drawn when first asked for, which keeps uploads quick. */
   async thumbnail(storagePath: string): Promise<string> {
     const file = this.#thumbnailFile(storagePath);
