@@ -1,20 +1,17 @@
-import { SECOND } from '@dispatch/domain';
 import type { FastifyReply } from 'fastify';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import type { PhotoPass } from '../../services/photo-links';
-import { notFound, Refusal } from '../../services/refusal';
+import type { Pass } from '../../services/photo-links';
+import { notFound } from '../../services/refusal';
 import type { Services } from '../../services/services';
 
 export async function sendPhoto(
   { db, clock, photoLinks, photoFiles }: Services,
   reply: FastifyReply,
-  { id, size, pass }: { id: string; size: 'original' | 'thumbnail'; pass: PhotoPass },
+  { id, size, pass }: { id: string; size: 'original' | 'thumbnail'; pass: Pass },
 ): Promise<FastifyReply> {
-  if (!photoLinks.isGenuine(id, pass)) throw new Refusal('forbidden', 'This link is not valid');
-  const secondsLeft = Math.floor((pass.expires - clock()) / SECOND);
-  if (secondsLeft <= 0) throw new Refusal('expired', 'This link has expired. Reload the order.');
+  const secondsLeft = photoLinks.requirePass(id, pass, clock());
   const photo = await db
     .selectFrom('photos')
     .select('storage_path')

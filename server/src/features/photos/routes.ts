@@ -2,15 +2,10 @@ import { photoReferenceSchema, photoSchema } from '@dispatch/domain';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { byId, route, type Routes } from '../../http/api';
+import { passSchema } from '../../services/photo-links';
 import { sendPhoto } from './downloads';
 import { readUploadForm, uploadLimits } from './upload-form';
 import { receivePhoto, requireUploadTarget } from './uploads';
-
-/** A link that lacks its pass, or has a mangled one, is refused like any other that is not genuine. */
-const passSchema = z.object({
-  expires: z.coerce.number<number>().catch(0),
-  signature: z.string().catch(''),
-});
 
 export const photoRoutes: Routes = async (api, { services }) => {
   await api.register(multipart, { limits: uploadLimits });
