@@ -40,3 +40,90 @@ test('a job joins the end of its day, and stops are reordered all or nothing', a
   await reorder(second, first);
   expect((await planned(company.today())).slice(0, 2)).toEqual([second.id, first.id]);
 });
+
+const move = (orders: Order[], target: object) =>
+  yard.admin.call('POST', '/planning/moves', {
+    orders: orders.map(({ id, version }) => ({ id, version })),
+    ...target,
+  });
+
+const roundOf = async ({ id }, date = yard.company.today()) =>
+  (await yard.admin.get(`/planning?date=${date}`)).orders
+    .filter((order) => order.driver_id === id && order.date === date)
+    .map(({ number, sequence }) => [sequence, number]);
+
+async function addJobs(driver, count: number) {
+  const jobs: Order[] = [];
+  while (jobs.length < count) jobs.push(await yard.company.addJob(driver));
+  return jobs;
+}
+
+test("a sick driver's day moves at once, in its order and as one piece of news", async () => {
+  const { company, driver } = yard;
+  const other = await company.addDriver('Other Driver');
+  const [own] = await addJobs(other, 1);
+  const [first, second, third] = await addJobs(driver, 3);
+  const { revision } = await other.get('/changes');
+
+  const moved = await move([third, first, second], { driver_id: other.id });
+  expect(moved.body.items.map(({ id }) => id)).toEqual([third.id, first.id, second.id]);
+  const round = [own, third, first, second].map(({ number }, index) => [index + 1, number]);
+  expect(await roundOf(other)).toEqual(round);
+  expect(await other.get(`/changes?after=${revision}`)).toMatchObject({ messages: { length: 3 } });
+
+  // The reply was lost.
+  expect((await move([third, first, second], { driver_id: other.id })).status).toBe(200);
+  expect(await roundOf(other)).toEqual(round);
+});
+
+test('all orders move or none does', async () => {
+  const { company, driver } = yard;
+  const [first, second, done] = await addJobs(driver, 3);
+  const tomorrow = addDays(company.today(), 1);
+  await company.editOrder(second, { notes: 'Gate code 12' });
+  const { order: completed } = await driver.post(
+    `/orders/${done.id}/complete`,
+    company.completionOf(done),
+  );
+
+  expectRefusal(await move([first, second], { date: tomorrow }), 'stale');
+  expectRefusal(await move([first, completed], { date: tomorrow }), 'wrong_status');
+  expectInvalid(await move([first], { date: addDays(company.today(), -1) }), 'date');
+  expectInvalid(await move([first, first], { date: tomorrow }), 'orders');
+  expectInvalid(await move([first], {}), 'driver_id');
+  expect(await roundOf(driver)).toHaveLength(3);
+
+  await move([first], { date: tomorrow });
+  expect(await roundOf(driver, tomorrow)).toEqual([[1, first.number]]);
+});
+
+test('the stops close up when one is moved, unassigned or cancelled, and only that one is news', async () => {
+  const { company, driver } = yard;
+  const [moved, unassigned, cancelled, ...left] = await addJobs(driver, 5);
+  const { revision } = await driver.get('/changes');
+  await company.editOrder(moved, { date: addDays(company.today(), 1) });
+  await move([await company.readOrder(unassigned)], { driver_id: null });
+  await company.editOrder(cancelled, { status: 'cancelled', cancel_reason: 'Rain' });
+  const added = await company.addJob(driver);
+
+  expect(await roundOf(driver)).toEqual(
+    [...left, added].map(({ number }, index) => [index + 1, number]),
+  );
+  const { messages } = await driver.get(`/changes?after=${revision}`);
+  expect(messages.map(({ order_id }) => order_id)).toEqual(
+    [moved, unassigned, cancelled, added].map(({ id }) => id),
+  );
+  expect((await company.readOrder(left[0])).version).toBe(left[0].version);
+});
+
+test("a deactivated driver's completed jobs stay on their day's plan", async () => {
+  const { admin, company, driver } = yard;
+  const [done] = await addJobs(driver, 2);
+  await driver.post(`/orders/${done.id}/complete`, company.completionOf(done));
+  await admin.patch(`/users/${driver.id}`, { status: 'deactivated' });
+
+  const driversOn = async (date) => (await admin.get(`/planning?date=${date}`)).drivers;
+  expect(await driversOn(company.today())).toMatchObject([{ id: driver.id }]);
+  expect(await roundOf(driver)).toEqual([[1, done.number]]);
+  expect(await driversOn(addDays(company.today(), 1))).toEqual([]);
+});

@@ -4,7 +4,7 @@ import { OfficeScreen } from '../../features/office/common/office-screen';
 import { useCompanyTime } from '../../features/office/common/use-company-time';
 import { DayStepper } from '../../features/office/planning/day-stepper';
 import { PlanBoard } from '../../features/office/planning/plan-board';
-import { usePlan } from '../../features/office/planning/planning-api';
+import { usePlan } from '../../features/office/team/day-plan-api';
 
 export function PlanningScreen(): ReactElement {
   const { today } = useCompanyTime();

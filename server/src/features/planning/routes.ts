@@ -2,13 +2,15 @@ import {
   dayPlanSchema,
   orderSchema,
   pageOf,
+  planMovesSchema,
   planQuerySchema,
   stopOrderSchema,
 } from '@dispatch/domain';
 import { route, type Routes } from '../../http/api';
 import { wholeList } from '../../services/paging';
 import { inSnapshot, inWrite } from '../../services/scope';
-import { orderStops, readDayPlan } from './day-plan';
+import { readDayPlan } from './day-plan';
+import { moveOrders, orderStops } from './moves';
 
 export const planningRoutes: Routes = async (api) => {
   api.get(
@@ -27,5 +29,14 @@ export const planningRoutes: Routes = async (api) => {
       response: { 200: pageOf(orderSchema) },
     }),
     async ({ scope, body }) => wholeList(await inWrite(scope, (write) => orderStops(write, body))),
+  );
+
+  api.post(
+    '/planning/moves',
+    route('office', 'Give several orders to a driver or a day', {
+      body: planMovesSchema,
+      response: { 200: pageOf(orderSchema) },
+    }),
+    async ({ scope, body }) => wholeList(await inWrite(scope, (write) => moveOrders(write, body))),
   );
 };
