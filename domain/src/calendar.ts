@@ -5,26 +5,51 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-// Building a formatter costs far more than using one.
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
-
-function dayFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-  dayFormats.set(timeZone, format);
-  return format;
+/**
+ * Formats instants on a company's clock. A phone with old zone data may lack the company's zone. It
+ * then uses its own, which is nearly always the same.
+ */
+export function clockFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): (instant: number, timeZone: string) => string {
+  // Building a formatter costs far more than using one.
+  const formats = new Map<string, Intl.DateTimeFormat>();
+  return (instant, timeZone) => {
+    const format =
+      formats.get(timeZone) ??
+      new Intl.DateTimeFormat(locale, isTimeZone(timeZone) ? { ...options, timeZone } : options);
+    formats.set(timeZone, format);
+    return format.format(instant);
+  };
 }
+
+const monthDayYear = clockFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' });
 
 /** The `YYYY-MM-DD` that a company in this time zone has at this instant. */
 export function companyDay(instant: number, timeZone: string): string {
-  const [month, day, year] = dayFormat(timeZone).format(instant).split('/');
+  const [month, day, year] = monthDayYear(instant, timeZone).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** The `HH:MM` that a company in this time zone has at this instant. */
+export const companyTimeOfDay = clockFormat('en-GB', {
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+/**
+ * When the company's clock shows this `HH:MM` on this day. Where the clocks go back, it is the first
+ * of the two. Where they skip it, it is that far past the change.
+ */
+export function companyInstant(day: string, timeOfDay: string, timeZone: string): number {
+  const shownAt = (instant: number): number =>
+    Date.parse(`${companyDay(instant, timeZone)}T${companyTimeOfDay(instant, timeZone)}Z`);
+  const wanted = Date.parse(`${day}T${timeOfDay}Z`);
+  const byOffsetAt = (instant: number): number => wanted - (shownAt(instant) - instant);
+  const [before, after] = [byOffsetAt(wanted - DAY), byOffsetAt(wanted + DAY)];
+  return shownAt(before) !== wanted && shownAt(after) === wanted ? after : before;
 }
 
 export function addDays(day: string, count: number): string {

@@ -1,3 +1,4 @@
+import type { OrderType } from '@dispatch/domain';
 import { useWindowDimensions } from 'react-native';
 // Paper's dark theme can be had only by running all of Paper, which slows every start.
 import { DefaultTheme as base, useTheme, type MD3Theme } from 'react-native-paper';
@@ -7,6 +8,8 @@ export type Tone = 'neutral' | 'info' | 'accent' | 'success' | 'warning' | 'dang
 export interface Theme extends MD3Theme {
   /** A fill and the text that goes on it. `text` also reads on a card or the page. */
   tones: Record<Tone, { fill: string; text: string }>;
+  /** Hues that no state uses, so that the four types differ at a glance. */
+  orderTypes: Record<OrderType, { fill: string; text: string }>;
 }
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
@@ -28,15 +31,17 @@ interface Palette {
   quietText: string;
   link: string;
   tones: Theme['tones'];
+  orderTypes: Theme['orderTypes'];
 }
 
 function themeOf(palette: Palette): Theme {
-  const { dark, page, card, raised, tones } = palette;
+  const { dark, page, card, raised, tones, orderTypes } = palette;
   const { titleLarge, titleMedium, labelLarge, headlineSmall } = base.fonts;
   return {
     ...base,
     dark,
     tones,
+    orderTypes,
     // Paper multiplies this by three for a card and by five for a button.
     roundness: 2,
     fonts: {
@@ -104,6 +109,12 @@ export const lightTheme = themeOf({
     warning: { fill: '#FEF0C3', text: '#673C00' },
     danger: { fill: '#FDE3E1', text: '#8F1710' },
   },
+  orderTypes: {
+    delivery: { fill: '#E9E0FD', text: '#43208F' },
+    exchange: { fill: '#FFE2CF', text: '#722B00' },
+    pickup: { fill: '#2F3A40', text: '#FFFFFF' },
+    empty_return: { fill: '#FBDDF0', text: '#7D1457' },
+  },
 });
 
 export const darkTheme = themeOf({
@@ -123,6 +134,12 @@ export const darkTheme = themeOf({
     success: { fill: '#11381F', text: '#9BE8B4' },
     warning: { fill: '#42300A', text: '#FFD979' },
     danger: { fill: '#4A1714', text: '#FFBDB7' },
+  },
+  orderTypes: {
+    delivery: { fill: '#38246B', text: '#DCCCFF' },
+    exchange: { fill: '#54290C', text: '#FFCDA8' },
+    pickup: { fill: '#D5DDE1', text: '#14181A' },
+    empty_return: { fill: '#551640', text: '#FFC2E8' },
   },
 });
 

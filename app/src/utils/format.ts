@@ -1,5 +1,4 @@
-import type { Order } from '@dispatch/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { clockFormat, type Order } from '@dispatch/domain';
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',
@@ -14,15 +13,11 @@ export function formatDay(day: string): string {
   return dayFormat.format(Date.parse(day)).replace(',', '');
 }
 
-// Building a formatter costs far more than using one.
-const instantFormat = weakMapMemoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone }),
-);
+const dateAndTime = clockFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
 
 /** "6 Jan 2027, 14:05" on the company's clock. */
 export function formatInstant(instant: string, timeZone: string): string {
-  return instantFormat(timeZone).format(Date.parse(instant));
+  return dateAndTime(Date.parse(instant), timeZone);
 }
 
 export function formatWindow(order: Pick<Order, 'window_start' | 'window_end'>): string | null {
@@ -37,6 +32,7 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
-export function countOf(count: number, thing: 'job' | 'photo'): string {
+/** "3 jobs", for a thing whose plural ends in s. */
+export function countOf(count: number, thing: string): string {
   return `${count} ${thing}${count === 1 ? '' : 's'}`;
 }

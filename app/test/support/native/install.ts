@@ -34,6 +34,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  dismissAllNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
 }));
 
