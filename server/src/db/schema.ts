@@ -3,10 +3,16 @@ import type { AccountTables } from './tables/accounts';
 import type { Flag } from './tables/columns';
 import type { ContainerTables } from './tables/containers';
 import type { CustomerTables } from './tables/customers';
+import type { ImportTables } from './tables/imports';
 import type { OrderTables } from './tables/orders';
 import type { ReportTables } from './tables/reports';
 
-export type Tables = AccountTables & CustomerTables & ContainerTables & OrderTables & ReportTables;
+export type Tables = AccountTables &
+  CustomerTables &
+  ContainerTables &
+  OrderTables &
+  ReportTables &
+  ImportTables;
 
 export type Db = Kysely<Tables>;
 
