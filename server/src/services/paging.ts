@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { invalid } from './refusal';
 
 /** A cursor holds the sort key of a page's last row, so a deep page costs no more than the first. */
-type SortKey = readonly (string | number)[];
+export type SortKey = readonly (string | number | SortKey)[];
 
 export const textKey = z.string().overwrite(tidyText);
 

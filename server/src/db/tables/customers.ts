@@ -6,6 +6,7 @@ export interface CustomerTables {
     company_id: string;
     name: string;
     search_key: string;
+    search_text: string;
     phone: string | null;
     email: string | null;
     archived: Flag;
@@ -15,14 +16,9 @@ export interface CustomerTables {
     company_id: string;
     customer_id: string;
     address: string;
+    search_text: string;
     lat: number | null;
     lng: number | null;
     access_notes: string | null;
-  };
-  search_terms: {
-    company_id: string;
-    kind: 'customers' | 'containers';
-    term: string;
-    record_id: string;
   };
 }

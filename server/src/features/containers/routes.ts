@@ -1,7 +1,10 @@
 import {
+  availabilityQuerySchema,
+  availabilitySchema,
   containerChangesSchema,
+  containerCountSchema,
   containerDetailSchema,
-  containerQuerySchema,
+  containerListQuerySchema,
   containerSchema,
   containerTypeChangesSchema,
   containerTypeSchema,
@@ -14,21 +17,23 @@ import { byId, noContent, route, type Routes } from '../../http/api';
 import { wholeList } from '../../services/paging';
 import { requireRecord } from '../../services/records';
 import { inWrite } from '../../services/scope';
+import { listContainers } from './container-list';
 import {
   addContainerType,
   deleteContainerType,
   listContainerTypes,
   updateContainerType,
 } from './container-types';
-import { listContainers, readContainer } from './container-views';
+import { readContainer } from './container-views';
 import { addContainer, deleteContainer, updateContainer } from './containers';
+import { countContainers, readAvailability } from './stock';
 import { readTimeline, timelineQuerySchema } from './timeline';
 
 export const containerRoutes: Routes = async (api) => {
   api.get(
     '/containers',
     route('office', 'List or search containers', {
-      querystring: containerQuerySchema,
+      querystring: containerListQuerySchema,
       response: { 200: pageOf(containerSchema) },
     }),
     ({ scope, query }) => listContainers(scope, query),
@@ -76,6 +81,24 @@ export const containerRoutes: Routes = async (api) => {
       response: noContent,
     }),
     ({ scope, params }) => inWrite(scope, (write) => deleteContainer(write, params.id)),
+  );
+
+  api.get(
+    '/container-counts',
+    route('office', 'Count the containers of each type in each state', {
+      response: { 200: pageOf(containerCountSchema) },
+    }),
+    async ({ scope }) => wholeList(await countContainers(scope)),
+  );
+
+  api.get(
+    '/container-types/:id/availability',
+    route('office', 'Count the containers of a type that are in the yard, booked and due back', {
+      params: byId,
+      querystring: availabilityQuerySchema,
+      response: { 200: availabilitySchema },
+    }),
+    ({ scope, params, query }) => readAvailability(scope, params.id, query),
   );
 
   api.get(

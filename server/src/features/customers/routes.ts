@@ -3,6 +3,9 @@ import {
   customerDetailSchema,
   customerQuerySchema,
   customerSchema,
+  listedCustomerSchema,
+  lookAlikeQuerySchema,
+  lookAlikeSchema,
   newCustomerSchema,
   newSiteSchema,
   pageOf,
@@ -11,15 +14,12 @@ import {
   siteSchema,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
+import { wholeList } from '../../services/paging';
 import { requireRecord } from '../../services/records';
 import { inWrite } from '../../services/scope';
-import {
-  addCustomer,
-  deleteCustomer,
-  listCustomers,
-  readCustomer,
-  updateCustomer,
-} from './customers';
+import { listCustomers } from './customer-list';
+import { addCustomer, deleteCustomer, readCustomer, updateCustomer } from './customers';
+import { findLookAlikes } from './look-alikes';
 import { addSite, deleteSite, listSites, updateSite } from './sites';
 
 export const customerRoutes: Routes = async (api) => {
@@ -27,14 +27,23 @@ export const customerRoutes: Routes = async (api) => {
     '/customers',
     route('office', 'List or search customers', {
       querystring: customerQuerySchema,
-      response: { 200: pageOf(customerSchema) },
+      response: { 200: pageOf(listedCustomerSchema) },
     }),
     ({ scope, query }) => listCustomers(scope, query),
   );
 
+  api.get(
+    '/customer-look-alikes',
+    route('office', 'Find the customers whom a new one may be', {
+      querystring: lookAlikeQuerySchema,
+      response: { 200: pageOf(lookAlikeSchema) },
+    }),
+    async ({ scope, query }) => wholeList(await findLookAlikes(scope, query)),
+  );
+
   api.post(
     '/customers',
-    route('office', 'Add a customer', {
+    route('office', 'Add a customer, with a first site if one is given', {
       body: newCustomerSchema,
       response: { 201: customerSchema },
     }),

@@ -1,5 +1,8 @@
 import type { NewSite, Page, Site, SiteChanges, SiteQuery } from '@dispatch/domain';
 import { z } from 'zod';
+import { siteKeys } from '../../db/customer-keys';
+import { insertRows } from '../../db/insert-rows';
+import type { Row } from '../../db/schema';
 import { readCursor, textKey, toPage } from '../../services/paging';
 import { addOnce, exists, findRecord, requireRecord, updateRecord } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
@@ -17,22 +20,49 @@ export async function listSites({ db, company }: Scope, query: SiteQuery): Promi
   return toPage(rows, query.limit, ({ id }) => [id]);
 }
 
+type SiteOwner = Pick<Row<'customers'>, 'id' | 'name' | 'phone'>;
+type SiteEntry = Omit<NewSite, 'customer_id'> & { id: string; customer: SiteOwner };
+
+export function insertSites({ db, company }: Write, entries: SiteEntry[]): Promise<void> {
+  const rows = entries.map(({ id, customer, address, lat, lng, access_notes }) => ({
+    ...siteKeys(customer, address),
+    id,
+    company_id: company.id,
+    customer_id: customer.id,
+    address,
+    lat: lat ?? null,
+    lng: lng ?? null,
+    access_notes: access_notes ?? null,
+  }));
+  return insertRows(db, 'sites', rows);
+}
+
 export async function addSite(write: Write, fields: NewSite): Promise<Site> {
-  if (!(await findRecord(write, 'customers', fields.customer_id))) {
-    throw invalid({ customer_id: 'Choose a customer from the list' });
-  }
+  const customer = await findRecord(write, 'customers', fields.customer_id);
+  if (!customer) throw invalid({ customer_id: 'Choose a customer from the list' });
   const id = await addOnce(write, 'sites', fields.id, (id) =>
-    write.db
-      .insertInto('sites')
-      .values({ ...fields, id, company_id: write.company.id })
-      .execute(),
+    insertSites(write, [{ ...fields, id, customer }]),
   );
   return requireRecord(write, 'sites', id);
 }
 
+/** For after a change to the customer's name or phone. */
+export async function renewSiteKeys(write: Write, customer: SiteOwner): Promise<void> {
+  const sites = await write.db
+    .selectFrom('sites')
+    .selectAll()
+    .where('customer_id', '=', customer.id)
+    .execute();
+  for (const site of sites) {
+    await updateRecord(write, 'sites', site, siteKeys(customer, site.address));
+  }
+}
+
 export async function updateSite(write: Write, id: string, changes: SiteChanges): Promise<Site> {
   const before = await requireRecord(write, 'sites', id);
-  const after = await updateRecord(write, 'sites', before, changes);
+  const customer = await requireRecord(write, 'customers', before.customer_id);
+  const keys = siteKeys(customer, changes.address ?? before.address);
+  const after = await updateRecord(write, 'sites', before, { ...changes, ...keys });
   if (after.address !== before.address || after.access_notes !== before.access_notes) {
     await tellDriversOfEdit(write, 'site_id', id);
   }

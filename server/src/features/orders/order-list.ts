@@ -1,44 +1,62 @@
-import { historyStart, type Order, type OrderQuery, type Page } from '@dispatch/domain';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { historyStart, type Order, type OrderListQuery, type Page } from '@dispatch/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { flag } from '../../db/schema';
-import { readCursor, toPage, wholeList } from '../../services/paging';
+import { wholeList } from '../../services/paging';
+import { readRankedPage } from '../../services/ranked-list';
 import { today, type Scope } from '../../services/scope';
+import type { Test } from '../../services/search';
 import { inStatuses, listKey } from './list-key';
-import { matchesOrderSearch } from './order-search';
+import { orderTiers } from './order-search';
 import { orderWhere as where, selectOrders } from './order-views';
 
-type Test = Expression<SqlBool>;
+/** Past this, a count would cost more than the page, and tell a dispatcher nothing. */
+const COUNTED_ORDERS = 1000;
 
 /** Without a limit, the whole list is one page. */
-export async function listOrders(scope: Scope, query: Partial<OrderQuery>): Promise<Page<Order>> {
+export async function listOrders(
+  scope: Scope,
+  query: Partial<OrderListQuery>,
+): Promise<Page<Order>> {
   const { q, limit } = query;
-  const tests = filters(scope, query);
-  if (q) tests.push(await matchesOrderSearch(scope, q, where.and([...tests]), limit && limit + 1));
-  if (!limit) return wholeList(await selectOrders(scope, where.and(tests)));
+  const filtered = where.and(filters(scope, query));
+  if (!limit) return wholeList(await selectOrders(scope, filtered));
 
+  const listed = scope.db.selectFrom('orders').where(filtered);
   // The page is chosen before any names are joined, so only its own rows pay for them.
-  const page = scope.db
-    .selectFrom('orders')
-    .select('orders.id')
-    .where(where.and(tests))
-    .orderBy('list_key')
-    .limit(sql.lit(limit + 1));
-  const orders = await selectOrders(scope, where('orders.id', 'in', page));
-  return toPage(orders, limit, ({ status, number }) => [listKey(status, number)]);
+  const read = (test: Test, most: number): Promise<Order[]> => {
+    const page = listed.select('orders.id').where(test).orderBy('list_key').limit(sql.lit(most));
+    return selectOrders(scope, where('orders.id', 'in', page));
+  };
+  return readRankedPage(
+    scope,
+    {
+      tiers: q ? await orderTiers(scope, q) : undefined,
+      read,
+      order: {
+        columns: [sql.ref('list_key')],
+        types: z.tuple([z.int32()]),
+        keyOf: ({ status, number }): [number] => [listKey(status, number)],
+      },
+      counted: { rows: listed.select('list_key'), upTo: COUNTED_ORDERS },
+    },
+    { ...query, limit },
+  );
 }
 
-function filters(scope: Scope, query: Partial<OrderQuery>): Test[] {
+function filters(scope: Scope, query: Partial<OrderListQuery>): Test[] {
   const { user, company } = scope;
-  const { status, attention, cursor } = query;
+  const { status, open, attention } = query;
   const tests: Test[] = [where('orders.company_id', '=', company.id)];
-  for (const field of ['date', 'driver_id', 'customer_id', 'type'] as const) {
+  for (const field of ['date', 'driver_id', 'customer_id', 'site_id', 'type'] as const) {
     const wanted = query[field];
     if (wanted) tests.push(where(`orders.${field}`, '=', wanted));
   }
   if (status) tests.push(inStatuses(status));
+  if (open !== undefined) {
+    tests.push(open ? inStatuses('draft', 'in_progress') : inStatuses('completed', 'cancelled'));
+  }
   if (attention !== undefined) tests.push(where('needs_attention', '=', sql.lit(flag(attention))));
-  if (cursor) tests.push(where('list_key', '>', readCursor(cursor, z.tuple([z.int32()]))[0]));
   if (user.role === 'driver') {
     tests.push(where('driver_id', '=', user.id), where('date', '>=', historyStart(today(scope))));
   }

@@ -1,88 +1,91 @@
-import { numberKey, searchKey } from '@dispatch/domain';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { exists } from '../../services/records';
+import { orderNumberIn, searchTermsOf, type SearchTerm } from '@dispatch/domain';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope } from '../../services/scope';
-import { candidates, contains, selectsAtMost } from '../../services/search-index';
+import {
+  anyOf,
+  hasTerms,
+  selectKeys,
+  sourceAt,
+  tiersOf,
+  type Source,
+  type Test,
+  type Tiers,
+} from '../../services/search';
+import { textsOf } from '../../services/search-texts';
+import { inStatuses } from './list-key';
 import { orderWhere as where } from './order-views';
 
-type Test = Expression<SqlBool>;
+/** A container has many more orders than a site has, so fewer of them are gathered. */
+const FEW_CONTAINERS = 250;
 
-const ORDER_NUMBER = /^#?\s*(\d{1,8})$/;
-/** At 200,000 orders, gathering this many costs about as much as walking the list to find a page. */
-const FEW_ORDERS = 4000;
-/** So few customers or containers can be asked for a page each, however many orders they have. */
-const FEW_RECORDS = 50;
+const OWN_CONTAINERS = ['orders.placed_container_id', 'orders.collected_container_id'];
 
-const unionOf = (parts: Expression<unknown>[]): RawBuilder<unknown> =>
-  sql`(${sql.join(
-    parts.map((part) => sql`select * from ${part} as part`),
-    sql` union all `,
-  )})`;
-
-/**
- * The test for the first `most` of the `listed` orders that match: by part of the customer's name or
- * of a container's number, or by the order's own number.
- */
-export async function matchesOrderSearch(
-  scope: Scope,
-  text: string,
-  listed: Test,
-  most?: number,
-): Promise<Test> {
-  const hasNumber = where('orders.number', '=', Number(ORDER_NUMBER.exec(text)?.[1] ?? 0));
-  const references = await referencesFor(scope, text);
-  if (references.length === 0) return hasNumber;
-  const matches = where.or([hasNumber, ...references.map(({ matches }) => matches)]);
-
-  const ours = where('orders.company_id', '=', scope.company.id);
-  // Every index of the list ends in the list key, so gathered keys suit whichever filter is set.
-  // The cross join keeps SQLite from turning the join around.
-  const gather = (
-    records: (reference: Reference) => Expression<unknown>,
-    rest: Expression<unknown>,
-  ) =>
-    unionOf([
-      sql`(select list_key from orders where ${ours} and ${hasNumber})`,
-      ...references.map(
-        (reference) => sql`(select list_key from ${records(reference)} as found cross join orders
-          where ${sql.ref(reference.column)} = found.record_id and ${rest})`,
-      ),
-    ]);
-  const among = (listKeys: Expression<unknown>): Test =>
-    sql`orders.list_key in ${listKeys} and ${matches}`;
-
-  const all = gather(({ found }) => found, ours);
-  if (await selectsAtMost(scope, FEW_ORDERS, all)) return among(all);
-  // A customer's many orders may all be old ones, which a walk down the list would reach last.
-  if (
-    most &&
-    (await selectsAtMost(scope, FEW_RECORDS, unionOf(references.map(({ found }) => found))))
-  ) {
-    const firstPage = sql`${listed} and ${matches} order by list_key limit ${sql.lit(most)}`;
-    return among(gather(({ found }) => found.distinct(), firstPage));
-  }
-  return matches;
+/** Orders by their number, their containers, their customer's name or phone, or their address. */
+export async function orderTiers(scope: Scope, typed: string): Promise<Tiers> {
+  const named = orderNumberIn(typed);
+  const hasNumber = named && where('orders.number', '=', named.number);
+  if (named?.isAll) return [hasNumber];
+  const terms = searchTermsOf(typed);
+  const sources = [
+    byContainer(scope),
+    byColumn('orders.customer_id', textsOf(scope, 'customers')),
+    byColumn('orders.site_id', textsOf(scope, 'sites')),
+  ];
+  return [
+    hasNumber,
+    ...(await tiersOf(scope, terms, sources)),
+    await containerAtPlace(scope, terms),
+  ];
 }
 
-interface Reference {
-  column: string;
-  found: ReturnType<typeof candidates>;
-  matches: Test;
+/** Every index of the list ends in the list key, so gathered keys suit whichever filter is set. */
+const among = (listKeys: RawBuilder<unknown>[]): Test =>
+  sql`orders.list_key in (${sql.join(listKeys, sql` union all `)})`;
+
+/** The cross join keeps SQLite from turning the join around. */
+const listKeysWith = (column: string, keys: Expression<unknown>): RawBuilder<unknown> =>
+  sql`select list_key from ${keys} as found cross join orders where ${sql.ref(column)} = found.key`;
+
+function byColumn(column: string, texts: Expression<unknown>): Source {
+  return { ...sourceAt(column, texts), gather: (keys) => among([listKeysWith(column, keys)]) };
 }
 
-/** Most searches can match only names or only numbers, and then no order pays for the other. */
-async function referencesFor(scope: Scope, text: string): Promise<Reference[]> {
-  const searched = [
-    { column: 'orders.customer_id', kind: 'customers', key: searchKey(text) },
-    { column: 'orders.placed_container_id', kind: 'containers', key: numberKey(text) },
-    { column: 'orders.collected_container_id', kind: 'containers', key: numberKey(text) },
-  ] as const;
-  const references: Reference[] = [];
-  for (const { column, kind, key } of searched) {
-    const found = candidates(scope, kind, key);
-    const matches = sql<SqlBool>`(select ${contains('search_key', key)} from ${sql.table(kind)}
-      where id = ${sql.ref(column)})`;
-    if (await exists(found)) references.push({ column, found, matches });
-  }
-  return references;
+/** An open order that names no container may collect any of its type that stands at its site. */
+const mayCollect: Test = sql`orders.site_id = standing.current_site_id
+  and orders.company_id = standing.company_id and ${inStatuses('draft', 'in_progress')}
+  and orders.type <> 'delivery' and orders.container_type_id = standing.type_id`;
+
+function byContainer(scope: Scope): Source {
+  return {
+    texts: textsOf(scope, 'containers'),
+    few: FEW_CONTAINERS,
+    gather: (keys) =>
+      among([
+        ...OWN_CONTAINERS.map((column) => listKeysWith(column, keys)),
+        sql`select list_key from ${keys} as found cross join containers as standing cross join orders
+          where standing.id = found.key and ${mayCollect}`,
+      ]),
+    check: (matches) =>
+      anyOf([
+        ...OWN_CONTAINERS.map(matches),
+        sql`exists (select 1 from containers as standing
+          where ${mayCollect} and ${matches('standing.id')})`,
+      ]),
+  };
+}
+
+/** "miller s7-002": one word is a container's whole number, and the others say where it went. */
+async function containerAtPlace(scope: Scope, terms: SearchTerm[]): Promise<Test | undefined> {
+  if (terms.length < 2) return undefined;
+  const container = await scope.db
+    .selectFrom('containers')
+    .select(['id', 'search_key'])
+    .where('company_id', '=', scope.company.id)
+    .where('search_key', 'in', terms.flat())
+    .orderBy('search_key', 'desc')
+    .executeTakeFirst();
+  if (!container) return undefined;
+  const others = terms.filter((term) => !term.includes(container.search_key));
+  return sql`(${byContainer(scope).gather(selectKeys([container.id]))} and exists (
+    select 1 from sites where sites.id = orders.site_id and ${hasTerms('sites.search_text', others)}))`;
 }
