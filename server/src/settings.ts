@@ -21,11 +21,11 @@ const environmentSchema = z.object({
     .url({ protocol: /^smtps?$/, error: 'must begin with smtp:// or smtps://' })
     .optional(),
   MAIL_FROM: z.string().optional(),
-  // "true" trusts a proxy on this machine or a private network. Trusting every hop would let any
-  // caller choose their own address.
+  // "true" also trusts a proxy on a private network. Trusting every hop would let any caller choose
+  // their own address.
   TRUST_PROXY: z
     .string()
-    .default('false')
+    .default('loopback')
     .transform((value) => {
       const trusted = z.stringbool().safeParse(value);
       return trusted.success ? trusted.data && 'loopback,linklocal,uniquelocal' : value;

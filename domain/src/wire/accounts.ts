@@ -52,14 +52,21 @@ export const sessionSchema = identitySchema.extend({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+const serverPartSchema = z.enum(['database', 'disk', 'photos']);
+export type ServerPart = z.infer<typeof serverPartSchema>;
+
 /** `GET /health`. The name tells our server from a hotspot that answers everything. */
-export const healthSchema = z.object({ service: z.literal('container-dispatch') });
+export const healthSchema = z.object({
+  service: z.literal('container-dispatch'),
+  /** What is broken. Only with status 503. */
+  problems: z.partialRecord(serverPartSchema, z.string()).optional(),
+});
 export type Health = z.infer<typeof healthSchema>;
 
 export const personName = line('Enter a name');
 const companyName = line("Enter the company's name");
 
-/** `POST /auth/invitation`, which shows an invitation without using it up. */
+/** Checks a link from a mail without using it up. */
 export const tokenRequestSchema = z.object({ token: secretToken });
 
 export const invitationPreviewSchema = z.object({
@@ -93,6 +100,9 @@ export const magicLinkRequestSchema = z.object({ email });
 /** The same for every address. `mail_enabled` is false on a server that has no SMTP setting. */
 export const magicLinkReplySchema = z.object({ mail_enabled: z.boolean() });
 export type MagicLinkReply = z.infer<typeof magicLinkReplySchema>;
+
+export const magicLinkPreviewSchema = z.object({ email: z.string() });
+export type MagicLinkPreview = z.infer<typeof magicLinkPreviewSchema>;
 
 export const redeemRequestSchema = tokenRequestSchema.extend({ password: blankable(newPassword) });
 export type RedeemRequest = z.infer<typeof redeemRequestSchema>;

@@ -1,4 +1,4 @@
-import { SECOND } from '@dispatch/domain';
+import { SECOND, tidyLine } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -17,36 +17,39 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-/** A dispatcher is waiting for the answer, and the app gives up after 15 s. */
-const SMTP_PATIENCE = 8 * SECOND;
-
-const addressed = ({ to, ...content }: Mail, from: string) => ({
-  ...content,
-  from,
-  to: { name: '', address: to },
-});
+/** For each step of the exchange. */
+const SMTP_TIMEOUT = 30 * SECOND;
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
-    connectionTimeout: SMTP_PATIENCE,
-    greetingTimeout: SMTP_PATIENCE,
-    socketTimeout: SMTP_PATIENCE,
+    connectionTimeout: SMTP_TIMEOUT,
+    greetingTimeout: SMTP_TIMEOUT,
+    socketTimeout: SMTP_TIMEOUT,
   });
   return {
     delivers: true,
-    async send(mail) {
-      await transport.sendMail(addressed(mail, from));
+    async send({ to, ...content }) {
+      await transport.sendMail({ ...content, from, to: { name: '', address: to } });
     },
   };
 }
 
+/** Nothing is encoded or wrapped, so that a link can be copied straight from the file. */
 export function outboxMailer(folder: string, from: string): Mailer {
-  const transport = createTransport({ streamTransport: true, buffer: true });
   return {
     delivers: false,
-    async send(mail) {
-      const { message } = await transport.sendMail(addressed(mail, from));
+    async send({ to, subject, text }) {
+      const headers = [
+        `From: ${from}`,
+        `To: ${to}`,
+        `Subject: ${subject}`,
+        `Date: ${new Date().toUTCString()}`,
+        'MIME-Version: 1.0',
+        'Content-Type: text/plain; charset=utf-8',
+        'Content-Transfer-Encoding: 8bit',
+      ];
+      const message = [...headers.map(tidyLine), '', text, ''].join('\n');
       await mkdir(folder, { recursive: true });
       await writeFile(join(folder, `${Date.now()}-${randomUUID()}.eml`), message, { mode: 0o600 });
     },

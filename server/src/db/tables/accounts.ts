@@ -1,4 +1,4 @@
-import type { DeviceToken, Role, UserStatus } from '@dispatch/domain';
+import type { DeviceToken, InvitationState, Role, UserStatus } from '@dispatch/domain';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
@@ -38,6 +38,9 @@ export interface AccountTables {
     expires_at: string;
     accepted_at: string | null;
     invited_by: string;
+    /** As long as it is neither accepted nor expired. */
+    state: Exclude<InvitationState, 'accepted' | 'expired'>;
+    mail_error: string | null;
   };
   device_tokens: DeviceToken;
   /** How much of a rate limit is used up, and until when. */

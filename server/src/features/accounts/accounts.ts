@@ -2,6 +2,7 @@ import { isoTime, messages, type LoginRequest, type Session } from '@dispatch/do
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Db, Row, Tables } from '../../db/schema';
+import type { Allowance } from '../../services/rate-limits';
 import { exists } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import type { Services } from '../../services/services';
@@ -25,19 +26,37 @@ export async function requireFreeAddress(db: Db, email: string): Promise<void> {
   }
 }
 
+/**
+ * Guesses count against the password that they were aimed at, so a new one works at once. An
+ * address is counted whether or not it has an account, so a refusal gives nothing away.
+ */
+function wrongPasswords(email: string, passwordHash: string, ip: string): Allowance[] {
+  return [
+    { max: 10, key: `password ${passwordHash} of ${email} from ${ip}` },
+    { max: 50, key: `password ${passwordHash} of ${email}` },
+    { max: 300, key: `password from ${ip}` },
+  ];
+}
+
 export async function signInWithPassword(
   services: Services,
   { email, password }: LoginRequest,
+  ip: string,
 ): Promise<Session> {
-  const accounts = await services.db
+  const { db, passwords, rateLimits } = services;
+  const accounts = await db
     .selectFrom('users')
     .select(['id', 'status', 'password_hash'])
     .where('email', '=', email)
     .where('password_hash', 'is not', null)
+    .orderBy('created_at', 'desc')
     .execute();
   const account = accounts.find(({ status }) => status === 'active') ?? accounts[0];
-  const matches = await services.passwords.matches(password, account?.password_hash);
+  const allowances = wrongPasswords(email, account?.password_hash ?? '', ip);
+  await rateLimits.spend(allowances);
+  const matches = await passwords.matches(password, account?.password_hash);
   if (!account || !matches) throw new Refusal('invalid_credentials', messages.wrongCredentials);
   requireActive(account);
+  await rateLimits.refund(allowances);
   return openSession(services, account.id);
 }

@@ -1,11 +1,20 @@
-import { isoTime, MINUTE, type RedeemRequest, type Session } from '@dispatch/domain';
+import {
+  isoTime,
+  MINUTE,
+  type MagicLinkPreview,
+  type RedeemRequest,
+  type Session,
+} from '@dispatch/domain';
 import { appLink } from '../../services/app-links';
 import { Refusal } from '../../services/refusal';
 import { hashToken, newSecretToken } from '../../services/secrets';
 import type { Services } from '../../services/services';
-import { closeAllSessions, openSession } from './sessions';
+import { closeAllSessions, openSession, requireActive } from './sessions';
 
 const LIFETIME_MINUTES = 30;
+
+const usedUp = (): Refusal =>
+  new Refusal('expired', 'This sign-in link is no longer valid. Ask for a new one.');
 
 /** Does nothing for an address that cannot sign in. */
 export async function mailMagicLink(services: Services, email: string): Promise<void> {
@@ -32,25 +41,35 @@ export async function mailMagicLink(services: Services, email: string): Promise<
   });
 }
 
-export function redeemMagicLink(
+export async function requireOpenMagicLink(
+  { db, clock }: Services,
+  token: string,
+): Promise<MagicLinkPreview & { id: string }> {
+  const user = await db
+    .selectFrom('magic_links')
+    .innerJoin('users', 'users.id', 'magic_links.user_id')
+    .select(['id', 'email', 'status'])
+    .where('token_hash', '=', hashToken(token))
+    .where('expires_at', '>', isoTime(clock()))
+    .executeTakeFirst();
+  if (!user) throw usedUp();
+  requireActive(user);
+  return user;
+}
+
+export async function redeemMagicLink(
   services: Services,
   { token, password }: RedeemRequest,
 ): Promise<Session> {
+  const { id } = await requireOpenMagicLink(services, token);
+  const password_hash = password && (await services.passwords.hash(password));
   return services.db.transaction().execute(async (db) => {
-    const link = await db
-      .deleteFrom('magic_links')
-      .where('token_hash', '=', hashToken(token))
-      .where('expires_at', '>', isoTime(services.clock()))
-      .returning('user_id')
-      .executeTakeFirst();
-    if (!link) {
-      throw new Refusal('expired', 'This sign-in link is no longer valid. Ask for a new one.');
+    const link = db.deleteFrom('magic_links').where('token_hash', '=', hashToken(token));
+    if (!(await link.returning('user_id').executeTakeFirst())) throw usedUp();
+    if (password_hash) {
+      await db.updateTable('users').set({ password_hash }).where('id', '=', id).execute();
+      await closeAllSessions(db, id);
     }
-    if (password) {
-      const password_hash = await services.passwords.hash(password);
-      await db.updateTable('users').set({ password_hash }).where('id', '=', link.user_id).execute();
-      await closeAllSessions(db, link.user_id);
-    }
-    return openSession({ ...services, db }, link.user_id);
+    return openSession({ ...services, db }, id);
   });
 }

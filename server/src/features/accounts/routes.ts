@@ -1,34 +1,40 @@
 import {
   identitySchema,
   loginRequestSchema,
+  magicLinkPreviewSchema,
   magicLinkReplySchema,
   magicLinkRequestSchema,
   redeemRequestSchema,
   refreshRequestSchema,
   sessionSchema,
   setupRequestSchema,
+  tokenRequestSchema,
 } from '@dispatch/domain';
 import { noContent, route, type Routes } from '../../http/api';
 import type { Allowance } from '../../services/rate-limits';
 import { signInWithPassword } from './accounts';
-import { mailMagicLink, redeemMagicLink } from './magic-links';
+import { mailMagicLink, redeemMagicLink, requireOpenMagicLink } from './magic-links';
 import { closeSession, identityOf, refreshSession } from './sessions';
-import { setUpCompany } from './setup';
+import { requireOpenSetupLink, setUpCompany } from './setup';
 
 const signedIn = { 200: sessionSchema };
 
 // Addresses are counted whether or not they have an account, so a refusal gives nothing away.
-const wrongPasswords = (email: string, ip: string): Allowance[] => [
-  { max: 10, key: `password for ${email} from ${ip}` },
-  { max: 50, key: `password for ${email}` },
-  { max: 300, key: `password from ${ip}` },
-];
 const magicLinks = (email: string, ip: string): Allowance[] => [
   { max: 5, key: `link for ${email}` },
   { max: 100, key: `link from ${ip}` },
 ];
 
 export const accountRoutes: Routes = async (api, { services }) => {
+  api.post(
+    '/auth/setup/check',
+    route('public', 'Check a setup link without using it up', {
+      body: tokenRequestSchema,
+      response: noContent,
+    }),
+    ({ body }) => requireOpenSetupLink(services, body.token),
+  );
+
   api.post(
     '/auth/setup',
     route('public', 'Found a company with a setup link', {
@@ -41,13 +47,7 @@ export const accountRoutes: Routes = async (api, { services }) => {
   api.post(
     '/auth/login',
     route('public', 'Sign in with a password', { body: loginRequestSchema, response: signedIn }),
-    async ({ body, ip }) => {
-      const allowances = wrongPasswords(body.email, ip);
-      await services.rateLimits.spend(allowances);
-      const session = await signInWithPassword(services, body);
-      await services.rateLimits.refund(allowances);
-      return session;
-    },
+    ({ body, ip }) => signInWithPassword(services, body, ip),
   );
 
   api.post(
@@ -62,6 +62,15 @@ export const accountRoutes: Routes = async (api, { services }) => {
       services.background.start('Mailing a sign-in link', () => mailMagicLink(services, email));
       return { mail_enabled: services.mailer.delivers };
     },
+  );
+
+  api.post(
+    '/auth/magic-link/check',
+    route('public', 'Check a sign-in link without using it up', {
+      body: tokenRequestSchema,
+      response: { 200: magicLinkPreviewSchema },
+    }),
+    ({ body }) => requireOpenMagicLink(services, body.token),
   );
 
   api.post(

@@ -1,6 +1,7 @@
 import { DAY, isoTime, messages, MINUTE, type Identity, type Session } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../../db/schema';
+import { unlessOutage } from '../../services/outages';
 import { Refusal } from '../../services/refusal';
 import type { Scope } from '../../services/scope';
 import { hashToken, newSecretToken } from '../../services/secrets';
@@ -39,11 +40,9 @@ export async function authenticate(services: Services, accessToken: string): Pro
   const { company_name: name, time_zone, founded_at: created_at, ...user } = found;
   if ((user.last_seen_at ?? '') <= isoTime(now - LAST_SEEN_PRECISION)) {
     const last_seen_at = (user.last_seen_at = isoTime(now));
-    await services.db
-      .updateTable('users')
-      .set({ last_seen_at })
-      .where('id', '=', user.id)
-      .execute();
+    await unlessOutage(
+      services.db.updateTable('users').set({ last_seen_at }).where('id', '=', user.id).execute(),
+    );
   }
   return { ...services, now, user, company: { id: user.company_id, name, time_zone, created_at } };
 }
@@ -80,15 +79,20 @@ export async function openSession(services: Services, userId: string): Promise<S
 
 /** The refresh token stays the same, so a lost or overlapping refresh signs nobody out. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
-  const session = await services.db
-    .updateTable('sessions')
-    .set({ expires_at: expiry(services) })
+  const { db } = services;
+  const session = await db
+    .selectFrom('sessions')
+    .selectAll()
     .where('token_hash', '=', hashToken(refreshToken))
     .where('expires_at', '>', isoTime(services.clock()))
-    .returningAll()
     .executeTakeFirst();
   if (!session) throw signedOut();
-  return describeSession(services, session, refreshToken);
+  const refreshed = await describeSession(services, session, refreshToken);
+  const expires_at = expiry(services);
+  await unlessOutage(
+    db.updateTable('sessions').set({ expires_at }).where('id', '=', session.id).execute(),
+  );
+  return refreshed;
 }
 
 export async function closeSession(db: Db, refreshToken: string): Promise<void> {

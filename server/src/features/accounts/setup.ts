@@ -2,6 +2,7 @@ import { DAY, isoTime, type Session, type SetupRequest } from '@dispatch/domain'
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/schema';
 import { appLink } from '../../services/app-links';
+import { exists } from '../../services/records';
 import { Refusal } from '../../services/refusal';
 import { hashToken, newSecretToken } from '../../services/secrets';
 import type { Services } from '../../services/services';
@@ -11,6 +12,12 @@ import { openSession } from './sessions';
 
 const SETUP_LINK_LIFETIME = DAY;
 
+const usedUp = (): Refusal =>
+  new Refusal(
+    'expired',
+    'This setup link is no longer valid. If your company is set up, sign in. If not, run "container-dispatch setup-link".',
+  );
+
 /** Only someone with a shell on the server can make this link, and it founds one company. */
 export async function createSetupLink(db: Db, publicUrl: string, now: number): Promise<string> {
   const { token, token_hash } = newSecretToken();
@@ -19,20 +26,23 @@ export async function createSetupLink(db: Db, publicUrl: string, now: number): P
   return appLink(publicUrl, 'setup', token);
 }
 
-export function setUpCompany(services: Services, request: SetupRequest): Promise<Session> {
+export async function requireOpenSetupLink({ db, clock }: Services, token: string): Promise<void> {
+  const links = db
+    .selectFrom('setup_links')
+    .select('token_hash')
+    .where('token_hash', '=', hashToken(token))
+    .where('expires_at', '>', isoTime(clock()));
+  if (!(await exists(links))) throw usedUp();
+}
+
+export async function setUpCompany(services: Services, request: SetupRequest): Promise<Session> {
   const { token, company_name, time_zone, name, email, password } = request;
+  await requireOpenSetupLink(services, token);
+  const password_hash = await services.passwords.hash(password);
   const now = services.clock();
   return services.db.transaction().execute(async (db) => {
-    const link = await db
-      .deleteFrom('setup_links')
-      .where('token_hash', '=', hashToken(token))
-      .where('expires_at', '>', isoTime(now))
-      .returning('token_hash')
-      .executeTakeFirst();
-    if (!link) {
-      const message = 'This setup link is no longer valid. Run "container-dispatch setup-link".';
-      throw new Refusal('expired', message);
-    }
+    const link = db.deleteFrom('setup_links').where('token_hash', '=', hashToken(token));
+    if (!(await link.returning('token_hash').executeTakeFirst())) throw usedUp();
     await requireFreeAddress(db, email);
 
     const company_id = randomUUID();
@@ -41,7 +51,6 @@ export function setUpCompany(services: Services, request: SetupRequest): Promise
       .values({ id: company_id, name: company_name, time_zone, created_at: isoTime(now) })
       .execute();
     await addCommonTypes(db, company_id);
-    const password_hash = await services.passwords.hash(password);
     const admin = await addAccount(
       db,
       { company_id, email, name, password_hash, role: 'admin', status: 'active' },

@@ -1,8 +1,13 @@
-import type { ContainerType, ContainerTypeChanges, NewContainerType } from '@dispatch/domain';
+import {
+  searchKey,
+  type ContainerType,
+  type ContainerTypeChanges,
+  type NewContainerType,
+} from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/schema';
 import { addOnce, exists, requireRecord, updateRecord } from '../../services/records';
-import { Refusal } from '../../services/refusal';
+import { invalid, Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 
 const COMMON_TYPES: NewContainerType[] = [
@@ -34,12 +39,13 @@ export async function addContainerType(
   wanted: NewContainerType,
 ): Promise<ContainerType> {
   const { db, company } = write;
-  const id = await addOnce(write, 'container_types', wanted.id, (id) =>
-    db
+  const id = await addOnce(write, 'container_types', wanted.id, async (id) => {
+    await requireFreeName(write, wanted.name);
+    await db
       .insertInto('container_types')
       .values({ ...wanted, id, company_id: company.id })
-      .execute(),
-  );
+      .execute();
+  });
   return requireRecord(write, 'container_types', id);
 }
 
@@ -49,7 +55,20 @@ export async function updateContainerType(
   changes: ContainerTypeChanges,
 ): Promise<ContainerType> {
   const type = await requireRecord(write, 'container_types', id);
+  if (changes.name && nameKey(changes.name) !== nameKey(type.name)) {
+    await requireFreeName(write, changes.name);
+  }
   return updateRecord(write, 'container_types', type, changes);
+}
+
+/** "Skip 5 m³" and "skip 5m3" are one name. */
+const nameKey = (name: string): string => searchKey(name).replaceAll(' ', '');
+
+async function requireFreeName(write: Write, name: string): Promise<void> {
+  const holder = (await listContainerTypes(write)).find(
+    (type) => nameKey(type.name) === nameKey(name),
+  );
+  if (holder) throw invalid({ name: `There is already a type named ${holder.name}` });
 }
 
 export async function deleteContainerType(write: Write, id: string): Promise<void> {

@@ -12,6 +12,8 @@ import type { Services } from '../../services/services';
 import { requireFreeAddress } from '../accounts/accounts';
 import { openSession, scopeOf } from '../accounts/sessions';
 
+const ACCEPTED = 'This invitation has been accepted. Sign in with the password that you chose.';
+
 export async function requireOpenInvitation(
   { db, clock }: Services,
   token: string,
@@ -20,13 +22,23 @@ export async function requireOpenInvitation(
     .selectFrom('invitations')
     .innerJoin('users', 'users.id', 'invitations.user_id')
     .innerJoin('companies', 'companies.id', 'invitations.company_id')
-    .select(['user_id', 'email', 'role', 'companies.name as company_name'])
+    .select([
+      'user_id',
+      'email',
+      'role',
+      'accepted_at',
+      'expires_at',
+      'status',
+      'companies.name as company_name',
+    ])
     .where('token_hash', '=', hashToken(token))
-    .where('expires_at', '>', isoTime(clock()))
-    .where('accepted_at', 'is', null)
-    .where('users.status', '=', 'invited')
     .executeTakeFirst();
-  if (!invitation) throw new Refusal('expired', messages.invitationExpired);
+  if (invitation?.accepted_at) {
+    throw new Refusal('expired', messages.invitationExpired, { fields: { token: ACCEPTED } });
+  }
+  if (invitation?.status !== 'invited' || invitation.expires_at <= isoTime(clock())) {
+    throw new Refusal('expired', messages.invitationExpired);
+  }
   return invitation;
 }
 

@@ -2,25 +2,25 @@ import {
   DAY,
   isoTime,
   limits,
-  roleLabels,
   type Invitation,
+  type InvitationState,
   type NewUser,
   type SentInvitation,
   type User,
 } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
+import type { Row } from '../../db/schema';
 import { appLink } from '../../services/app-links';
 import { requireRecord, updateRecord } from '../../services/records';
+import { invalid, Refusal } from '../../services/refusal';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { newSecretToken } from '../../services/secrets';
 import { addAccount, requireFreeAddress } from '../accounts/accounts';
-import { closeAllSessions } from '../accounts/sessions';
-import { requireAuthorityOver } from './users';
+import { mailInvitation, UNCONFIRMED } from './invitation-mail';
+import { hasHadAccount, requireAuthorityOver } from './users';
 
-type MailOutcome = Pick<SentInvitation, 'mail_sent' | 'mail_error'>;
-
-export function listInvitations({ db, company }: Scope): Promise<Invitation[]> {
-  return db
+export async function listInvitations({ db, company, now }: Scope): Promise<Invitation[]> {
+  const invitations = await db
     .selectFrom('invitations')
     .innerJoin('users', 'users.id', 'invitations.user_id')
     .selectAll('invitations')
@@ -28,6 +28,13 @@ export function listInvitations({ db, company }: Scope): Promise<Invitation[]> {
     .where('invitations.company_id', '=', company.id)
     .orderBy('expires_at', 'desc')
     .execute();
+  return invitations.map((invitation) => ({ ...invitation, state: stateOf(invitation, now) }));
+}
+
+function stateOf(invitation: Row<'invitations'>, now: number): InvitationState {
+  const { state, accepted_at, expires_at } = invitation;
+  if (accepted_at) return 'accepted';
+  return state !== 'voided' && expires_at <= isoTime(now) ? 'expired' : state;
 }
 
 /** Inviting an address again replaces its link. The invitation stands even if its mail fails. */
@@ -40,9 +47,9 @@ export async function invite(
   const { user, stored } = await inWrite(scope, async (write) => {
     const user = await addInvitedUser(write, person);
     const terms = {
+      ...UNCONFIRMED,
       token_hash,
       expires_at: isoTime(write.now + limits.invitationDays * DAY),
-      accepted_at: null,
       invited_by: write.user.id,
     };
     const stored = await write.db
@@ -53,22 +60,40 @@ export async function invite(
       .executeTakeFirstOrThrow();
     return { user, stored };
   });
+  const { email, role } = user;
   const link = appLink(scope.publicUrl(), 'invite', token);
-  const outcome = await mailInvitation(scope, user, link);
-  return { user, invitation: { ...stored, email: user.email, role: user.role, link, ...outcome } };
+  const outcome = await mailInvitation(scope, user, { link, token_hash });
+  const mail_sent = outcome.state === 'sent';
+  return { user, invitation: { ...stored, ...outcome, email, role, link, mail_sent } };
 }
 
 export async function resendInvitation(scope: Scope, id: string): Promise<SentInvitation> {
-  const { user_id } = await requireRecord(scope, 'invitations', id);
-  const { email, role } = await requireRecord(scope, 'users', user_id);
+  const { email, role } = await requireInvitee(scope, id);
   return (await invite(scope, { email, role })).invitation;
 }
 
+/** Takes the invited user with it, who has done nothing that a record could name. */
+export async function removeInvitation(write: Write, id: string): Promise<void> {
+  const invitee = await requireInvitee(write, id);
+  requireAuthorityOver(write, invitee.role);
+  if (hasHadAccount(invitee)) {
+    throw new Refusal('invalid', 'This person has an account, which can only be deactivated');
+  }
+  await write.db.deleteFrom('invitations').where('id', '=', id).execute();
+  await write.db.deleteFrom('users').where('id', '=', invitee.id).execute();
+}
+
+async function requireInvitee(scope: Scope, invitationId: string): Promise<Row<'users'>> {
+  const { user_id } = await requireRecord(scope, 'invitations', invitationId);
+  return requireRecord(scope, 'users', user_id);
+}
+
+/** Whoever invites sees the link, so an invitation must never open an account that has a past. */
 async function addInvitedUser(write: Write, person: NewUser): Promise<User> {
   const { db, company, now } = write;
   requireAuthorityOver(write, person.role);
   await requireFreeAddress(db, person.email);
-  const invited = { ...person, status: 'invited', password_hash: null } as const;
+  const invited = { ...person, status: 'invited' } as const;
   const known = await db
     .selectFrom('users')
     .selectAll()
@@ -77,31 +102,9 @@ async function addInvitedUser(write: Write, person: NewUser): Promise<User> {
     .executeTakeFirst();
   if (!known) return addAccount(db, { name: '', ...invited, company_id: company.id }, now);
 
-  requireAuthorityOver(write, known.role);
-  await closeAllSessions(db, known.id);
-  return updateRecord(write, 'users', known, invited);
-}
-
-async function mailInvitation(scope: Scope, invitee: User, link: string): Promise<MailOutcome> {
-  const { mailer, user, company, log } = scope;
-  const role = roleLabels[invitee.role].toLowerCase();
-  try {
-    await mailer.send({
-      to: invitee.email,
-      subject: `Join ${company.name} on Container Service Dispatch`,
-      text: [
-        `${user.name} has invited you to join ${company.name} as ${role}.`,
-        'Open this link to choose your password:',
-        link,
-        `It works once, for ${limits.invitationDays} days.`,
-      ].join('\n\n'),
-    });
-  } catch (err) {
-    log.error({ err }, 'Mailing an invitation failed');
-    const reason = err instanceof Error ? err.message : String(err);
-    return { mail_sent: false, mail_error: `The mail could not be sent: ${reason}` };
+  if (hasHadAccount(known)) {
+    throw invalid({ email: 'This address has a deactivated account. Reactivate it instead.' });
   }
-  return mailer.delivers
-    ? { mail_sent: true, mail_error: null }
-    : { mail_sent: false, mail_error: 'This server is not set up to send mail.' };
+  requireAuthorityOver(write, known.role);
+  return updateRecord(write, 'users', known, invited);
 }

@@ -13,11 +13,11 @@ import {
   userSchema,
 } from '@dispatch/domain';
 import { z } from 'zod';
-import { byId, route, type Routes } from '../../http/api';
+import { byId, noContent, route, type Routes } from '../../http/api';
 import { wholeList } from '../../services/paging';
 import { inWrite } from '../../services/scope';
 import { acceptInvitation, requireOpenInvitation } from './accepting';
-import { invite, listInvitations, resendInvitation } from './invitations';
+import { invite, listInvitations, removeInvitation, resendInvitation } from './invitations';
 import { listUsers, readUser, updateUser } from './users';
 
 export const teamRoutes: Routes = async (api, { services }) => {
@@ -83,6 +83,15 @@ export const teamRoutes: Routes = async (api, { services }) => {
       response: { 200: sentInvitationSchema },
     }),
     ({ scope, params }) => resendInvitation(scope, params.id),
+  );
+
+  api.delete(
+    '/invitations/:id',
+    route('office', 'Remove an invitation that was never accepted, with its invited user', {
+      params: byId,
+      response: noContent,
+    }),
+    ({ scope, params }) => inWrite(scope, (write) => removeInvitation(write, params.id)),
   );
 
   api.post(

@@ -1,6 +1,7 @@
 import {
   changedFields,
   isoTime,
+  isPromotion,
   mayChangeRoles,
   mayManage,
   type Role,
@@ -13,6 +14,7 @@ import { exists, requireRecord, updateRecord } from '../../services/records';
 import { invalid, Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { requireFreeAddress } from '../accounts/accounts';
+import { closeAllSessions } from '../accounts/sessions';
 import { releaseJobsOf } from '../orders/order-edits';
 
 export function requireAuthorityOver({ user }: Scope, role: Role): void {
@@ -49,23 +51,32 @@ export async function updateUser(write: Write, id: string, wanted: UserChanges):
     throw invalid({ [changes.role ? 'role' : 'status']: message });
   }
   if (leavesPost && user.role === 'driver') await releaseJobsOf(write, user.id);
-  if (changes.role && user.role === 'driver') await voidInvitation(write, user.id);
+  const promoted = changes.role !== undefined && isPromotion(user.role, changes.role);
+  if (promoted) await voidInvitation(write, user.id);
+  // A deactivated user's sessions are kept until now only so that their devices can be told why.
+  const returns = user.status === 'deactivated' && changes.status !== undefined;
+  if (promoted || returns) await closeAllSessions(write.db, user.id);
   return updateRecord(write, 'users', user, changes);
 }
 
-/** Staff see a driver's link, so it must never come to open an office account. */
+/** Whoever invited them has seen the link, so it must never come to open more than it did. */
 async function voidInvitation({ db, now }: Write, userId: string): Promise<void> {
   await db
     .updateTable('invitations')
-    .set({ expires_at: isoTime(now) })
+    .set({ state: 'voided', expires_at: isoTime(now) })
     .where('user_id', '=', userId)
     .where('accepted_at', 'is', null)
     .execute();
 }
 
+/** An account can lack a password, since 0.1.0 wiped it when it invited a former user again. */
+export function hasHadAccount({ password_hash, last_seen_at }: Row<'users'>): boolean {
+  return password_hash !== null || last_seen_at !== null;
+}
+
 /** Reactivating someone who never accepted their invitation makes them invited again. */
 function statusFor(user: Row<'users'>, wanted: UserChanges['status']): UserStatus | undefined {
-  return wanted === 'active' && !user.password_hash ? 'invited' : wanted;
+  return wanted === 'active' && !hasHadAccount(user) ? 'invited' : wanted;
 }
 
 function hasOtherAdmin({ db, company }: Write, userId: string): Promise<boolean> {

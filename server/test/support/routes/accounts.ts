@@ -5,8 +5,10 @@ export const statuses = {
   'GET /health':                   [200, 200, 200, 200, 200, 200, 200],
   'GET /openapi.json':             [200, 200, 200, 200, 200, 200, 200],
   'POST /auth/setup':              [200, 200, 200, 200, 200, 200, 200],
+  'POST /auth/setup/check':        [204, 204, 204, 204, 204, 204, 204],
   'POST /auth/login':              [200, 200, 200, 200, 200, 200, 200],
   'POST /auth/magic-link':         [200, 200, 200, 200, 200, 200, 200],
+  'POST /auth/magic-link/check':   [200, 200, 200, 200, 200, 200, 200],
   'POST /auth/magic-link/redeem':  [200, 200, 200, 200, 200, 200, 200],
   'POST /auth/invitation':         [200, 200, 200, 200, 200, 200, 200],
   'POST /auth/accept-invite':      [200, 200, 200, 200, 200, 200, 200],
@@ -22,6 +24,7 @@ export const statuses = {
   'GET /invitations':              [200, 200, 403, 403, 200, 403, 401],
   'POST /invitations':             [201, 201, 403, 403, 201, 403, 401],
   'PATCH /invitations/{id}':       [200, 200, 403, 403, 404, 403, 401],
+  'DELETE /invitations/{id}':      [204, 204, 403, 403, 404, 403, 401],
   'GET /container-types':          [200, 200, 403, 403, 200, 403, 401],
   'POST /container-types':         [201, 403, 403, 403, 201, 403, 401],
   'GET /container-types/{id}':     [200, 200, 403, 403, 404, 403, 401],
@@ -41,6 +44,8 @@ export async function addExamples({ server, company, driver, add, addRecord }) {
   for (const path of ['health', 'openapi.json', 'me', 'company', 'users', 'invitations']) {
     add(`GET /${path}`);
   }
+  add('POST /auth/setup/check', { token: setup.token });
+  add('POST /auth/magic-link/check', { token: magic });
   add('POST /auth/setup', { ...setup, ...person, email: uniqueEmail() });
   add('POST /auth/login', { email: driver.user.email, password: PASSWORD });
   add('POST /auth/magic-link', { email: driver.user.email });
@@ -59,5 +64,6 @@ export async function addExamples({ server, company, driver, add, addRecord }) {
   );
   add('POST /invitations', { email: uniqueEmail(), role: 'driver' });
   add('PATCH /invitations/{id}', undefined, invitation.id);
+  add('DELETE /invitations/{id}', undefined, invitation.id);
   addRecord('/container-types', company.types[1].id, { name: 'New', volume_m3: 3 });
 }
