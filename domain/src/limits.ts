@@ -9,9 +9,12 @@ export const limits = {
   passwordMinLength: 8,
   passwordMaxLength: 200,
   photosPerReport: 10,
+  /** From one person. */
+  photosPerOrder: 50,
   photoLongEdge: 2000,
   photoBytes: 10 * MEGABYTE,
   photoPixels: 50_000_000,
+  photoSidePixels: 20_000,
   bodyBytes: MEGABYTE,
   pageSize: 50,
   maxPageSize: 200,

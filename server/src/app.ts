@@ -25,14 +25,17 @@ import { loggerOptions, type LogSettings } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { enforceSchemas } from './http/schemas';
 import { securityHeaders } from './http/security-headers';
+import { closeStalledConnections } from './http/stalls';
 import { serveWebApp } from './http/web-app';
 import { createAccessTokens } from './services/access-tokens';
 import { BackgroundWork } from './services/background-work';
 import { ChangeFeed } from './services/change-feed';
+import { HealthCheck } from './services/health';
 import type { Mailer } from './services/mailer';
 import { createPasswords } from './services/passwords';
 import { PhotoFiles } from './services/photo-files';
 import { PhotoLinks } from './services/photo-links';
+import { adoptPhotoFolder } from './services/photo-upkeep';
 import { sharedRateLimits, type RateLimits } from './services/rate-limits';
 import { notFound } from './services/refusal';
 import { signingKey } from './services/secrets';
@@ -88,6 +91,8 @@ export async function buildApp(options: AppOptions): Promise<App> {
   });
   const services = await createServices(app, options);
 
+  closeStalledConnections(app);
+  app.addHook('onError', async (_request, _reply, error) => services.health.noteFailure(error));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('address');
@@ -116,6 +121,8 @@ export async function buildApp(options: AppOptions): Promise<App> {
 async function createServices(app: FastifyInstance, options: AppOptions): Promise<Services> {
   const { db, clock, mailer } = options;
   const background = new BackgroundWork(app.log);
+  const photoFiles = new PhotoFiles(options.photoFolder);
+  await adoptPhotoFolder(db, photoFiles, app.log);
   return {
     db,
     clock,
@@ -126,7 +133,8 @@ async function createServices(app: FastifyInstance, options: AppOptions): Promis
     rateLimits: options.rateLimits ?? sharedRateLimits(db, clock),
     accessTokens: await createAccessTokens(await signingKey(db, 'access-tokens')),
     photoLinks: new PhotoLinks(await signingKey(db, 'photo-links')),
-    photoFiles: new PhotoFiles(options.photoFolder),
+    photoFiles,
+    health: new HealthCheck(db, photoFiles),
     changeFeed: new ChangeFeed(db, background),
     publicUrl: () => options.publicUrl(app),
   };

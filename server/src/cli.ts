@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { backUp, restore } from './commands/backup';
 import { demo } from './commands/demo';
+import { OTHERS } from './commands/private-files';
 import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setup-link';
 import { readSettings } from './settings';
@@ -11,7 +12,8 @@ const USAGE = `Usage: container-dispatch <command>
   serve         Run the API and the web app
   demo          The same, with an invented company in a data folder of its own
   setup-link    Print a single-use link that sets up a further company
-  backup DIR    Copy the database and photos to DIR. Safe while the server runs
+  backup DIR    Copy the database and photos to DIR. Safe while the server runs.
+                Photos that a backup beside DIR holds already take no further space
   restore DIR   Copy a backup into an empty data folder
 
 Settings come from the environment: HOST, PORT, PUBLIC_URL, DATA_DIR, DATABASE_URL,
@@ -40,6 +42,7 @@ function explain(error: unknown): string {
   return error.cause ? `${error.message}: ${explain(error.cause)}` : error.message;
 }
 
+process.umask(OTHERS);
 try {
   await run(process.argv.slice(2));
 } catch (error) {

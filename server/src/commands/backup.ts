@@ -1,20 +1,42 @@
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
-import { readFile, rename, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { flush, writeDurably } from '../services/durable-files';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import { flush, moveDurably } from '../services/durable-files';
+import { PhotoFiles } from '../services/photo-files';
 import type { Settings } from '../settings';
 import { dataPaths, makeDataFolder } from './install';
+import { copyPhotos, type PhotoCounts } from './photo-copies';
+
+/** More than one, since the latest may be another install's, or lack a photo. */
+const BACKUPS_TO_SHARE_WITH = 7;
 
 /** Safe while the server runs. */
 export async function backUp(settings: Settings, folder: string): Promise<void> {
-  const photos = await copyInstall(sqliteFolder(settings), folder);
-  console.log(`Backed up the database and ${photos} photos to ${folder}`);
+  const { copied, shared } = await copyInstall(
+    sqliteFolder(settings),
+    folder,
+    backupsBeside(folder),
+  );
+  console.log(`Backed up the database and ${copied + shared} photos (${copied} new) to ${folder}`);
 }
 
 export async function restore(settings: Settings, folder: string): Promise<void> {
-  const photos = await copyInstall(folder, sqliteFolder(settings));
-  console.log(`Restored the database and ${photos} photos to ${settings.DATA_DIR}`);
+  const { copied } = await copyInstall(folder, sqliteFolder(settings), []);
+  console.log(`Restored the database and ${copied} photos to ${settings.DATA_DIR}`);
+}
+
+/** The latest finished ones, of this user's own. */
+function backupsBeside(folder: string): string[] {
+  const parent = dirname(resolve(folder));
+  return (existsSync(parent) ? readdirSync(parent) : [])
+    .map((name) => join(parent, name))
+    .filter((backup) => existsSync(dataPaths(backup).database))
+    .map((backup) => ({ backup, ...statSync(dataPaths(backup).database) }))
+    .filter(({ uid }) => uid === (process.getuid?.() ?? uid))
+    .sort((one, other) => other.mtimeMs - one.mtimeMs)
+    .slice(0, BACKUPS_TO_SHARE_WITH)
+    .map(({ backup }) => backup);
 }
 
 function sqliteFolder({ DATABASE_URL, DATA_DIR }: Settings): string {
@@ -27,7 +49,11 @@ function sqliteFolder({ DATABASE_URL, DATA_DIR }: Settings): string {
  * Takes a snapshot of the database, then the photos that it names, which never change once named.
  * The database gets its real name last, so a copy that was cut short is never taken for a whole one.
  */
-async function copyInstall(fromFolder: string, toFolder: string): Promise<number> {
+async function copyInstall(
+  fromFolder: string,
+  toFolder: string,
+  earlierBackups: string[],
+): Promise<PhotoCounts> {
   const [from, to] = [dataPaths(fromFolder), dataPaths(toFolder)];
   if (!existsSync(from.database)) throw new Error(`There is no database in ${fromFolder}`);
   if (existsSync(to.database) || existsSync(`${to.database}-wal`)) {
@@ -46,19 +72,15 @@ async function copyInstall(fromFolder: string, toFolder: string): Promise<number
       .all(),
   );
 
-  const missing: string[] = [];
-  for (const photo of photos) {
-    const file = join(from.photos, photo);
-    if (existsSync(file)) await writeDurably(join(to.photos, photo), await readFile(file));
-    else missing.push(file);
-  }
+  const earlier = earlierBackups.map((backup) => dataPaths(backup).photos);
+  const { missing, ...counts } = await copyPhotos(photos, from.photos, to.photos, earlier);
+  await new PhotoFiles(to.photos).mark();
   await flush(snapshot);
-  await rename(snapshot, to.database);
-  await flush(dirname(to.database));
+  await moveDurably(snapshot, to.database);
   if (missing.length > 0) {
-    throw new Error(`All was copied but these photos, which are missing:\n${missing.join('\n')}`);
+    throw new Error(`All else was copied, but these photos are missing:\n${missing.join('\n')}`);
   }
-  return photos.length;
+  return counts;
 }
 
 function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result {

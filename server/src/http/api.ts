@@ -41,7 +41,7 @@ declare module 'fastify' {
 }
 
 interface RouteSchema extends FastifySchema {
-  /** The one reply that means success, under its status. */
+  /** Replies by their status. The lowest is the one that means success. */
   response: Record<number, unknown>;
 }
 

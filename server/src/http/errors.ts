@@ -9,6 +9,7 @@ import {
 } from '@dispatch/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { outageBehind } from '../services/outages';
 import { invalid, notFound, Refusal, TooManyTries } from '../services/refusal';
 
 /** The phone trusts no error but `{code, message}` under that code's status, so all take this way. */
@@ -42,7 +43,8 @@ function explain(error: Partial<FastifyError>): ErrorReply {
   if (statusCode < 500) {
     return { code: 'malformed', message: `The request could not be read: ${error.message}` };
   }
-  return { code: 'server_error', message: 'Something went wrong on the server. Try again.' };
+  const message = outageBehind(error)?.message ?? 'Something went wrong on the server. Try again.';
+  return { code: 'server_error', message };
 }
 
 export function megabytes(bytes: number): string {

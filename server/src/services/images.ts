@@ -1,46 +1,79 @@
 import { limits } from '@dispatch/domain';
-import sharp, { type Sharp } from 'sharp';
+import fastq from 'fastq';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { invalid, Refusal } from './refusal';
 
 // Each photo is decoded once, so a cache would only hold memory. Requests supply the parallelism.
 sharp.cache(false);
 sharp.concurrency(1);
 
-const THUMBNAIL_EDGE = 400;
-
 /** Checked before decoding, so that an upload never reaches the decoder of any other format. */
 const SIGNATURES = { jpeg: /^\xff\xd8\xff/, png: /^\x89PNG\r\n/, webp: /^RIFF.{4}WEBP/s };
 
 export type ImageFormat = keyof typeof SIGNATURES;
 
-const open = (image: Buffer | string): Sharp =>
-  sharp(image, { failOn: 'error', limitInputPixels: false });
+/** The decoders tell their own trouble from a bad image only by its wording. */
+const SERVERS_TROUBLE = /memory|allocat|thread|unable to open|file is missing|(system|unix) error/i;
+
+/** The pixels of any photo that the app sends fit in this. */
+const LIGHT_BYTES = 4 * limits.photoLongEdge ** 2;
+
+// A heavy image can take 400 MB and seconds, so those go one by one, and hold up only each other.
+// Node has four threads for all decoding, files and passwords.
+const run = (decoder: Sharp): Promise<Buffer> => decoder.toBuffer();
+const lanes = { light: fastq.promise(run, 3), heavy: fastq.promise(run, 1) };
+
+const open = (file: string): Sharp => sharp(file, { failOn: 'error', limitInputPixels: false });
 
 /** The format of an image that decodes to its last row. Anything else is refused. */
-export async function checkWholeImage(bytes: Buffer): Promise<ImageFormat> {
-  const head = bytes.toString('latin1', 0, 12);
+export async function checkWholeImage(file: string): Promise<ImageFormat> {
+  const head = (await buffer(createReadStream(file, { end: 11 }))).toString('latin1');
   const format = (Object.keys(SIGNATURES) as ImageFormat[]).find((f) => SIGNATURES[f].test(head));
   if (!format) {
     throw invalid({ file: 'Send a JPEG, PNG or WebP image. Convert HEIC photos to JPEG first.' });
   }
-  const damaged = (): never => {
-    throw invalid({ file: 'The image is damaged or incomplete' });
-  };
-  const { width, height } = await open(bytes).metadata().catch(damaged);
-  if (width * height > limits.photoPixels) {
-    const megapixels = limits.photoPixels / 1e6;
-    throw new Refusal('too_large', `A photo can have at most ${megapixels} megapixels`);
-  }
   // Shrinking lets the decoder skip most of its work while it still reads every byte.
-  await open(bytes).resize(16, 16, { fit: 'fill' }).raw().toBuffer().catch(damaged);
+  await shrink(file, 16, (image) => image.raw()).catch((error: Error) => {
+    if (error instanceof Refusal || SERVERS_TROUBLE.test(error.message)) throw error;
+    throw invalid({ file: 'The image is damaged or incomplete' });
+  });
   return format;
 }
 
-export function drawThumbnail(file: string): Promise<Buffer> {
-  return open(file)
-    .autoOrient()
-    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 70 })
-    .toBuffer();
+/** An upright copy whose longer side is at most `edge`. */
+export function drawJpeg(file: string, edge: number): Promise<Buffer> {
+  return shrink(file, edge, (image) =>
+    image.autoOrient().flatten({ background: 'white' }).jpeg({ quality: 70 }),
+  );
+}
+
+async function shrink(
+  file: string,
+  edge: number,
+  finish: (image: Sharp) => Sharp,
+): Promise<Buffer> {
+  const metadata = await open(file).metadata();
+  requireSizeInLimits(metadata);
+  const lane = laneOf(metadata);
+  // Smoothing needs a further 60 MB for the heaviest.
+  const kernel = lane === 'heavy' && metadata.format === 'png' ? 'nearest' : 'lanczos3';
+  const small = open(file).resize(edge, edge, { fit: 'inside', withoutEnlargement: true, kernel });
+  return lanes[lane].push(finish(small));
+}
+
+function requireSizeInLimits({ width, height }: Metadata): void {
+  const { photoPixels, photoSidePixels } = limits;
+  if (width * height <= photoPixels && Math.max(width, height) <= photoSidePixels) return;
+  const most = `${photoPixels / 1e6} megapixels, and ${photoSidePixels} pixels on a side`;
+  throw new Refusal('too_large', `A photo can have at most ${most}`);
+}
+
+/** A plain JPEG is decoded a few rows at a time. Any other image may have to be held whole. */
+function laneOf(metadata: Metadata): keyof typeof lanes {
+  const { format, isProgressive, width, height, channels, depth } = metadata;
+  if (format === 'jpeg' && !isProgressive) return 'light';
+  const bytes = width * height * channels * (depth === 'uchar' ? 1 : 2);
+  return bytes <= LIGHT_BYTES ? 'light' : 'heavy';
 }

@@ -1,5 +1,6 @@
 import { companyDay, type Company, type User } from '@dispatch/domain';
 import type { Services } from './services';
+import { inTurn } from './turns';
 
 /** Who is asking, and when. */
 export interface Scope extends Services {
@@ -25,15 +26,17 @@ export async function inWrite<Result>(
   scope: Scope,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  const result = await scope.db.transaction().execute(async (db) => {
-    const { revision } = await db
-      .updateTable('companies')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .where('id', '=', scope.company.id)
-      .returning('revision')
-      .executeTakeFirstOrThrow();
-    return work({ ...scope, db, revision, now: scope.clock() });
-  });
+  const transact = (): Promise<Result> =>
+    scope.db.transaction().execute(async (db) => {
+      const { revision } = await db
+        .updateTable('companies')
+        .set((eb) => ({ revision: eb('revision', '+', 1) }))
+        .where('id', '=', scope.company.id)
+        .returning('revision')
+        .executeTakeFirstOrThrow();
+      return work({ ...scope, db, revision, now: scope.clock() });
+    });
+  const result = await inTurn(scope.company.id, transact);
   scope.changeFeed.announce(scope.company.id);
   return result;
 }

@@ -21,11 +21,20 @@ export function hashToken(token: string): string {
 
 /** Made on first use and kept in the database, where every process and every backup finds it. */
 export async function signingKey(db: Db, name: string): Promise<Buffer> {
-  const { value } = await db
+  const { value } = (await findSecret(db, name)) ?? (await addSecret(db, name));
+  return Buffer.from(value, 'base64url');
+}
+
+export function findSecret(db: Db, name: string): Promise<{ value: string } | undefined> {
+  return db.selectFrom('secrets').select('value').where('name', '=', name).executeTakeFirst();
+}
+
+/** Of two processes that add it at once, both get the first one's. */
+export function addSecret(db: Db, name: string): Promise<{ value: string }> {
+  return db
     .insertInto('secrets')
     .values({ name, value: randomSecret() })
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
     .returning('value')
     .executeTakeFirstOrThrow();
-  return Buffer.from(value, 'base64url');
 }

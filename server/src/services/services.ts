@@ -3,6 +3,7 @@ import type { Db } from '../db/schema';
 import type { AccessTokens } from './access-tokens';
 import type { BackgroundWork } from './background-work';
 import type { ChangeFeed } from './change-feed';
+import type { HealthCheck } from './health';
 import type { Mailer } from './mailer';
 import type { Passwords } from './passwords';
 import type { PhotoFiles } from './photo-files';
@@ -24,6 +25,7 @@ export interface Services {
   photoFiles: PhotoFiles;
   photoLinks: PhotoLinks;
   changeFeed: ChangeFeed;
+  health: HealthCheck;
   background: BackgroundWork;
   /** Where users reach this server. Never taken from a request, whose Host header anyone can set. */
   publicUrl: () => string;

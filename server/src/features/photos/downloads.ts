@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { Pass } from '../../services/photo-links';
-import { notFound } from '../../services/refusal';
+import { notFound, Refusal } from '../../services/refusal';
 import type { Services } from '../../services/services';
 
 export async function sendPhoto(
@@ -18,11 +18,18 @@ export async function sendPhoto(
     .where('id', '=', id)
     .executeTakeFirst();
   if (!photo?.storage_path) throw notFound('photo');
+  if (!photoFiles.holds(photo.storage_path)) {
+    throw new Refusal('not_found', "This photo's file is missing from the server");
+  }
 
-  const file = await photoFiles[size](photo.storage_path);
+  void reply.header('cache-control', `private, max-age=${secondsLeft}, immutable`);
+  if (size === 'thumbnail') {
+    const thumbnail = await photoFiles.thumbnail(photo.storage_path);
+    return reply.type('image/jpeg').send(thumbnail);
+  }
+  const file = photoFiles.original(photo.storage_path);
   return reply
     .header('content-length', (await stat(file)).size)
-    .header('cache-control', `private, max-age=${secondsLeft}, immutable`)
     .type(`image/${extname(file).slice(1)}`)
     .send(createReadStream(file));
 }

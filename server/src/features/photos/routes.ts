@@ -24,8 +24,11 @@ export const photoRoutes: Routes = async (api, { services }) => {
     },
     async (request) => {
       if (request.validationError?.validationContext === 'params') throw request.validationError;
-      const target = await requireUploadTarget(request.scope, request.params.id);
-      return receivePhoto(request.scope, target, await readUploadForm(request));
+      const { scope, params } = request;
+      const target = await requireUploadTarget(scope, params.id);
+      return scope.photoFiles.withIncoming(async (file) =>
+        receivePhoto(scope, target, await readUploadForm(request, file), file),
+      );
     },
   );
 

@@ -8,10 +8,6 @@ import { holdStamp } from '../../services/stamps';
 import { reassigned, requireAssignment, type OrderRow } from '../orders/order-views';
 import { photoOfAnotherOrder, toPhoto } from './photos';
 
-export interface Upload extends PhotoReference {
-  bytes: Buffer;
-}
-
 /** An order that the caller may upload to, and the earliest that they can have photographed it. */
 export interface UploadTarget {
   order: OrderRow;
@@ -24,38 +20,49 @@ export async function requireUploadTarget(scope: Scope, orderId: string): Promis
   return { order, since };
 }
 
-/** The bytes are on disk before any row says so, and the first bytes to arrive are the photo. */
+/**
+ * The bytes are on disk before any row says so. The first bytes to arrive are the photo, and only
+ * if their file is lost do later ones take their place.
+ */
 export async function receivePhoto(
   scope: Scope,
   target: UploadTarget,
-  upload: Upload,
+  reference: PhotoReference,
+  file: string,
 ): Promise<Photo> {
-  const known = await findOwnPhoto(scope, target.order, upload.id);
-  if (known?.storage_path) return toPhoto(scope, known);
+  const known = await findOwnPhoto(scope, target.order, reference.id);
+  if (known && hasFile(scope, known)) return toPhoto(scope, known);
 
   const { photoFiles } = scope;
-  const format = await checkWholeImage(upload.bytes);
-  const stored = await photoFiles.store(upload.bytes, format, scope.now);
-  const photo = await inWrite(scope, (write) => recordUpload(write, target, upload, stored)).catch(
-    async (error: unknown) => {
-      // After any other error the commit may have happened, and then the file is needed.
-      if (error instanceof Refusal) await photoFiles.remove(stored);
-      throw error;
-    },
-  );
-  if (photo.storage_path !== stored) await photoFiles.remove(stored);
-  return toPhoto(scope, photo);
+  const stored = await photoFiles.store(file, await checkWholeImage(file), scope.now);
+  let recorded: Row<'photos'> | undefined;
+  try {
+    const photo = await inWrite(
+      scope,
+      async (write) => (recorded = await recordUpload(write, target, reference, stored)),
+    );
+    await photoFiles.confirm(stored);
+    return toPhoto(scope, photo);
+  } finally {
+    // A commit that failed may have happened all the same, so its file is left for housekeeping.
+    if (recorded?.storage_path !== stored) await photoFiles.remove(stored);
+  }
+}
+
+function hasFile({ photoFiles }: Scope, { storage_path }: Row<'photos'>): boolean {
+  return storage_path !== null && photoFiles.holds(storage_path);
 }
 
 async function recordUpload(
   write: Write,
   target: UploadTarget,
-  { id, taken_at }: Upload,
+  { id, taken_at }: PhotoReference,
   storage_path: string,
 ): Promise<Row<'photos'>> {
   const { db, user, now } = write;
   const known = await findOwnPhoto(write, target.order, id);
-  if (known?.storage_path) return known;
+  if (known && hasFile(write, known)) return known;
+  if (!known?.storage_path) await requireRoom(write, target.order);
   if (known) {
     await db.updateTable('photos').set({ storage_path }).where('id', '=', id).execute();
     return { ...known, storage_path };
@@ -87,6 +94,19 @@ async function findOwnPhoto(
   if (photo && photo.order_id !== order.id) throw invalid({ id: photoOfAnotherOrder });
   if (photo && photo.by_user !== user.id) throw invalid({ id: 'Someone else took this photo' });
   return photo;
+}
+
+/** Every refused report may declare photos, so the limit on one report bounds nothing. */
+async function requireRoom({ db, user }: Write, order: OrderRow): Promise<void> {
+  const stored = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('order_id', '=', order.id)
+    .where('by_user', '=', user.id)
+    .where('storage_path', 'is not', null)
+    .execute();
+  if (stored.length < limits.photosPerOrder) return;
+  throw invalid({ file: `One person can add at most ${limits.photosPerOrder} photos to an order` });
 }
 
 /** The order's driver may send one report's worth of photos ahead of the report. */
