@@ -2,8 +2,9 @@ import { limits } from './limits';
 import { messages } from './messages';
 import type { ContainerState } from './wire/containers';
 import type { FieldErrors } from './wire/errors';
+import type { ContainerWarning } from './wire/flags';
 import type { OrderType } from './wire/orders';
-import type { ContainerWarning, Slot } from './wire/reports';
+import type { Slot } from './wire/reports';
 
 /** The container numbers that each type of order needs, in the order of the work. */
 export const SLOTS_OF: Record<OrderType, readonly Slot[]> = {
@@ -81,4 +82,15 @@ export function containerWarnings(
   else if (state !== 'at_customer' && slot === 'collected') warnings.push('not_on_site');
   if (type_id !== work.container_type_id) warnings.push('other_type');
   return warnings;
+}
+
+/** One more such disagreement. It is no `ContainerWarning`, since older phones know only those. */
+export function standsHereAlready(
+  work: Pick<Work, 'site_id'>,
+  slot: Slot,
+  container: Whereabouts | undefined,
+): boolean {
+  return (
+    slot === 'placed' && container?.state === 'at_customer' && container.site_id === work.site_id
+  );
 }

@@ -1,7 +1,7 @@
 import type { Role, UserStatus } from './wire/accounts';
 import type { ContainerState } from './wire/containers';
 import type { OrderStatus, OrderType } from './wire/orders';
-import type { ContainerWarning } from './wire/reports';
+import type { ContainerWarning } from './wire/flags';
 
 export const orderTypeLabels: Record<OrderType, string> = {
   delivery: 'Delivery',
@@ -48,3 +48,6 @@ export const containerWarningLabels: Record<ContainerWarning, string> = {
   maintenance: 'recorded as in maintenance',
   retired: 'recorded as retired',
 };
+
+/** The same, for a container that is placed where the records have it standing. */
+export const ALREADY_HERE = 'recorded as already standing at this site';

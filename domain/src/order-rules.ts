@@ -35,11 +35,22 @@ export function isOverdue(
 /** Editing one of these changes what the driver has to do; a note, date or stop number does not. */
 export const WORK_FIELDS = ['site_id', 'type', 'container_type_id'] as const;
 
-export function workChangedSince(version: number, order: Pick<Order, 'work_version'>): boolean {
-  return version < order.work_version;
+type WorkFields = Pick<Order, (typeof WORK_FIELDS)[number]>;
+
+/** A version that the order has not reached comes from before a restore, so nothing is known of it. */
+export function workChangedSince(
+  version: number,
+  order: Pick<Order, 'version' | 'work_version'>,
+): boolean {
+  return version < order.work_version || version > order.version;
 }
 
-const NEEDED_TO_SCHEDULE = {
+/** Whether the work that a driver was shown, as far as it is known, is not the order's. */
+export function workDiffers(shown: Partial<WorkFields>, order: WorkFields): boolean {
+  return WORK_FIELDS.some((field) => shown[field] && shown[field] !== order[field]);
+}
+
+export const NEEDED_TO_SCHEDULE = {
   customer_id: 'Choose a customer',
   site_id: 'Choose a site',
   type: 'Choose an order type',

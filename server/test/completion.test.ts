@@ -101,7 +101,11 @@ describe('where the records disagree with the driver', () => {
     expect(await inventory()).toMatchObject([
       { number: 'NEW-1', type_id: company.type.id, state: 'at_customer' },
     ]);
-    expect((await yard.admin.get('/orders?attention=true')).items).toHaveLength(1);
+    const flagged: Order[] = (await yard.admin.get('/orders?attention=true')).items;
+    expect(flagged.flatMap((order) => order.attention_reasons).sort()).toEqual([
+      'already_here',
+      'container_warning',
+    ]);
   });
 });
 

@@ -56,7 +56,10 @@ describe('a container', () => {
       { state: 'maintenance', at: MORNING, by_name: 'Ada Admin', order_id: null, photos: [] },
     ]);
     expect(await admin.get(`${url}/timeline?cursor=${first.next_cursor}`)).toMatchObject({
-      items: [{ state: 'at_customer', site_address: site.address }],
+      items: [
+        { kind: 'edit', state: 'at_customer', site_address: site.address },
+        { kind: 'first_entry', state: 'in_yard', by_name: 'Ada Admin' },
+      ],
       next_cursor: null,
     });
   });

@@ -40,6 +40,7 @@ describe('a refused completion', () => {
       expect(await company.readOrder(job)).toMatchObject({
         ...changed,
         needs_attention: true,
+        attention_reasons: ['refused'],
         reports: [
           {
             refusal: code,

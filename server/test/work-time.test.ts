@@ -41,6 +41,7 @@ describe('a container follows the time of the work', () => {
     expect((await yard.admin.get(`${url}/timeline`)).items).toMatchObject([
       { at: hour(3), state: 'at_customer', order_id: delivery.id, site_address: '2 Other Road' },
       { at: hour(1), state: 'in_yard', order_id: pickup.id, site_address: pickup.site_address },
+      { kind: 'first_entry', state: 'at_customer' },
     ]);
   });
 

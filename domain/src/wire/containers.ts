@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { blankable, containerNumber, decimal, id, line, ownId, searchText } from './fields';
+import { blankable, containerNumber, day, decimal, id, line, ownId, searchText } from './fields';
 import { pageQuerySchema } from './lists';
 import { orderTypeSchema } from './orders';
 import { photoSchema } from './photos';
@@ -48,6 +48,8 @@ export const containerSchema = z.object({
   site_address: z.string().nullable(),
   customer_id: z.string().nullable(),
   customer_name: z.string().nullable(),
+  /** When it came to the customer where it stands. Emptying and returning it does not count. */
+  on_site_since: z.string().nullable(),
   updated_at: z.string(),
 });
 export type Container = z.infer<typeof containerSchema>;
@@ -58,10 +60,12 @@ export type ContainerDetail = z.infer<typeof containerDetailSchema>;
 /** One move in `GET /containers/:id/timeline`, newest work first. A change by staff has no order. */
 export const timelineEntrySchema = z.object({
   id: z.string(),
+  kind: z.enum(['report', 'edit', 'first_entry']),
   at: z.string(),
   state: containerStateSchema,
   site_address: z.string().nullable(),
   customer_name: z.string().nullable(),
+  /** Empty if it is not known who first entered the container. */
   by_name: z.string(),
   order_id: z.string().nullable(),
   order_number: z.number().nullable(),
@@ -76,10 +80,13 @@ export const newContainerSchema = z.object({
   type_id: id,
   state: containerStateSchema.optional(),
   current_site_id: blankable(id),
+  on_site_since: blankable(day),
 });
 export type NewContainer = z.infer<typeof newContainerSchema>;
 
-export const containerChangesSchema = newContainerSchema.omit({ id: true }).partial();
+export const containerChangesSchema = newContainerSchema
+  .omit({ id: true, on_site_since: true })
+  .partial();
 export type ContainerChanges = z.infer<typeof containerChangesSchema>;
 
 export const containerQuerySchema = pageQuerySchema.extend({

@@ -10,6 +10,7 @@ import {
   searchText,
   timeOfDay,
 } from './fields';
+import { flagReasonSchema } from './flags';
 import { pageQuerySchema } from './lists';
 
 export const orderTypeSchema = z.enum(
@@ -49,6 +50,9 @@ export const orderSchema = z.object({
   access_notes: text,
   container_type_id: text,
   container_type_name: text,
+  /** The container that the driver should find at the site. */
+  expected_container_id: text,
+  expected_number: text,
   material: text,
   date: text,
   window_start: text,
@@ -67,9 +71,16 @@ export const orderSchema = z.object({
   weight_note: text,
   problem: text,
   completed_at: text,
+  /** The report that a completed order shows, and the `action_id` of the driver's completion. */
+  report_id: text,
+  completion_id: text,
+  /** How many photos that report has. */
+  photo_count: z.number(),
   /** Why the driver could not do the job, until it is completed, moved or given to someone else. */
   failed_attempt: text,
   needs_attention: z.boolean(),
+  /** Why it needs attention. Never sent to a driver. */
+  attention_reasons: z.array(flagReasonSchema).optional(),
 });
 export type Order = z.infer<typeof orderSchema>;
 
@@ -78,6 +89,7 @@ export const orderFieldsSchema = z.object({
   site_id: blankable(id),
   type: orderTypeSchema.nullish(),
   container_type_id: blankable(id),
+  expected_container_id: blankable(id),
   material: optionalLine,
   date: blankable(day),
   window_start: blankable(timeOfDay),

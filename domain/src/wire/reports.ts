@@ -1,105 +1,108 @@
 import { z } from 'zod';
-import { limits } from '../limits';
-import { messages } from '../messages';
+import { containerStateSchema } from './containers';
 import { errorCodeSchema } from './errors';
-import {
-  blankable,
-  containerNumber,
-  counter,
-  instant,
-  line,
-  optionalLine,
-  optionalNote,
-  paragraph,
-} from './fields';
-import { orderSchema, orderStatusSchema } from './orders';
-import { photoReferenceSchema, photoSchema } from './photos';
+import { containerWarningSchema, correctableFieldSchema, reportFlagSchema } from './flags';
+import { orderSchema, orderStatusSchema, orderTypeSchema } from './orders';
+import { photoSchema } from './photos';
+
+const text = z.string().nullable();
 
 export const slotSchema = z.enum(['placed', 'collected']);
 export type Slot = z.infer<typeof slotSchema>;
 
-export const containerWarningSchema = z.enum([
-  'unknown',
-  'elsewhere',
-  'not_on_site',
-  'other_type',
-  'maintenance',
-  'retired',
+/** A confirmation is the phone's own word on a job that the office had entered. */
+export const reportOriginSchema = z.enum([
+  'driver',
+  'office_entry',
+  'acceptance',
+  'correction',
+  'addition',
+  'confirmation',
+  'retraction',
 ]);
-export type ContainerWarning = z.infer<typeof containerWarningSchema>;
+export type ReportOrigin = z.infer<typeof reportOriginSchema>;
 
-export const startRequestSchema = z.object({
-  action_id: z.string().regex(/^[\w.:-]{1,100}$/, 'Use up to 100 letters, digits and dashes'),
-  at: instant,
-});
-export type StartRequest = z.infer<typeof startRequestSchema>;
+/** Retracted work did not happen. Of the reports with one `original_id`, all but one are superseded. */
+export const reportStateSchema = z.enum(['standing', 'refused', 'retracted', 'superseded']);
+export type ReportState = z.infer<typeof reportStateSchema>;
 
-const declaredPhotos = z
-  .array(photoReferenceSchema)
-  .max(limits.photosPerReport, messages.tooManyPhotos)
-  .refine(
-    (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
-    'A photo is listed twice',
-  )
-  .default([]);
-
-const reportRequestSchema = startRequestSchema.extend({
-  photos: declaredPhotos,
-  /** Where the phone sent the driver. The order may name another address by now. */
-  site_address: blankable(line('Enter the address', limits.addressLength)),
-});
-
-/** What the order's type needs is checked later, so that a cancelled order says so first. */
-export const completionRequestSchema = reportRequestSchema.extend({
-  version: counter,
-  started_at: instant.nullish(),
-  placed_number: blankable(containerNumber),
-  collected_number: blankable(containerNumber),
-  weight_note: optionalLine,
-  problem: optionalNote,
-});
-export type CompletionRequest = z.infer<typeof completionRequestSchema>;
-
-export const attemptRequestSchema = reportRequestSchema.extend({
-  problem: paragraph(messages.problemRequired),
-});
-export type AttemptRequest = z.infer<typeof attemptRequestSchema>;
-
-export const actionReplySchema = z.object({
-  action_id: z.string(),
-  /** Null in the reply to a repeat, once the driver may no longer see the order. */
-  order: orderSchema.nullable(),
-  server_time: z.iso.datetime(),
-});
-export type ActionReply = z.infer<typeof actionReplySchema>;
-
-/** A completion or an attempt as the driver sent it, whether applied or refused. */
+/** One whole account of a job or a wasted trip, with the facts of its day. */
 export const reportSchema = z.object({
   id: z.string(),
+  /** The first report of this work, which all that put it right go back to. */
+  original_id: z.string(),
   action_id: z.string(),
   order_id: z.string(),
   kind: z.enum(['completion', 'attempt']),
+  origin: reportOriginSchema,
+  state: reportStateSchema,
+  superseded_by: text,
+  /** The order that this report became when it was accepted "as well". */
+  continued_in: z.object({ id: z.string(), number: z.number() }).nullable(),
+  /** Null unless the report was refused. */
+  refusal: errorCodeSchema.nullable(),
+  resent: z.boolean(),
+  /** Who did the work. */
   by_user: z.string(),
   by_name: z.string(),
-  /** Null when the report was applied. */
-  refusal: errorCodeSchema.nullable(),
+  entered_by: z.string(),
+  entered_by_name: z.string(),
+  /** The office's reason. Never sent to a driver. */
+  reason: text,
+  /** The first account of this work was the office's. */
+  by_office: z.boolean(),
+  /** What the office has corrected, in this report or one before it. */
+  corrected: z.array(correctableFieldSchema),
   at: z.string(),
   received_at: z.string(),
   /** The phone's time was minutes away from what is possible, so `at` is the nearest bound. */
   time_adjusted: z.boolean(),
-  site_address: z.string().nullable(),
-  placed_number: z.string().nullable(),
-  collected_number: z.string().nullable(),
-  weight_note: z.string().nullable(),
-  problem: z.string().nullable(),
-  warnings: z.array(z.object({ number: z.string(), warning: containerWarningSchema })),
+  /** These are null where a phone did not say what it showed, and the order has changed since. */
+  customer_id: text,
+  customer_name: text,
+  site_id: text,
+  site_address: text,
+  type: orderTypeSchema.nullable(),
+  container_type_id: text,
+  container_type_name: text,
+  material: text,
+  placed_container_id: text,
+  placed_number: text,
+  collected_container_id: text,
+  collected_number: text,
+  weight_note: text,
+  problem: text,
   photo_ids: z.array(z.string()),
+  flags: z.array(reportFlagSchema),
+  /** The container warnings among the flags. */
+  warnings: z.array(z.object({ number: z.string(), warning: containerWarningSchema })),
   needs_attention: z.boolean(),
-  handled_at: z.string().nullable(),
+  handled_at: text,
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const reportChangesSchema = z.object({ handled: z.boolean() });
+export const placeSchema = z.object({
+  state: containerStateSchema,
+  site_id: text,
+  site_address: text,
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const containerChangeSchema = z.object({
+  container_id: z.string(),
+  number: z.string(),
+  /** Null for a number that is new to the inventory. */
+  from: placeSchema.nullable(),
+  /** Null for a container that disappears, since only the mistake had created it. */
+  to: placeSchema.nullable(),
+  /** No move remains, so `to` is only likely, and the office should say where it stands. */
+  is_uncertain: z.boolean(),
+});
+export type ContainerChange = z.infer<typeof containerChangeSchema>;
+
+/** What recording or reopening would do to the inventory. */
+export const previewSchema = z.object({ containers: z.array(containerChangeSchema) });
+export type Preview = z.infer<typeof previewSchema>;
 
 export const statusEventSchema = z.object({
   id: z.string(),
@@ -110,7 +113,7 @@ export const statusEventSchema = z.object({
   by_name: z.string(),
   at: z.string(),
   /** The reason for a cancellation, which outlives a reopening. */
-  note: z.string().nullable(),
+  note: text,
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 
@@ -118,5 +121,7 @@ export const orderDetailSchema = orderSchema.extend({
   events: z.array(statusEventSchema),
   reports: z.array(reportSchema),
   photos: z.array(photoSchema),
+  /** A signed path to the page that proves a completed order. Never sent to a driver. */
+  proof_url: z.string().optional(),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;

@@ -11,11 +11,15 @@ export interface OrderTables {
     list_key: number;
     version: number;
     work_version: number;
+    /** The versions at which the date or the driver, and the date alone, last changed. */
+    plan_version: Generated<number>;
+    date_version: Generated<number>;
     status: OrderStatus;
     type: OrderType | null;
     customer_id: string | null;
     site_id: string | null;
     container_type_id: string | null;
+    expected_container_id: string | null;
     material: string | null;
     date: string | null;
     window_start: string | null;
@@ -30,8 +34,12 @@ export interface OrderTables {
     weight_note: string | null;
     problem: string | null;
     completed_at: string | null;
+    /** The completion that a completed order shows. */
+    report_id: string | null;
     failed_attempt: string | null;
     needs_attention: Generated<Flag>;
+    /** JSON. Null while it needs none. */
+    attention_reasons: string | null;
   };
   status_events: {
     arrival: Arrival;

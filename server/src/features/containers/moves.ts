@@ -1,55 +1,153 @@
-import { isoTime, type Whereabouts } from '@dispatch/domain';
+import { isoTime, type OrderType, type Whereabouts } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Row } from '../../db/schema';
+import { updateRecord } from '../../services/records';
 import type { Scope, Write } from '../../services/scope';
+import { placesContainer, readHistory, stayOf, stepsOf } from './stays';
+
+export type ContainerRow = Row<'containers'>;
 
 interface Move extends Whereabouts {
   /** When the work was done, which may be long before it is heard of. */
   at: string;
-  report_id: string | null;
+  /** The report that made the move and the type of its order, or null for a change by staff. */
+  report: { id: string; type: OrderType } | null;
 }
 
-/** On a tie, the later arrival wins. */
-const isLatest = (at: string, { moved_at }: Row<'containers'>): boolean => at >= (moved_at ?? '');
+type SiteFacts = Pick<Row<'container_moves'>, 'site_address' | 'customer_name'>;
+
+/** No step of the container's history is later than this. */
+function lastStepAt({ moved_at, on_site_since }: ContainerRow): string {
+  return moved_at ?? on_site_since ?? '';
+}
+
+/** What these sites are called today, to be kept with a record of them. */
+export async function readSiteFacts(
+  { db }: Scope,
+  siteIds: (string | null)[],
+): Promise<(siteId: string | null) => SiteFacts> {
+  const ids = [...new Set(siteIds)].filter((id) => id !== null);
+  const sites = db
+    .selectFrom('sites')
+    .innerJoin('customers', 'customers.id', 'sites.customer_id')
+    .select(['sites.id', 'address as site_address', 'name as customer_name'])
+    .where('sites.id', 'in', ids);
+  const found = ids.length > 0 ? await sites.execute() : [];
+  const byId = new Map<string | null, SiteFacts>(found.map(({ id, ...facts }) => [id, facts]));
+  return (siteId) => byId.get(siteId) ?? { site_address: null, customer_name: null };
+}
 
 /** Every move joins the timeline, but only the latest work says where the container is. */
 export async function recordMove(
-  { db, user, now }: Write,
-  container: Row<'containers'>,
-  move: Move,
-): Promise<void> {
+  write: Write,
+  container: ContainerRow,
+  { report, ...move }: Move,
+): Promise<ContainerRow> {
+  const { db, user, now } = write;
+  if (lastStepAt(container) > isoTime(now)) await retimeFutureSteps(write, container, move.at);
+  const site = report ? {} : (await readSiteFacts(write, [move.site_id]))(move.site_id);
   await db
     .insertInto('container_moves')
-    .values({ ...move, id: randomUUID(), container_id: container.id, by_user: user.id })
+    .values({
+      ...move,
+      ...site,
+      id: randomUUID(),
+      container_id: container.id,
+      report_id: report?.id,
+      by_user: user.id,
+    })
     .execute();
-  if (!isLatest(move.at, container)) return;
-  const { state, at } = move;
-  const current_site_id = state === 'at_customer' ? move.site_id : null;
+
+  // Most work is the latest, and begins or ends a stay, so the earlier history does not matter.
+  const { state, site_id, at } = move;
+  const isOnSite = state === 'at_customer';
+  if (at < lastStepAt(container) || (isOnSite && !placesContainer(report?.type ?? null))) {
+    return settleContainer(write, container);
+  }
+  return savePlace(write, container, { state, site_id }, at, isOnSite ? at : null);
+}
+
+/** After a wrong clock was corrected, a step in the future would outrank all real work. */
+async function retimeFutureSteps(
+  { db, now }: Write,
+  { id }: ContainerRow,
+  before: string,
+): Promise<void> {
+  const future = await db
+    .selectFrom('container_moves')
+    .select('arrival')
+    .where('container_id', '=', id)
+    .where('at', '>', isoTime(now))
+    .orderBy('at', 'desc')
+    .orderBy('arrival', 'desc')
+    .execute();
+  const earlierBy = (steps: number): string => isoTime(Date.parse(before) - steps);
+  for (const [index, { arrival }] of future.entries()) {
+    await db
+      .updateTable('container_moves')
+      .set({ at: earlierBy(index + 1) })
+      .where('arrival', '=', arrival)
+      .execute();
+  }
   await db
-    .updateTable('containers')
-    .set({ state, current_site_id, moved_at: at, updated_at: isoTime(now) })
-    .where('id', '=', container.id)
+    .updateTable('first_entries')
+    .set({ since: earlierBy(future.length + 1) })
+    .where('container_id', '=', id)
+    .where('since', '>', isoTime(now))
     .execute();
 }
 
-/**
- * Where the records have the container at a time, so that late news is judged by its own day. They
- * do not say where it was before its first move.
- */
+/** Puts a container where its history leaves it. With no history at all, it stays where it is. */
+export async function settleContainer(
+  write: Write,
+  container: ContainerRow,
+): Promise<ContainerRow> {
+  const history = await readHistory(write, container.id);
+  const [latest] = stepsOf(history);
+  if (!latest) return savePlace(write, container, whereaboutsOf(container), null, null);
+  const movedAt = history.moves.length > 0 ? latest.at : null;
+  const since = stayOf(history.moves, history.entry)?.since ?? null;
+  return savePlace(write, container, latest, movedAt, since);
+}
+
+function savePlace(
+  write: Write,
+  container: ContainerRow,
+  { state, site_id }: Whereabouts,
+  moved_at: string | null,
+  on_site_since: string | null,
+): Promise<ContainerRow> {
+  return updateRecord(write, 'containers', container, {
+    state,
+    current_site_id: state === 'at_customer' ? site_id : null,
+    moved_at,
+    on_site_since,
+    updated_at: isoTime(write.now),
+  });
+}
+
+export function whereaboutsOf({ state, current_site_id }: ContainerRow): Whereabouts {
+  return { state, site_id: current_site_id };
+}
+
+/** Where the records have the container at a time, so that late news is judged by its own day. */
 export async function whereaboutsAt(
-  { db }: Scope,
-  container: Row<'containers'>,
-  at: string,
+  scope: Scope,
+  container: ContainerRow,
+  time: string,
 ): Promise<Whereabouts | undefined> {
-  if (isLatest(at, container))
-    return { state: container.state, site_id: container.current_site_id };
-  return db
-    .selectFrom('container_moves')
-    .select(['state', 'site_id'])
-    .where('container_id', '=', container.id)
-    .where('at', '<=', at)
-    .orderBy('at', 'desc')
-    .orderBy('arrival', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  if (time >= lastStepAt(container)) return whereaboutsOf(container);
+  return stepsOf(await readHistory(scope, container.id)).find(({ at }) => at <= time);
+}
+
+/** The last place that staff gave the container after a time. */
+export async function handEditAfter(
+  scope: Scope,
+  container: ContainerRow,
+  time: string,
+): Promise<Whereabouts | undefined> {
+  if (time >= lastStepAt(container)) return undefined;
+  const { moves, entry } = await readHistory(scope, container.id);
+  const steps = stepsOf({ moves, entry: entry?.since ? entry : undefined });
+  return steps.find(({ at, report_id }) => !report_id && at > time && at <= isoTime(scope.now));
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readCursor, textKey, toPage } from '../../services/paging';
 import { requireRecord } from '../../services/records';
 import type { Scope } from '../../services/scope';
-import { photosOfReports } from '../photos/photos';
+import { loosePhotosOfOffice, photosOfReports } from '../photos/photos';
 
 /** Every entry brings photos for the screen to load, so a page is shorter than a list's. */
 export const timelineQuerySchema = pageQuerySchema.extend({
@@ -12,28 +12,58 @@ export const timelineQuerySchema = pageQuerySchema.extend({
 
 const byWorkTime = z.tuple([textKey, z.int32()]);
 
-/** A completion's photos document every container that it moved. */
+type Step = Omit<TimelineEntry, 'photos'> & { arrival: number; report_id: string | null };
+
+/** A completion's photos, and those that the office added to its order, document its containers. */
 export async function readTimeline(
   scope: Scope,
   containerId: string,
   { cursor, limit }: z.infer<typeof timelineQuerySchema>,
 ): Promise<Page<TimelineEntry>> {
   await requireRecord(scope, 'containers', containerId);
-  let moves = scope.db
+  const steps = await readMoves(scope, containerId, limit + 1, cursor);
+  if (steps.length <= limit) steps.push(...(await readFirstEntry(scope, containerId)));
+
+  const page = toPage(steps, limit, ({ at, arrival }) => [at, arrival]);
+  const idsOf = (field: 'report_id' | 'order_id'): string[] =>
+    page.items.flatMap((step) => step[field] ?? []);
+  const reported = await photosOfReports(scope, idsOf('report_id'));
+  const loose = await loosePhotosOfOffice(scope, idsOf('order_id'));
+  const items = page.items.map((step) => ({
+    ...step,
+    photos: [
+      ...reported.filter(({ report_id }) => report_id === step.report_id),
+      ...loose.filter(({ order_id }) => order_id === step.order_id),
+    ],
+  }));
+  return { ...page, items };
+}
+
+async function readMoves(
+  { db }: Scope,
+  containerId: string,
+  limit: number,
+  cursor: string | undefined,
+): Promise<Step[]> {
+  let moves = db
     .selectFrom('container_moves as moves')
-    .innerJoin('users', 'users.id', 'moves.by_user')
     .leftJoin('reports', 'reports.id', 'moves.report_id')
     .leftJoin('orders', 'orders.id', 'reports.order_id')
-    .leftJoin('sites', 'sites.id', 'moves.site_id')
-    .leftJoin('customers', 'customers.id', 'sites.customer_id')
-    .selectAll('moves')
-    .select([
+    .innerJoin('users', (join) =>
+      join.on((eb) => eb('users.id', '=', eb.fn.coalesce('reports.by_user', 'moves.by_user'))),
+    )
+    .select(({ fn }) => [
+      'moves.id',
+      'moves.arrival',
+      'moves.at',
+      'moves.state',
+      'moves.report_id',
       'users.name as by_name',
-      'sites.address as site_address',
-      'customers.name as customer_name',
+      fn.coalesce('reports.site_address', 'moves.site_address').as('site_address'),
+      fn.coalesce('reports.customer_name', 'moves.customer_name').as('customer_name'),
       'orders.id as order_id',
       'orders.number as order_number',
-      'orders.type as order_type',
+      'reports.type as order_type',
     ])
     .where('moves.container_id', '=', containerId);
   if (cursor) {
@@ -45,15 +75,29 @@ export async function readTimeline(
   const rows = await moves
     .orderBy('moves.at', 'desc')
     .orderBy('moves.arrival', 'desc')
-    .limit(limit + 1)
+    .limit(limit)
     .execute();
+  return rows.map((move) => ({ ...move, kind: move.report_id ? 'report' : 'edit' }));
+}
 
-  const page = toPage(rows, limit, ({ at, arrival }) => [at, arrival]);
-  const reportIds = page.items.flatMap(({ report_id }) => report_id ?? []);
-  const photos = await photosOfReports(scope, reportIds);
-  const items = page.items.map((move) => ({
-    ...move,
-    photos: photos.filter(({ report_id }) => report_id === move.report_id),
+async function readFirstEntry({ db }: Scope, containerId: string): Promise<Step[]> {
+  const entries = await db
+    .selectFrom('first_entries')
+    .leftJoin('users', 'users.id', 'first_entries.by_user')
+    .selectAll('first_entries')
+    .select('users.name')
+    .where('container_id', '=', containerId)
+    .execute();
+  return entries.map((entry) => ({
+    ...entry,
+    id: containerId,
+    kind: 'first_entry',
+    arrival: 0,
+    at: entry.since ?? entry.entered_at,
+    by_name: entry.name ?? '',
+    report_id: null,
+    order_id: null,
+    order_number: null,
+    order_type: null,
   }));
-  return { ...page, items };
 }

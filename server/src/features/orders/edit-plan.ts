@@ -28,6 +28,7 @@ const CLEARED_BY_REOPENING = {
   weight_note: null,
   problem: null,
   completed_at: null,
+  report_id: null,
   failed_attempt: null,
 };
 
@@ -42,16 +43,25 @@ export async function planEdit(
   const before = reopens ? { ...order, ...CLEARED_BY_REOPENING } : order;
   const changed = changedFields(before, fields);
   const after = { ...before, ...changed };
+  const isAtAnotherSite = 'site_id' in changed && edit.expected_container_id === undefined;
+  if (after.type === 'delivery' || isAtAnotherSite) after.expected_container_id = null;
+  // An order outlives the archiving of its customer, but a draft is not an order yet.
+  const isFirstScheduled =
+    status === 'scheduled' &&
+    (order.status === 'draft' || (reopens && !isEmpty(scheduleErrors(order))));
+  const checked = isFirstScheduled ? { ...changed, customer_id: after.customer_id } : changed;
 
   const errors = {
     ...ruleErrors(write, order, after, edit),
-    ...(await referenceErrors(write, after, changed)),
+    ...(await referenceErrors(write, after, checked)),
   };
   if (!isEmpty(errors)) throw invalid(errors);
 
   const changesWork = reopens || WORK_FIELDS.some((field) => field in changed);
   const changesRound = 'driver_id' in changed || 'date' in changed;
   if (changesWork) after.work_version = order.version + 1;
+  if (changesRound) after.plan_version = order.version + 1;
+  if ('date' in changed) after.date_version = order.version + 1;
   if (changesWork || changesRound) after.failed_attempt = null;
   if (changesRound) after.sequence = await nextStop(write, after);
   if (after.driver_id && sequence !== undefined) after.sequence = sequence;
@@ -94,7 +104,6 @@ function ruleErrors(write: Write, order: OrderRow, after: OrderRow, edit: Edit):
   };
 }
 
-/** Only what changed is looked up, so an order outlives the archiving of its customer. */
 async function referenceErrors(
   write: Write,
   after: OrderRow,
@@ -115,6 +124,10 @@ async function referenceErrors(
   if (changed.container_type_id) {
     const type = await findRecord(write, 'container_types', changed.container_type_id);
     if (!type) errors.container_type_id = 'Choose a container type from the list';
+  }
+  if (changed.expected_container_id) {
+    const container = await findRecord(write, 'containers', changed.expected_container_id);
+    if (!container) errors.expected_container_id = 'Choose a container from the list';
   }
   if (changed.driver_id) {
     const user = await findRecord(write, 'users', changed.driver_id);

@@ -1,4 +1,5 @@
 import {
+  changedFields,
   isClosed,
   isEmpty,
   isoTime,
@@ -6,7 +7,7 @@ import {
   type Order,
   type OrderChanges,
 } from '@dispatch/domain';
-import { addOnce, requireRecord } from '../../services/records';
+import { addOnce, exists, requireRecord } from '../../services/records';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { planEdit } from './edit-plan';
 import { tellDrivers, unfinishedJobs } from './job-messages';
@@ -25,7 +26,7 @@ export async function addOrder(write: Write, { id, status, ...fields }: NewOrder
   return readOrder(write, orderId);
 }
 
-async function insertBlankDraft({ db, company }: Write, id: string): Promise<OrderRow> {
+export async function insertBlankDraft({ db, company }: Write, id: string): Promise<OrderRow> {
   const { number } = await db
     .updateTable('companies')
     .set((eb) => ({ last_order_number: eb('last_order_number', '+', 1) }))
@@ -47,24 +48,26 @@ async function insertBlankDraft({ db, company }: Write, id: string): Promise<Ord
     .executeTakeFirstOrThrow();
 }
 
+/** A closed order is edited only by reopening it, but for its price note, which is in no report. */
 export async function editOrder(
   write: Write,
   id: string,
   { version, ...edit }: OrderChanges,
-): Promise<Order> {
+): Promise<OrderRow> {
   const order = await requireRecord(write, 'orders', id);
+  const { status } = order;
   if (version !== order.version) throw await conflict(write, id, 'stale');
-  if (isClosed(order.status) && edit.status !== 'scheduled') {
-    throw await conflict(
-      write,
-      id,
-      'wrong_status',
-      `This order is ${order.status}. Reopen it first.`,
-    );
+  if (isClosed(status) && edit.status !== 'scheduled') {
+    const { price_note, ...others } = changedFields(order, edit);
+    if (edit.price_note === undefined || !isEmpty(others)) {
+      throw await conflict(write, id, 'wrong_status', `This order is ${status}. Reopen it first.`);
+    }
+    return price_note === undefined
+      ? order
+      : updateOrder(write, order, { changes: { price_note } });
   }
   const plan = await planEdit(write, order, edit);
-  if (plan.steps.length > 0 || !isEmpty(plan.changes)) await saveEdit(write, order, plan);
-  return readOrder(write, id);
+  return plan.steps.length > 0 || !isEmpty(plan.changes) ? saveEdit(write, order, plan) : order;
 }
 
 /** Returns a driver's unfinished jobs to scheduled. */
@@ -80,6 +83,10 @@ export async function deleteDraft(scope: Scope, id: string): Promise<void> {
     if (status !== 'draft') {
       throw await conflict(write, id, 'wrong_status', 'Only a draft can be deleted');
     }
+    // After a restore, a phone may have sent again what it did for an order that is a draft once more.
+    if (await exists(write.db.selectFrom('reports').select('id').where('order_id', '=', id))) {
+      throw await conflict(write, id, 'wrong_status', 'A driver has reported on this draft');
+    }
     const removed = await write.db
       .deleteFrom('photos')
       .where('order_id', '=', id)
@@ -93,7 +100,11 @@ export async function deleteDraft(scope: Scope, id: string): Promise<void> {
   }
 }
 
-export async function saveEdit(write: Write, before: OrderRow, update: OrderUpdate): Promise<void> {
+export async function saveEdit(
+  write: Write,
+  before: OrderRow,
+  update: OrderUpdate,
+): Promise<OrderRow> {
   const after = await updateOrder(write, before, update);
   if (after.driver_id && after.driver_id !== before.driver_id) {
     await write.db
@@ -104,4 +115,5 @@ export async function saveEdit(write: Write, before: OrderRow, update: OrderUpda
   }
   await closeStopGaps(write, before, after);
   await tellDrivers(write, before, after);
+  return after;
 }

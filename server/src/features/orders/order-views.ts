@@ -1,6 +1,14 @@
-import { historyStart, messages, type ErrorCode, type Order } from '@dispatch/domain';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import {
+  companyDay,
+  historyStart,
+  messages,
+  type ErrorCode,
+  type FlagReason,
+  type Order,
+} from '@dispatch/domain';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Row, Tables } from '../../db/schema';
+import { exists } from '../../services/records';
 import { notFound, Refusal } from '../../services/refusal';
 import { today, type Scope } from '../../services/scope';
 
@@ -9,7 +17,10 @@ export type OrderRow = Row<'orders'>;
 /** Builds tests on the orders table. */
 export const orderWhere = expressionBuilder<Tables, 'orders'>();
 
-/** Orders as the caller may see them, in list order. The test must keep to the caller's company. */
+/**
+ * Orders as the caller may see them, in list order. The test must keep to the caller's company. A
+ * completed order has the names and the address of its day.
+ */
 export async function selectOrders(scope: Scope, test: Expression<SqlBool>): Promise<Order[]> {
   const rows = await scope.db
     .selectFrom('orders')
@@ -19,16 +30,24 @@ export async function selectOrders(scope: Scope, test: Expression<SqlBool>): Pro
     .leftJoin('users', 'users.id', 'orders.driver_id')
     .leftJoin('containers as placed', 'placed.id', 'orders.placed_container_id')
     .leftJoin('containers as collected', 'collected.id', 'orders.collected_container_id')
+    .leftJoin('containers as expected', 'expected.id', 'orders.expected_container_id')
+    .leftJoin('reports as done', 'done.id', 'orders.report_id')
     .selectAll('orders')
     .select([
-      'customers.name as customer_name',
+      sql<string | null>`coalesce(done.customer_name, customers.name)`.as('customer_name'),
       'customers.phone as customer_phone',
-      'sites.address as site_address',
+      sql<string | null>`coalesce(done.site_address, sites.address)`.as('site_address'),
       'sites.access_notes',
-      'container_types.name as container_type_name',
+      sql<string | null>`coalesce(done.container_type_name, container_types.name)`.as(
+        'container_type_name',
+      ),
       'users.name as driver_name',
       'placed.number as placed_number',
       'collected.number as collected_number',
+      'expected.number as expected_number',
+      'done.completion_id',
+      sql<number>`(select cast(count(*) as integer) from report_photos
+        where report_photos.report_id = orders.report_id)`.as('photo_count'),
     ])
     .where(test)
     .execute();
@@ -38,6 +57,9 @@ export async function selectOrders(scope: Scope, test: Expression<SqlBool>): Pro
     .map((row) => ({
       ...row,
       needs_attention: row.needs_attention === 1,
+      attention_reasons: forDriver
+        ? undefined
+        : (JSON.parse(row.attention_reasons ?? '[]') as FlagReason[]),
       price_note: forDriver ? undefined : row.price_note,
     }));
 }
@@ -51,10 +73,19 @@ export async function readOrder(scope: Scope, id: string): Promise<Order> {
   return order;
 }
 
-/** A driver sees their own orders, from the start of their history on. */
-export function maySee(scope: Scope, order: Pick<Order, 'driver_id' | 'date'>): boolean {
-  if (scope.user.role !== 'driver') return true;
-  return order.driver_id === scope.user.id && (order.date ?? '') >= historyStart(today(scope));
+/** A driver sees their own orders that were planned or done from the start of their history on. */
+export function maySee(
+  scope: Scope,
+  { driver_id, date, completed_at }: Pick<Order, 'driver_id' | 'date' | 'completed_at'>,
+): boolean {
+  const { user, company } = scope;
+  if (user.role !== 'driver') return true;
+  const isRecent = (day: string | null): boolean => (day ?? '') >= historyStart(today(scope));
+  return (
+    driver_id === user.id &&
+    (isRecent(date) ||
+      isRecent(completed_at && companyDay(Date.parse(completed_at), company.time_zone)))
+  );
 }
 
 /** When the caller was first given the order. A driver who never had it is refused. */
@@ -67,6 +98,21 @@ export async function requireAssignment({ db, user }: Scope, orderId: string): P
     .executeTakeFirst();
   if (!assignment) throw new Refusal('forbidden', 'This job is not assigned to you');
   return Date.parse(assignment.first_at);
+}
+
+/** The same, but a resent report will do in place of an assignment that the server has forgotten. */
+export async function requireOwnWork(scope: Scope, orderId: string): Promise<number> {
+  try {
+    return await requireAssignment(scope, orderId);
+  } catch (refusal) {
+    const reports = scope.db
+      .selectFrom('reports')
+      .select('id')
+      .where('order_id', '=', orderId)
+      .where('by_user', '=', scope.user.id);
+    if (refusal instanceof Refusal && (await exists(reports))) return 0;
+    throw refusal;
+  }
 }
 
 export function reassigned(): Refusal {

@@ -1,22 +1,21 @@
 import {
   limits,
   newOrderSchema,
-  orderChangesSchema,
-  orderQuerySchema,
+  orderListQuerySchema,
   orderSchema,
   pageOf,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
 import { inWrite } from '../../services/scope';
-import { addOrder, deleteDraft, editOrder } from './order-edits';
+import { addOrder, deleteDraft } from './order-edits';
 import { listOrders } from './order-list';
 
 export const orderRoutes: Routes = async (api) => {
   api.get(
     '/orders',
     route('signed-in', 'List or search orders. A driver gets all of their own in one page', {
-      querystring: orderQuerySchema.extend({
-        limit: orderQuerySchema.shape.limit.unwrap().optional(),
+      querystring: orderListQuerySchema.extend({
+        limit: orderListQuerySchema.shape.limit.unwrap().optional(),
       }),
       response: { 200: pageOf(orderSchema) },
     }),
@@ -31,16 +30,6 @@ export const orderRoutes: Routes = async (api) => {
     '/orders',
     route('office', 'Add an order', { body: newOrderSchema, response: { 201: orderSchema } }),
     ({ scope, body }) => inWrite(scope, (write) => addOrder(write, body)),
-  );
-
-  api.patch(
-    '/orders/:id',
-    route('office', 'Edit, schedule, assign, cancel or reopen an order', {
-      params: byId,
-      body: orderChangesSchema,
-      response: { 200: orderSchema },
-    }),
-    ({ scope, params, body }) => inWrite(scope, (write) => editOrder(write, params.id, body)),
   );
 
   api.delete(

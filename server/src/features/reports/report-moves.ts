@@ -1,0 +1,165 @@
+import {
+  containerMoves,
+  containerWarnings,
+  describePlace,
+  isoTime,
+  standsHereAlready,
+  type ContainerMove,
+  type ReportFlag,
+  type Whereabouts,
+  type Work,
+} from '@dispatch/domain';
+import type { Row } from '../../db/schema';
+import { requireRecord } from '../../services/records';
+import type { Scope, Write } from '../../services/scope';
+import { insertReportedContainer } from '../containers/containers';
+import {
+  handEditAfter,
+  readSiteFacts,
+  recordMove,
+  settleContainer,
+  whereaboutsAt,
+  whereaboutsOf,
+  type ContainerRow,
+} from '../containers/moves';
+import { attachToContainer } from '../photos/photos';
+import type { TouchedContainers } from './container-changes';
+import { workOf } from './report-content';
+import type { LoggedReport, ReportContent } from './report-log';
+
+interface PlannedMove extends ContainerMove {
+  container: ContainerRow;
+  /** The superseded report made the very same move. It stays, with its time and its turn. */
+  isKept: boolean;
+}
+
+export interface MovePlan {
+  work: Work | undefined;
+  at: string;
+  moves: PlannedMove[];
+  flags: ReportFlag[];
+}
+
+/**
+ * Takes back the moves of `previous` that the new report does not make, and judges those that it
+ * adds. Someone saw the container, so a number that the inventory lacks is added to it and flagged.
+ */
+export async function planMoves(
+  write: Write,
+  content: ReportContent,
+  previous: LoggedReport | undefined,
+  touched: TouchedContainers,
+): Promise<MovePlan> {
+  const stands = content.kind === 'completion' && content.state === 'standing';
+  const work = stands ? workOf(content) : undefined;
+  const wanted = work ? containerMoves(work, content) : [];
+  const old = previous?.state === 'standing' ? await movesOf(write, previous.id) : [];
+  const isSame = (stored: Row<'container_moves'>, { slot, state }: ContainerMove): boolean =>
+    previous?.at === content.at &&
+    stored.container_id === content[`${slot}_container_id`] &&
+    stored.state === state;
+  for (const stored of old) {
+    if (!wanted.some((move) => isSame(stored, move))) await takeBack(write, stored, touched);
+  }
+
+  const now = isoTime(write.now);
+  const plan: MovePlan = { work, at: content.at < now ? content.at : now, moves: [], flags: [] };
+  if (!work) return plan;
+  for (const move of wanted) {
+    const id = content[`${move.slot}_container_id`];
+    const known = id ? await requireRecord(write, 'containers', id) : undefined;
+    const { number } = move;
+    const container =
+      known ?? (await insertReportedContainer(write, { number, type_id: work.container_type_id }));
+    const isKept = old.some((stored) => isSame(stored, move));
+    plan.moves.push({ ...move, container, isKept });
+    if (isKept) continue;
+    if (!touched.has(container.id)) {
+      touched.set(container.id, { number, from: known ? whereaboutsOf(known) : null });
+    }
+    if (!old.some(({ container_id }) => container_id === id)) {
+      plan.flags.push(...(await warningsFor(write, work, move, known, plan.at)));
+    }
+    plan.flags.push(...(await outrankedFlags(write, move, container, plan.at)));
+  }
+  return plan;
+}
+
+/** Stores a plan's moves under the report that makes them. The photos follow the number. */
+export async function makeMoves(
+  write: Write,
+  { work, at, moves }: MovePlan,
+  report: Pick<LoggedReport, 'id' | 'photo_ids'>,
+  previous: LoggedReport | undefined,
+): Promise<void> {
+  const wasStanding = previous?.state === 'standing';
+  if (wasStanding) {
+    await write.db
+      .updateTable('container_moves')
+      .set({ report_id: report.id })
+      .where('report_id', '=', previous.id)
+      .execute();
+  }
+  if (work || wasStanding) {
+    await attachToContainer(write, report.photo_ids, moves[0]?.container.id ?? null);
+  }
+  if (!work) return;
+  const { site_id, type } = work;
+  for (const { container, state, isKept } of moves) {
+    if (isKept) continue;
+    await recordMove(write, container, { state, site_id, at, report: { id: report.id, type } });
+  }
+}
+
+function movesOf({ db }: Scope, reportId: string): Promise<Row<'container_moves'>[]> {
+  return db.selectFrom('container_moves').selectAll().where('report_id', '=', reportId).execute();
+}
+
+async function takeBack(
+  write: Write,
+  move: Row<'container_moves'>,
+  touched: TouchedContainers,
+): Promise<void> {
+  const container = await requireRecord(write, 'containers', move.container_id);
+  const likely: Whereabouts =
+    move.state === 'at_customer'
+      ? { state: 'in_yard', site_id: null }
+      : { state: 'at_customer', site_id: move.site_id };
+  touched.set(container.id, { number: container.number, from: whereaboutsOf(container), likely });
+  await write.db.deleteFrom('container_moves').where('arrival', '=', move.arrival).execute();
+  await settleContainer(write, container);
+}
+
+async function warningsFor(
+  scope: Scope,
+  work: Work,
+  { slot, number }: ContainerMove,
+  container: ContainerRow | undefined,
+  at: string,
+): Promise<ReportFlag[]> {
+  const onRecord = container && (await whereaboutsAt(scope, container, at));
+  const asReported = { state: 'at_customer', site_id: work.site_id } as const;
+  const judged = container && { ...(onRecord ?? asReported), type_id: container.type_id };
+  const flags = containerWarnings(work, slot, judged).map((warning): ReportFlag => ({
+    reason: 'container_warning',
+    number,
+    warning,
+  }));
+  if (standsHereAlready(work, slot, onRecord)) flags.push({ reason: 'already_here', number });
+  return flags;
+}
+
+async function outrankedFlags(
+  scope: Scope,
+  move: ContainerMove,
+  container: ContainerRow,
+  at: string,
+): Promise<ReportFlag[]> {
+  const edit = await handEditAfter(scope, container, at);
+  if (!edit || (edit.state === move.state && edit.site_id === move.site_id)) return [];
+  const factsOf = await readSiteFacts(scope, [move.site_id, edit.site_id]);
+  const [from, to] = [move, edit].map(({ state, site_id }) =>
+    describePlace({ state, ...factsOf(site_id) }),
+  );
+  return [{ reason: 'outranked', number: move.number, from, to }];
+}
