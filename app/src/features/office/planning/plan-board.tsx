@@ -1,91 +1,107 @@
-import { compareStops, isClosed, type DayPlan, type Order } from '@dispatch/domain';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/buttons';
+import type { DayPlan, Order } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import type { ScrollProps } from '../../../components/screen';
 import { EmptyState } from '../../../components/states';
-import { space, useIsWide } from '../../../components/theme';
-import { useOfficeNavigation } from '../common/routes';
+import { radius, space, useAppTheme, useIsWide } from '../../../components/theme';
+import { useCompanyTime } from '../common/use-company-time';
 import { useFirstScreenful } from '../common/use-first-screenful';
-import { AssignDialog } from '../orders/assign-dialog';
-import { DriverColumn } from './driver-column';
-import { PlanColumn } from './plan-column';
-import { StopCard } from './stop-card';
+import { ColumnHeading } from './column-heading';
+import { isMovable, type Column } from './columns';
+import { StopRow } from './stop-row';
+import type { Selection } from './use-selection';
 
-const COLUMNS_IN_VIEW = 4;
+const COLUMNS_IN_VIEW = 7;
+const ROWS_IN_VIEW = 14;
 
-/** The unassigned orders, and beside them a column for each driver. */
-export function PlanBoard({ plan }: { plan: DayPlan }): ReactElement {
-  const navigation = useOfficeNavigation();
-  const wide = useIsWide();
-  const [chosenId, setChosenId] = useState<string>();
-  const chosen = plan.orders.find(({ id }) => id === chosenId);
+interface Props {
+  plan: DayPlan;
+  columns: Column[];
+  selection: Selection;
+  refreshControl: ScrollProps['refreshControl'];
+  onPress: (order: Order) => void;
+}
 
-  const ordersOf = (driverId: string | null): Order[] =>
-    plan.orders.filter(({ driver_id }) => driver_id === driverId).sort(compareStops);
-
-  function openOrder({ id }: Order): void {
-    setChosenId(undefined);
-    navigation.push('Order', { id });
-  }
-  const choose = (order: Order): void =>
-    isClosed(order.status) ? openOrder(order) : setChosenId(order.id);
-
-  const unassigned = ordersOf(null);
-  const drivers = useFirstScreenful(plan.drivers, COLUMNS_IN_VIEW).map((driver) => (
-    <View key={driver.id} style={wide && styles.driver}>
-      <DriverColumn
-        driver={driver}
-        day={plan.date}
-        orders={ordersOf(driver.id)}
-        onChoose={choose}
-      />
-    </View>
-  ));
-
+/** Columns one under another, each heading in view for as long as its rows are. */
+function StopList({ plan, columns, selection, refreshControl, onPress }: Props): ReactElement {
+  const { today } = useCompanyTime();
+  const { ids } = selection;
   return (
-    <View style={[styles.board, wide && styles.beside]}>
-      <View style={wide && styles.unassigned}>
-        <PlanColumn
-          title="Unassigned"
-          count={unassigned.length}
-          subtitle={
-            unassigned.length > 0 ? 'Tap an order to pick its driver' : 'Nothing is waiting'
-          }
-        >
-          {unassigned.map((order) => (
-            <StopCard key={order.id} order={order} day={plan.date} onPress={() => choose(order)} />
-          ))}
-        </PlanColumn>
-      </View>
-      {drivers.length === 0 ? (
-        <View style={wide && styles.fill}>
-          <EmptyState icon="account-group-outline" message="No drivers yet – invite one in Team." />
-        </View>
-      ) : wide ? (
-        <ScrollView horizontal contentContainerStyle={[styles.board, styles.drivers]}>
-          {drivers}
-        </ScrollView>
-      ) : (
-        drivers
-      )}
-      {chosen && (
-        <AssignDialog
-          order={chosen}
-          actions={<ActionButton label="Open order" onPress={() => openOrder(chosen)} />}
-          onClose={() => setChosenId(undefined)}
+    <SectionList<Order, Column>
+      sections={columns}
+      stickySectionHeadersEnabled
+      initialNumToRender={ROWS_IN_VIEW}
+      refreshControl={refreshControl}
+      renderSectionHeader={({ section }) => {
+        const movable = section.data.filter(isMovable);
+        return (
+          <ColumnHeading
+            plan={plan}
+            column={section}
+            selected={movable.length > 0 && movable.every(({ id }) => ids?.has(id))}
+            onPress={() => selection.toggle(movable)}
+          />
+        );
+      }}
+      renderItem={({ item, section }) => (
+        <StopRow
+          order={item}
+          today={today}
+          tooLate={section.tooLate.includes(item)}
+          selected={isMovable(item) ? ids?.has(item.id) : undefined}
+          onPress={onPress}
         />
       )}
-    </View>
+    />
   );
 }
 
-const COLUMN_WIDTH = 272;
+/** The columns side by side where there is room, and otherwise as one list. */
+export function PlanBoard(props: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const wide = useIsWide();
+  const columns = useFirstScreenful(props.columns, COLUMNS_IN_VIEW);
+  const skin = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const noDrivers = props.plan.drivers.length === 0 && (
+    <View style={styles.fill}>
+      <EmptyState icon="account-group-outline" message="No drivers yet – invite one in Team." />
+    </View>
+  );
+  if (!wide) {
+    return (
+      <>
+        <StopList {...props} />
+        {noDrivers}
+      </>
+    );
+  }
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.board}>
+      {columns.map((column) => (
+        <View
+          key={column.key}
+          role="region"
+          aria-label={column.title}
+          style={[styles.column, !column.driver && styles.unassigned, skin]}
+        >
+          <StopList {...props} columns={[column]} />
+        </View>
+      ))}
+      {noDrivers}
+    </ScrollView>
+  );
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  board: { gap: space.m },
-  beside: { flexDirection: 'row' },
-  unassigned: { width: COLUMN_WIDTH },
-  drivers: { flexGrow: 1 },
-  driver: { width: COLUMN_WIDTH, flexGrow: 1, maxWidth: 440 },
+  board: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.m, paddingBottom: space.s },
+  column: {
+    width: 148,
+    flexGrow: 1,
+    maxWidth: 440,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  unassigned: { width: 210 },
 });
