@@ -1,4 +1,5 @@
 import type { Device, PhotoFiles } from './device';
+import { SentReports } from './sent/sent-reports';
 import { OUTBOX_FORMAT, photoFileName, photosInUse, type Outbox } from './stored/outbox';
 import { StoredRecord } from './stored/stored-record';
 import { WORKDAY_FORMAT, type WorkdayCache } from './stored/workday';
@@ -7,12 +8,14 @@ import { WORKDAY_FORMAT, type WorkdayCache } from './stored/workday';
 export class DriverRecords {
   readonly cache: StoredRecord<WorkdayCache>;
   readonly outbox: StoredRecord<Outbox>;
+  readonly sent: SentReports;
   private readonly photos: PhotoFiles;
 
   constructor({ storage, photos }: Device, driverId: string) {
     this.photos = photos;
     this.cache = new StoredRecord(storage, `driver/${driverId}/workday`, WORKDAY_FORMAT);
     this.outbox = new StoredRecord(storage, `driver/${driverId}/outbox`, OUTBOX_FORMAT);
+    this.sent = new SentReports(storage, `driver/${driverId}/sent`);
   }
 
   /** Changes the outbox, and only then deletes the photo files that it has let go of. */

@@ -1,17 +1,15 @@
-import { workdaySchema } from '@dispatch/domain';
 import type { Device, Cancel } from './device';
 import { DriverRecords } from './driver-records';
 import { JobActions } from './job-actions';
-import { releaseFinishedJobs } from './outbox/forms';
 import { Coalesced } from './replay/coalesced';
 import { Replay } from './replay/replay';
-import { userIfKnown, type Connection } from './session/connection';
-import { Refusal } from './session/transport';
+import type { Connection } from './session/connection';
+import { NoAnswer, Refusal } from './session/transport';
+import { isStep } from './stored/actions';
 import { UnreadableRecord } from './stored/stored-record';
 import { Watched } from './watched';
 import { overlay, type WorkView } from './workday/overlay';
-
-const workdayReplySchema = workdaySchema.extend(userIfKnown);
+import { WorkdayReader } from './workday/workday-reader';
 
 /** The device's storage failed while nobody was tapping anything. */
 export interface StorageTrouble {
@@ -27,7 +25,9 @@ export class DriverSync {
   readonly actions: JobActions;
   private readonly records: DriverRecords;
   private readonly replay: Replay;
-  private readonly refreshes = new Coalesced(() => this.readWorkday());
+  private readonly reader: WorkdayReader;
+  private readonly refreshes = new Coalesced(() => this.read(() => this.reader.readAll()));
+  private readonly stockRefreshes = new Coalesced(() => this.read(() => this.reader.readStock()));
   private readonly subscriptions: Cancel[];
 
   constructor(
@@ -35,29 +35,32 @@ export class DriverSync {
     private readonly connection: Connection,
   ) {
     this.records = new DriverRecords(device, connection.user.id);
-    const { cache, outbox } = this.records;
-    this.view = new Watched(overlay(cache.value, outbox.value));
+    const { cache, outbox, sent } = this.records;
+    this.view = new Watched(overlay(this.records));
+    this.reader = new WorkdayReader(device, connection, this.records);
     this.replay = new Replay(device, connection, this.records, {
-      stepRefused: () => void this.refresh(),
+      workdayOutdated: () => void this.refresh(),
       storageFailed: (error) => this.reportTrouble(error),
     });
     this.actions = new JobActions(device, connection, this.records, () => this.replay.wake());
-    const show = (): void => this.view.set(overlay(cache.value, outbox.value));
+    const show = (): void => this.view.set(overlay(this.records));
     this.subscriptions = [
       cache.state.onChange(show),
       outbox.state.onChange(show),
       outbox.state.onChange(() => this.trouble.set(null)),
       cache.follow(),
       outbox.follow(),
+      ...sent.watch(show),
     ];
   }
 
   /** Shows what is stored, without waiting for the network, and begins to send. */
   async open(): Promise<void> {
-    const { cache, outbox } = this.records;
+    const { cache, outbox, sent } = this.records;
     await Promise.all([
       outbox.load().catch((error: unknown) => this.reportTrouble(error)),
       cache.load(),
+      sent.load(),
     ]);
     this.replay.wake();
   }
@@ -66,13 +69,21 @@ export class DriverSync {
   async refresh(): Promise<boolean> {
     this.replay.wake();
     return this.refreshes.run().then(
-      () => true,
+      () => {
+        this.trouble.set(null);
+        return true;
+      },
       (error: unknown) => {
         // Our server refuses a workday only to someone whose role has changed.
         if (error instanceof Refusal) void this.connection.checkIn();
         return false;
       },
     );
+  }
+
+  /** For a form that opens: other drivers move containers all day, and no message tells of it. */
+  refreshStock(): void {
+    this.stockRefreshes.run().catch(() => undefined);
   }
 
   /** For when the device's network link has come back or changed. */
@@ -98,30 +109,19 @@ export class DriverSync {
     this.subscriptions.forEach((cancel) => cancel());
   }
 
-  private async readWorkday(): Promise<void> {
-    const { cache } = this.records;
-    let overtaken = false;
-    do {
+  /** Reads until a reply is not overtaken on its way. */
+  private async read(readOnce: () => Promise<boolean>): Promise<void> {
+    try {
       // Completions have the link first, and would only outdate a list that was read beside them.
-      await this.replay.stepsTried();
-      const { answers } = await cache.load();
-      const { jobs, stock } = await this.connection.call({
-        url: '/workday',
-        expect: workdayReplySchema,
-      });
-      try {
-        const { before } = await cache.change((draft) => {
-          if (draft.answers !== answers) return;
-          Object.assign(draft, { answers: answers + 1, loaded: true, jobs, stock, moves: [] });
-        });
-        overtaken = before.answers !== answers;
-        await this.records.changeOutbox((outbox) => releaseFinishedJobs(outbox, cache.value.jobs));
-      } catch (error) {
-        this.reportTrouble(error);
-        throw error;
-      }
-    } while (overtaken);
-    this.trouble.set(null);
+      do await this.replay.stepsTried();
+      while (!(await readOnce()));
+    } catch (error) {
+      if (!(error instanceof NoAnswer || error instanceof Refusal)) this.reportTrouble(error);
+      throw error;
+    } finally {
+      // The reply may have shown that something has to be sent again.
+      if (this.records.outbox.value.actions.some(isStep)) this.replay.wake();
+    }
   }
 
   private reportTrouble(error: unknown): void {

@@ -1,26 +1,59 @@
-import { isEmpty, isoTime, limits, messages, type FieldErrors } from '@dispatch/domain';
+import { isEmpty, isoTime, messages, type FieldErrors } from '@dispatch/domain';
 import type { Device } from './device';
 import type { DriverRecords } from './driver-records';
-import { enqueueAttempt, enqueueCompletion, enqueueStart, type Tap } from './outbox/enqueue';
-import { checkAttempt, checkCompletion } from './outbox/form-checks';
-import { basisOf, holdForm } from './outbox/forms';
+import {
+  enqueueAddition,
+  enqueueAttempt,
+  enqueueCompletion,
+  enqueueStart,
+  type Tap,
+} from './outbox/enqueue';
+import { checkCompletionOf, checkForm, findingsOf, photoRoom } from './outbox/form-checks';
+import {
+  formOf,
+  holdForm,
+  holdJob,
+  isFilledIn,
+  isOutdated,
+  removeFromForms,
+  takeOnChange,
+  withdrawRefusalNotice,
+} from './outbox/forms';
+import { discardStuckPhoto, retryPhotos } from './outbox/outcomes';
+import type { Connection } from './session/connection';
+import type { DeclaredPhoto } from './stored/actions';
+import { basisOf } from './stored/job';
 import {
   photoFileName,
   type FormEntries,
+  type FormKind,
   type LocalJob,
   type Outbox,
   type ReportForm,
 } from './stored/outbox';
-import { discardStoppedPhoto, retryPhotos } from './outbox/outcomes';
-import type { Connection } from './session/connection';
 import { NotSaved } from './stored/stored-record';
-import { withUnsentWork } from './workday/overlay';
-import { cachedJob } from './workday/workday-cache';
-import type { Job } from './stored/job';
+import type { JobView } from './workday/job-view';
+import { findJob, stockOf, type Stock } from './workday/overlay';
+
+type Entries = Partial<FormEntries>;
+
+/** A job while the outbox is being changed. The view is from before the change. */
+interface Held {
+  outbox: Outbox;
+  local: LocalJob;
+  view: JobView;
+}
+
+/** A form that is still being filled in can be sent, even if another device completed the job. */
+function takesForm({ job, forms, completion }: JobView, kind: FormKind): boolean {
+  if (kind === 'addition') return !!completion?.canAdd;
+  return job.status !== 'completed' || kind in forms;
+}
 
 /**
  * What a driver can do to a job. None waits for the network. Each resolves once its effect is on
- * disk, or else throws an error whose message is written for the driver.
+ * disk, or else throws an error whose message is written for the driver. Those that send a form
+ * resolve with null once it is queued, or else with all that is missing.
  */
 export class JobActions {
   constructor(
@@ -30,53 +63,72 @@ export class JobActions {
     private readonly send: () => void,
   ) {}
 
+  /** Also starts a job again that could not be done. */
   async start(orderId: string): Promise<void> {
-    await this.changeJob(orderId, (outbox, job) => {
-      if (withUnsentWork(job, outbox.actions).status === 'assigned')
-        enqueueStart(outbox, this.tap(job));
+    await this.changeJob(orderId, ({ outbox, local, view: { job, toDo } }) => {
+      const isDue = job.status === 'assigned' || (toDo && job.failed_attempt !== null);
+      if (isDue) enqueueStart(outbox, this.tap(local));
     });
     this.send();
+    const isNew = this.records.cache.value.unseen[orderId] === null;
+    if (isNew) this.markSeen(orderId).catch(() => undefined);
   }
 
   /** Saves typed entries. With none it begins the form, which records the work that the driver saw. */
-  saveForm(orderId: string, entries: Partial<FormEntries> = {}): Promise<void> {
-    return this.changeForm(orderId, (form) => Object.assign(form, entries));
+  saveForm(orderId: string, entries: Entries = {}, kind: FormKind = 'completion'): Promise<void> {
+    return this.changeForm(orderId, kind, (form, { local }) => {
+      if (!isEmpty(entries)) local.last_edited = kind;
+      else if (kind === 'attempt' && !isFilledIn(form)) form.basis = basisOf(local.job);
+      Object.assign(form, entries);
+    });
   }
 
-  /** The driver has seen how the office changed the work under the form. */
-  acceptChange(orderId: string): Promise<void> {
-    return this.changeForm(orderId, (form, job) => (form.basis = basisOf(job)));
+  discardForm(orderId: string, kind?: FormKind): Promise<void> {
+    return this.changeLocalJob(orderId, (local) => {
+      if (kind) delete local.forms[kind];
+      else local.forms = {};
+    });
   }
 
-  discardForm(orderId: string): Promise<void> {
-    return this.changeLocalJob(orderId, (local) => (local.form = null));
+  /** Notes which form the camera or gallery is open for, and with null that it has closed. */
+  expectPhotos(orderId: string | null, kind: FormKind = 'completion'): Promise<void> {
+    if (!orderId) return this.records.changeOutbox((outbox) => (outbox.camera = null));
+    return this.changeForm(orderId, kind, (form, { outbox }) => {
+      outbox.camera = { order_id: orderId, form: kind };
+      form.photo_missed = false;
+    });
   }
 
-  /** Notes which job the camera or gallery is open for, and with null that it has closed. */
-  expectPhotos(orderId: string | null): Promise<void> {
+  /** The app was ended behind the camera, and its photo could not be recovered. */
+  noteMissedPhoto(): Promise<void> {
     return this.records.changeOutbox((outbox) => {
-      if (orderId) holdForm(outbox, this.jobIn(outbox, orderId));
-      outbox.camera_order_id = orderId;
+      const { camera, jobs } = outbox;
+      const form = camera && jobs[camera.order_id]?.forms[camera.form];
+      if (form) form.photo_missed = true;
+      outbox.camera = null;
     });
   }
 
   /** Takes a prepared JPEG into durable storage, and only then into the form. */
-  async addPhoto(orderId: string, temporaryUri: string): Promise<void> {
-    const photo = {
-      id: this.device.newId(),
-      taken_at: isoTime(this.connection.now()),
-      queued: false,
-    };
+  async addPhoto(
+    orderId: string,
+    temporaryUri: string,
+    { kind = 'completion', ...origin }: PhotoOrigin = {},
+  ): Promise<void> {
+    const taken_at = isoTime(this.connection.now());
+    const photo = { ...origin, id: this.device.newId(), taken_at, queued: false };
     const name = photoFileName(photo.id);
     try {
       await this.device.photos.keep(name, temporaryUri).catch((cause: unknown) => {
         throw new NotSaved(cause);
       });
-      await this.changeJob(orderId, (outbox, job) => {
-        if (this.isCompleted(outbox, job)) throw new Error('This job is already completed');
-        const { photos } = holdForm(outbox, job);
-        if (photos.length >= limits.photosPerReport) throw new Error(messages.tooManyPhotos);
-        photos.push(photo);
+      await this.changeJob(orderId, ({ local, view }) => {
+        if (!takesForm(view, kind)) throw new Error('This job is already completed');
+        if (photoRoom(view, kind) <= 0) throw new Error(messages.tooManyPhotos);
+        const form = holdForm(local, kind);
+        form.photos.push(photo);
+        form.photo_missed = false;
+        local.last_edited = kind;
       });
     } catch (error) {
       await Promise.allSettled([this.device.photos.remove(name)]);
@@ -85,24 +137,71 @@ export class JobActions {
   }
 
   removePhoto(orderId: string, photoId: string): Promise<void> {
-    return this.changeForm(
-      orderId,
-      (form) => (form.photos = form.photos.filter(({ id }) => id !== photoId)),
+    return this.changeLocalJob(orderId, (local) => removeFromForms(local, photoId));
+  }
+
+  complete(orderId: string, entries: Entries = {}): Promise<FieldErrors | null> {
+    return this.submit(orderId, 'completion', entries, (form, { outbox, local }) =>
+      enqueueCompletion(
+        outbox,
+        this.tap(local),
+        form,
+        findingsOf(local.job.type, form, this.stock),
+      ),
     );
   }
 
-  /** Resolves with null once the completion is queued, or else with all that is missing. */
-  complete(orderId: string, entries: Partial<FormEntries> = {}): Promise<FieldErrors | null> {
-    return this.submit(orderId, entries, checkCompletion, enqueueCompletion);
-  }
-
-  /** "Can't do this job": sends the form's problem and photos, and moves nothing. */
+  /** "Can't do this job": sends the reason and the photos, and moves nothing. */
   reportAttempt(orderId: string, problem: string): Promise<FieldErrors | null> {
-    return this.submit(orderId, { problem }, (_job, form) => checkAttempt(form), enqueueAttempt);
+    return this.submit(orderId, 'attempt', { problem }, (form, { outbox, local }) =>
+      enqueueAttempt(outbox, this.tap(local), form),
+    );
   }
 
-  dismissNotice(orderId: string): Promise<void> {
-    return this.changeLocalJob(orderId, (local) => (local.notice = null));
+  /** "Add to this job". What is left blank stays as it is. */
+  addToJob(orderId: string, entries: Entries = {}): Promise<FieldErrors | null> {
+    return this.submit(orderId, 'addition', entries, (form, { outbox, local, view }) => {
+      if (!view.completion) return;
+      const findings = findingsOf(view.completion.work.type, form, this.stock);
+      enqueueAddition(outbox, this.tap(local), form, findings, view.completion);
+    });
+  }
+
+  /** "Do it as now ordered", or "I've seen the change". */
+  async acceptChange(orderId: string): Promise<void> {
+    await this.changeForm(orderId, 'completion', (_form, { local }) => takeOnChange(local));
+    await this.markSeen(orderId);
+  }
+
+  /** "I did it as first ordered". The office gets the report, unless it has it, and decides. */
+  async keepAsFirstOrdered(orderId: string, entries: Entries = {}): Promise<FieldErrors | null> {
+    let errors: FieldErrors = {};
+    await this.changeForm(orderId, 'completion', (form, { outbox, local }) => {
+      const tap = this.tap(local);
+      const { basis, returned } = Object.assign(form, entries);
+      if (returned?.id) {
+        delete local.forms.completion;
+        withdrawRefusalNotice(local);
+      } else {
+        errors = checkCompletionOf(basis.type, form, this.stock);
+        if (!isEmpty(errors)) return;
+        enqueueCompletion(outbox, tap, form, findingsOf(basis.type, form, this.stock));
+      }
+      const { work_version } = local.job;
+      local.first_ordered = { completion_id: returned?.id ?? tap.id, work_version };
+    });
+    return this.sendUnless(errors);
+  }
+
+  /** The driver has read the job's news. */
+  async markSeen(orderId: string): Promise<void> {
+    await this.records.cache.change(({ unseen }) => delete unseen[orderId]);
+  }
+
+  async dismissNotice(orderId: string): Promise<void> {
+    // The notice has said that the job is no longer to do.
+    if (!findJob(this.records, orderId)?.view.toDo) await this.markSeen(orderId);
+    await this.changeLocalJob(orderId, (local) => (local.notice = null));
   }
 
   /** Gives the job's "Not uploaded" photos a fresh round of attempts. */
@@ -111,53 +210,62 @@ export class JobActions {
     this.send();
   }
 
-  /** Deletes a "Not uploaded" photo for good. */
-  discardPhoto(photoId: string): Promise<void> {
-    return this.records.changeOutbox((outbox) => discardStoppedPhoto(outbox, photoId));
+  /** Deletes a "Not uploaded" photo for good, and tells the office. */
+  async discardPhoto(photoId: string): Promise<void> {
+    const tap = { id: this.device.newId(), time: this.connection.now() };
+    await this.records.changeOutbox((outbox) => discardStuckPhoto(outbox, photoId, tap));
+    this.send();
   }
 
   private async submit(
     orderId: string,
-    entries: Partial<FormEntries>,
-    check: (job: Job, form: ReportForm) => FieldErrors,
-    enqueue: (outbox: Outbox, tap: Tap, form: ReportForm) => void,
+    kind: FormKind,
+    entries: Entries,
+    enqueue: (form: ReportForm, held: Held) => void,
   ): Promise<FieldErrors | null> {
     let errors: FieldErrors = {};
-    await this.changeForm(orderId, (form, job, outbox) => {
-      errors = check(job, Object.assign(form, entries));
-      if (isEmpty(errors)) enqueue(outbox, this.tap(job), form);
+    await this.changeForm(orderId, kind, (stored, held) => {
+      const { local, view } = held;
+      Object.assign(stored, entries);
+      // A new day or note that the driver has seen is part of the plan that they report on.
+      if (!view.news && !isOutdated(stored.basis, local.job)) stored.basis = basisOf(local.job);
+      const form = formOf(local, kind);
+      errors = checkForm(view, kind, form, this.stock);
+      if (isEmpty(errors)) enqueue(form, held);
     });
+    return this.sendUnless(errors);
+  }
+
+  private sendUnless(errors: FieldErrors): FieldErrors | null {
     if (!isEmpty(errors)) return errors;
     this.send();
     return null;
   }
 
-  private tap(job: Job): Tap {
+  private get stock(): Stock {
+    return stockOf(this.records);
+  }
+
+  private tap({ job }: LocalJob): Tap {
     return { id: this.device.newId(), job, time: this.connection.now() };
   }
 
-  /** A form that is still being filled in can be sent, even if another device completed the job. */
-  private isCompleted(outbox: Outbox, job: Job): boolean {
-    return !outbox.jobs[job.id]?.form && withUnsentWork(job, outbox.actions).status === 'completed';
-  }
-
-  private jobIn(outbox: Outbox, orderId: string): Job {
-    const job = cachedJob(this.records.cache.value, orderId) ?? outbox.jobs[orderId]?.job;
-    if (!job) throw new Error(messages.orderReassigned);
-    return job;
-  }
-
-  private changeJob(orderId: string, recipe: (outbox: Outbox, job: Job) => void): Promise<void> {
-    return this.records.changeOutbox((outbox) => recipe(outbox, this.jobIn(outbox, orderId)));
+  private changeJob(orderId: string, recipe: (held: Held) => void): Promise<void> {
+    return this.records.changeOutbox((outbox) => {
+      const found = findJob(this.records, orderId);
+      if (!found) throw new Error(messages.orderReassigned);
+      recipe({ outbox, local: holdJob(outbox, found.job), view: found.view });
+    });
   }
 
   /** Does nothing once the job is completed, which makes a second tap or a late keystroke harmless. */
   private changeForm(
     orderId: string,
-    recipe: (form: ReportForm, job: Job, outbox: Outbox) => void,
+    kind: FormKind,
+    recipe: (form: ReportForm, held: Held) => void,
   ): Promise<void> {
-    return this.changeJob(orderId, (outbox, job) => {
-      if (!this.isCompleted(outbox, job)) recipe(holdForm(outbox, job), job, outbox);
+    return this.changeJob(orderId, (held) => {
+      if (takesForm(held.view, kind)) recipe(holdForm(held.local, kind), held);
     });
   }
 
@@ -167,4 +275,9 @@ export class JobActions {
       if (local) recipe(local);
     });
   }
+}
+
+/** The form that a photo is for, and where the photo came from. */
+export interface PhotoOrigin extends Pick<DeclaredPhoto, 'source' | 'file_taken_at'> {
+  kind?: FormKind;
 }

@@ -55,7 +55,7 @@ test('typing part of a number finds it, and an unknown one shows near matches', 
   const advise = (typed) => adviseOnNumber(phone.app.view.stock, orders[0], 'placed', typed);
 
   expect(numbers(advise('12'))).toEqual(['AB-12', 'AB-112', 'CD-120']);
-  expect(numbers(advise('ab12'))[0]).toBe('AB-12');
+  for (const typed of ['ab12', 'AB 12', 'ab_12']) expect(advise(typed).match.number).toBe('AB-12');
   expect(advise(' ab-12')).toMatchObject({
     match: { number: 'AB-12' },
     warnings: [],
@@ -93,7 +93,7 @@ test('an unfinished job becomes overdue, and a completed one history for 30 days
     today: [],
   });
   timeline.sleep(29 * DAY);
-  expect(historyOf(phone.app.view.jobs, today())).toHaveLength(1);
+  expect(historyOf(phone.app.view.jobs, today(), yard.timeZone)).toHaveLength(1);
   timeline.sleep(DAY);
-  expect(historyOf(phone.app.view.jobs, today())).toEqual([]);
+  expect(historyOf(phone.app.view.jobs, today(), yard.timeZone)).toEqual([]);
 });

@@ -36,9 +36,8 @@ test('a job, a container or an own status of an unknown kind holds up nothing el
   // The token expires, so its renewal has to be read too.
   await pass(2 * HOUR);
   expect(await timeline.settle(phone.app.sync.refresh())).toBe(true);
-  expect(phone.app.view.jobs.map(({ job }) => job.id).sort()).toEqual(
-    [orders[1].id, added.id].sort(),
-  );
+  const toDo = phone.app.view.jobs.filter((view) => view.toDo);
+  expect(toDo.map(({ job }) => job.id).sort()).toEqual([orders[1].id, added.id].sort());
   expect(phone.app.view.stock.groups.flatMap(({ numbers }) => numbers)).toEqual(['AB-1', 'AB-2']);
 });
 

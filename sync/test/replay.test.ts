@@ -74,6 +74,18 @@ describe('retries', () => {
     await yard.expectCompletedOnce(orders[0]);
   });
 
+  test('uploads that stall start again at a reconnect, and spend no attempt', async () => {
+    const { phone, yard, orders, pass } = await begin();
+    phone.link.weather = ({ photoId }) => (photoId ? fates.swallowed : fates.normal);
+    const photos = await doJob(phone.app, phone, orders[0], { photos: 3 });
+    await pass(10 * SECOND);
+    phone.goOnline();
+    await pass(0);
+    expect(phone.app.job(orders[0].id).unsent.map(({ attempts }) => attempts)).toEqual([0, 0, 0]);
+    await pass(SECOND);
+    expect(await yard.photosOf(orders[0])).toEqual(photos);
+  });
+
   test('a photo is retried after 5 s, 30 s, 2 min and 10 min, and then only by hand', async () => {
     const { phone, yard, orders, pass } = await begin();
     phone.link.weather = ({ photoId }) => (photoId ? broken : fates.normal);
@@ -204,7 +216,7 @@ describe('sign-in', () => {
 describe('a queue that cannot be read', () => {
   test.each([
     ['cut short', (text) => text.slice(0, -20)],
-    ['from a later release', (text) => text.replace('"format":1', '"format":99')],
+    ['from a later release', (text) => text.replace('"format":2', '"format":99')],
   ])('is never overwritten when it is %s', async (_, damage) => {
     const { phone, yard, driver, orders, pass } = await begin({ jobs: 2 });
     phone.goOffline();

@@ -40,7 +40,11 @@ test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", 
   expect(app.view.cameraOrderId).toBe(orders[4].id);
   expect(orders.map(({ id }) => app.job(id))).toMatchObject([
     { receipt: { state: 'not_uploaded' }, notice: { code: 'too_large' } },
-    { notice: { code: 'stale' }, form: { placed_number: 'AB-2', photos: [{ queued: true }] } },
+    {
+      notice: { code: 'stale' },
+      mustChoose: true,
+      form: { placed_number: 'AB-2', photos: [{ queued: true }] },
+    },
     { job: { status: 'completed' }, receipt: { state: 'pending' } },
     { job: { failed_attempt: 'Drive blocked' }, receipt: { state: 'pending' } },
     {

@@ -26,9 +26,40 @@ export const stockGroupSchema = z.object({
 });
 export type StockGroup = z.infer<typeof stockGroupSchema>;
 
+/** What the server has of the driver's recent reports, so that a phone notices a restore. */
+export const reportStatusSchema = z.object({
+  /** The action ids of completions, attempts and additions. */
+  known_ids: z.array(z.string()),
+  /** Declared, and neither arrived nor given up. */
+  awaited_photo_ids: z.array(z.string()),
+  /** Completions that were not applied, and that the office has accepted or marked handled. */
+  decisions: z.array(z.object({ action_id: z.string(), accepted: z.boolean() })),
+});
+export type ReportStatus = z.infer<typeof reportStatusSchema>;
+
+const workdayPartsSchema = z
+  .object({
+    jobs: z.array(assignedOrderSchema),
+    stock: z.array(stockGroupSchema),
+    reports: reportStatusSchema,
+  })
+  .partial();
+export type WorkdayParts = z.infer<typeof workdayPartsSchema>;
+
+export const workdayQuerySchema = z.object({
+  /** Tags from an earlier reply, with commas between them. Their parts are left out if unchanged. */
+  have: z.string().max(200).default(''),
+  only: z.literal('stock').optional(),
+});
+export type WorkdayQuery = z.infer<typeof workdayQuerySchema>;
+
 /** `GET /workday`: all that a phone needs in order to work without signal. */
 export const workdaySchema = identitySchema.extend({
-  jobs: z.array(assignedOrderSchema),
-  stock: z.array(stockGroupSchema),
+  ...workdayPartsSchema.shape,
+  /** A fingerprint of each part that was asked for, sent or left out. */
+  tags: z
+    .object({ jobs: z.string(), stock: z.string(), reports: z.string() })
+    .partial()
+    .default({}),
 });
 export type Workday = z.infer<typeof workdaySchema>;

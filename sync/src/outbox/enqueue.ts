@@ -1,16 +1,11 @@
-import { isoTime, tidyText, type PhotoReference } from '@dispatch/domain';
-import { findingsOf } from './form-checks';
-import { holdJob } from './forms';
-import {
-  isPhoto,
-  isStep,
-  type Outbox,
-  type PendingAction,
-  type ReportForm,
-} from '../stored/outbox';
-import type { Job } from '../stored/job';
+import { isoTime, tidyText } from '@dispatch/domain';
+import type { Findings, OwnReport } from '../sent/own-reports';
+import { isPhoto, isResent, isStep, type PendingAction, type ReportStep } from '../stored/actions';
+import type { Basis, Job } from '../stored/job';
+import type { LocalJob, Outbox, ReportForm } from '../stored/outbox';
+import { holdJob, withdrawRefusalNotice } from './forms';
 
-/** A tap on Start, Complete or "Can't do this job". */
+/** A tap that sends something. */
 export interface Tap {
   id: string;
   job: Job;
@@ -22,31 +17,36 @@ type Envelope = Pick<PendingAction, 'id' | 'order_id' | 'created_at' | 'attempts
 
 /** Stamps a tap later than every unsent one, even if the phone's clock has been set back. */
 function envelopeFor(outbox: Outbox, { id, job, time }: Tap): Envelope {
-  const previous = outbox.actions.findLast(isStep);
+  const previous = outbox.actions.findLast((action) => isStep(action) && !isResent(action));
   const stamp = previous ? Math.max(time, Date.parse(previous.created_at) + 1) : time;
   return { id, order_id: job.id, created_at: isoTime(stamp), attempts: 0 };
 }
 
-function declared(form: ReportForm): PhotoReference[] {
-  return form.photos.map(({ id, taken_at }) => ({ id, taken_at }));
+/** What all reports have. */
+function reportFor(outbox: Outbox, tap: Tap, form: ReportForm) {
+  const envelope = envelopeFor(outbox, tap);
+  const photos = form.photos.map(({ queued: _queued, ...photo }) => photo);
+  const payload = { at: envelope.created_at, photos };
+  return { ...envelope, basis: form.basis, resent: false, payload };
 }
 
-/** Puts the form's photos behind its report in the queue, and ends the form. */
-function handOver(outbox: Outbox, job: Job, form: ReportForm, envelope: Envelope): void {
-  const waiting = outbox.actions.filter(isPhoto).filter(({ order_id }) => order_id === job.id);
-  for (const { id, taken_at, queued } of form.photos) {
+function shownWork({ version, type, site_id, site_address, container_type_id }: Basis) {
+  return { version, type, site_id, site_address, container_type_id };
+}
+
+/** Queues a report, and behind it those of its form's photos that are not queued yet. */
+function enqueueReport(outbox: Outbox, job: Job, form: ReportForm, report: ReportStep): LocalJob {
+  const { order_id, created_at } = report;
+  const waiting = outbox.actions.filter(isPhoto).filter((photo) => photo.order_id === order_id);
+  outbox.actions.push(report);
+  for (const { queued, ...payload } of form.photos) {
     if (queued) continue;
-    outbox.actions.push({
-      ...envelope,
-      id,
-      kind: 'photo',
-      payload: { id, taken_at },
-      failure: null,
-    });
+    const envelope = { id: payload.id, order_id, created_at, attempts: 0 };
+    outbox.actions.push({ ...envelope, kind: 'photo', payload, failure: null });
   }
   const local = holdJob(outbox, job);
   local.photo_count = new Set([...waiting, ...form.photos].map(({ id }) => id)).size;
-  local.form = null;
+  return local;
 }
 
 export function enqueueStart(outbox: Outbox, tap: Tap): void {
@@ -55,35 +55,57 @@ export function enqueueStart(outbox: Outbox, tap: Tap): void {
   holdJob(outbox, tap.job).started_at = envelope.created_at;
 }
 
-export function enqueueCompletion(outbox: Outbox, tap: Tap, form: ReportForm): void {
-  const envelope = envelopeFor(outbox, tap);
-  const local = holdJob(outbox, tap.job);
-  outbox.actions.push({
-    ...envelope,
-    kind: 'complete',
-    basis: form.basis,
-    payload: {
-      ...findingsOf(tap.job, form),
-      at: form.first_sent_at ?? envelope.created_at,
-      version: form.basis.version,
-      started_at: local.started_at,
-      site_address: form.basis.site_address,
-      photos: declared(form),
-    },
-  });
-  // Sending the form again answers the notice that brought it back.
-  if (form.first_sent_at && local.notice?.about === 'complete') local.notice = null;
-  handOver(outbox, tap.job, form, envelope);
+export function enqueueCompletion(
+  outbox: Outbox,
+  tap: Tap,
+  form: ReportForm,
+  findings: Findings,
+): void {
+  const report = reportFor(outbox, tap, form);
+  const payload = {
+    ...report.payload,
+    ...shownWork(form.basis),
+    ...findings,
+    at: form.returned?.at ?? report.created_at,
+    started_at: outbox.jobs[tap.job.id]?.started_at,
+  };
+  const local = enqueueReport(outbox, tap.job, form, { ...report, kind: 'complete', payload });
+  if (form.returned) withdrawRefusalNotice(local);
+  delete local.forms.completion;
+  delete local.forms.attempt;
 }
 
+/** The completion form keeps all that it holds, its photos included. */
 export function enqueueAttempt(outbox: Outbox, tap: Tap, form: ReportForm): void {
+  const report = reportFor(outbox, tap, form);
+  const problem = tidyText(form.problem ?? '');
+  const payload = { ...report.payload, ...shownWork(form.basis), problem };
+  const { forms } = enqueueReport(outbox, tap.job, form, { ...report, kind: 'attempt', payload });
+  for (const photo of forms.completion?.photos ?? []) photo.queued = true;
+  delete forms.attempt;
+}
+
+export function enqueueAddition(
+  outbox: Outbox,
+  tap: Tap,
+  form: ReportForm,
+  findings: Findings,
+  { key, work }: OwnReport,
+): void {
+  const report = { ...reportFor(outbox, tap, form), basis: work };
+  const payload = { ...report.payload, ...findings, completion_id: key };
+  const local = enqueueReport(outbox, tap.job, form, { ...report, kind: 'amend', payload });
+  delete local.forms.addition;
+}
+
+/** Tells the office that a photo which it waits for will not come. */
+export function enqueueLostPhoto(
+  outbox: Outbox,
+  tap: Tap,
+  photo_id: string,
+  why: 'discarded' | 'gone',
+): void {
   const envelope = envelopeFor(outbox, tap);
-  const payload = {
-    at: envelope.created_at,
-    site_address: tap.job.site_address,
-    problem: tidyText(form.problem ?? ''),
-    photos: declared(form),
-  };
-  outbox.actions.push({ ...envelope, kind: 'attempt', payload });
-  handOver(outbox, tap.job, form, envelope);
+  const payload = { at: envelope.created_at, photo_id, why };
+  outbox.actions.push({ ...envelope, kind: 'discard-photo', payload });
 }

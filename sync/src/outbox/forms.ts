@@ -1,17 +1,37 @@
-import { isWithDriver } from '@dispatch/domain';
-import type { Basis, FormEntries, LocalJob, Outbox, ReportForm } from '../stored/outbox';
-import type { Job } from '../stored/job';
+import { isWithDriver, workChangedSince, workDiffers } from '@dispatch/domain';
+import { basisOf, type Basis, type Job } from '../stored/job';
+import type { FormEntries, FormKind, Forms, LocalJob, Outbox, ReportForm } from '../stored/outbox';
+import type { ReportStatus } from '../stored/workday';
 
 const BLANK_ENTRIES: FormEntries = {
   placed_number: '',
   collected_number: '',
   weight_note: '',
   problem: null,
+  problem_set_aside: '',
 };
 
-export function basisOf(job: Job): Basis {
-  const { version, type, site_id, site_address, container_type_id, container_type_name } = job;
-  return { version, type, site_id, site_address, container_type_id, container_type_name };
+export function blankForm(basis: Basis): ReportForm {
+  return { ...BLANK_ENTRIES, basis, photos: [], photo_missed: false, returned: null };
+}
+
+export function entriesOf(form: FormEntries): FormEntries {
+  const { placed_number, collected_number, weight_note, problem, problem_set_aside } = form;
+  return { placed_number, collected_number, weight_note, problem, problem_set_aside };
+}
+
+/** Switches "Report a problem" without losing its text. */
+export function switchProblem(form: FormEntries, isOn: boolean): Partial<FormEntries> {
+  const text = form.problem ?? form.problem_set_aside;
+  return { problem: isOn ? text : null, problem_set_aside: isOn ? '' : text };
+}
+
+/** A form as it is shown and sent. An attempt also has the photos taken for the completion. */
+export function formOf({ job, forms }: { job: Job; forms: Forms }, kind: FormKind): ReportForm {
+  const form = forms[kind] ?? blankForm(basisOf(job));
+  if (kind !== 'attempt' || !forms.completion) return form;
+  const taken = forms.completion.photos.filter(({ queued }) => !queued);
+  return { ...form, photos: [...taken, ...form.photos] };
 }
 
 /** The outbox's entry for a job, added if there is none yet. */
@@ -19,39 +39,94 @@ export function holdJob(outbox: Outbox, job: Job): LocalJob {
   const local = outbox.jobs[job.id] ?? {
     job,
     started_at: null,
-    form: null,
+    forms: {},
+    last_edited: 'completion',
     notice: null,
     photo_count: 0,
+    first_ordered: null,
   };
   local.job = job;
   return (outbox.jobs[job.id] = local);
 }
 
-export function blankForm(job: Job): ReportForm {
-  return { ...BLANK_ENTRIES, basis: basisOf(job), photos: [], first_sent_at: null };
+export function holdForm(local: LocalJob, kind: FormKind): ReportForm {
+  return (local.forms[kind] ??= blankForm(basisOf(local.job)));
 }
 
-export function holdForm(outbox: Outbox, job: Job): ReportForm {
-  return (holdJob(outbox, job).form ??= blankForm(job));
-}
-
-export function isFilledIn(form: ReportForm | null): form is ReportForm {
+export function isFilledIn(form: ReportForm | undefined): boolean {
   if (!form) return false;
   const { placed_number, collected_number, weight_note, problem, photos } = form;
   return (
-    photos.length > 0 ||
+    photos.some(({ queued }) => !queued) ||
     [placed_number, collected_number, weight_note, problem].some((text) => text?.trim())
   );
 }
 
-/** Whether the driver still has something of this job to send, finish or read. */
-export function holdsWork(outbox: Outbox, { job, form, notice }: LocalJob): boolean {
+/** The half-filled form to go back to. */
+export function draftOf({ forms, last_edited }: LocalJob): FormKind | null {
+  const kinds = [last_edited, 'completion', 'attempt', 'addition'] as const;
+  return kinds.find((kind) => isFilledIn(forms[kind])) ?? null;
+}
+
+/** The job is no longer what the driver saw, if only in the text of its address. */
+export function isOutdated(basis: Basis, job: Job): boolean {
   return (
-    isFilledIn(form) ||
-    notice !== null ||
-    outbox.camera_order_id === job.id ||
-    outbox.actions.some(({ order_id }) => order_id === job.id)
+    workChangedSince(basis.version, job) ||
+    workDiffers(basis, job) ||
+    basis.site_address !== job.site_address
   );
+}
+
+/** The form came back from a refusal, and the order now asks for other work. */
+export function needsChoice(form: ReportForm | undefined, job: Job): boolean {
+  return !!form?.returned && workDiffers(form.basis, job);
+}
+
+/** Makes the completion form one for the job as it is now ordered. */
+export function takeOnChange(local: LocalJob): void {
+  const { job } = local;
+  const form = holdForm(local, 'completion');
+  if (form.basis.site_id !== job.site_id) {
+    form.photos = form.photos.filter(({ queued }) => !queued);
+    if (form.returned) form.collected_number = '';
+  }
+  if (needsChoice(form, job)) {
+    form.returned = null;
+    withdrawRefusalNotice(local);
+  }
+  form.basis = basisOf(job);
+}
+
+/** For when the driver has acted on the refusal of a completion. */
+export function withdrawRefusalNotice(local: LocalJob): void {
+  if (local.notice?.about === 'complete') local.notice = null;
+}
+
+export function removeFromForms({ forms }: LocalJob, photoId: string): void {
+  for (const form of Object.values(forms)) {
+    form.photos = form.photos.filter(({ id }) => id !== photoId);
+  }
+}
+
+/** Whether the driver still has something of this job to send, finish or read. */
+export function holdsWork(outbox: Outbox, local: LocalJob): boolean {
+  const { id } = local.job;
+  return (
+    draftOf(local) !== null ||
+    local.notice !== null ||
+    outbox.camera?.order_id === id ||
+    outbox.actions.some(({ order_id }) => order_id === id)
+  );
+}
+
+/** A form that came back has nothing left to say once the office has accepted its report. */
+export function closeAcceptedForms(outbox: Outbox, { decisions }: ReportStatus): void {
+  for (const local of Object.values(outbox.jobs)) {
+    const id = local.forms.completion?.returned?.id;
+    if (!decisions.some(({ action_id, accepted }) => accepted && action_id === id)) continue;
+    delete local.forms.completion;
+    withdrawRefusalNotice(local);
+  }
 }
 
 /** Forgets the jobs that hold no work and are no longer the driver's to do. */

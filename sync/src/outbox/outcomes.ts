@@ -1,40 +1,47 @@
 import { MINUTE, SECOND } from '@dispatch/domain';
-import type { RefusalReply } from '../session/transport';
+import { mergeFindings } from '../sent/own-reports';
 import {
+  isAdditionTo,
   isPhoto,
-  type Notice,
-  type Outbox,
+  type CompletionStep,
   type PendingAction,
   type PendingPhoto,
   type PendingStep,
-} from '../stored/outbox';
+} from '../stored/actions';
+import type { LocalJob, Notice, Outbox, ReportForm } from '../stored/outbox';
+import { enqueueLostPhoto, type Tap } from './enqueue';
+import { blankForm, removeFromForms } from './forms';
 
 /** The wait after each failed upload. After one more failure the photo is "Not uploaded". */
 export const PHOTO_RETRY_DELAYS = [5 * SECOND, 30 * SECOND, 2 * MINUTE, 10 * MINUTE];
 
-/** A job has one notice, and it tells of the weightiest thing that went wrong. */
+/** A job has one notice, and it tells of the weightiest thing that happened. */
 const NOTICE_WEIGHT: Record<Notice['about'], number> = {
   start: 0,
   photo: 1,
-  attempt: 2,
-  complete: 3,
+  remark: 2,
+  attempt: 3,
+  amend: 3,
+  complete: 4,
 };
 
-function notify(outbox: Outbox, orderId: string, notice: Notice): void {
-  const local = outbox.jobs[orderId];
-  if (local && NOTICE_WEIGHT[notice.about] >= NOTICE_WEIGHT[local.notice?.about ?? 'start']) {
+function notify(local: LocalJob, notice: Notice): void {
+  if (NOTICE_WEIGHT[notice.about] >= NOTICE_WEIGHT[local.notice?.about ?? 'start']) {
     local.notice = notice;
   }
 }
 
-function find<Action extends PendingAction>(outbox: Outbox, action: Action): Action | undefined {
+export function findQueued<Action extends PendingAction>(
+  outbox: Outbox,
+  action: Action,
+): Action | undefined {
   return outbox.actions.find((queued): queued is Action => queued.id === action.id);
 }
 
-/** Takes an answered action off the queue. False if another tab has dealt with it already. */
-function end(outbox: Outbox, action: PendingAction): boolean {
+/** Takes an answered action off the queue. Undefined if another tab has dealt with it already. */
+export function endAction(outbox: Outbox, action: PendingAction): LocalJob | undefined {
   const position = outbox.actions.findIndex(({ id }) => id === action.id);
-  if (position < 0) return false;
+  if (position < 0) return undefined;
   // A completion carries its own start, so a start that it overtook has nothing left to say.
   const overtaken = ({ kind, order_id }: PendingAction, index: number): boolean =>
     action.kind === 'complete' &&
@@ -44,37 +51,50 @@ function end(outbox: Outbox, action: PendingAction): boolean {
   outbox.actions = outbox.actions.filter(
     (queued, index) => index !== position && !overtaken(queued, index),
   );
-  return true;
+  return outbox.jobs[action.order_id];
 }
 
-export function acceptAction(outbox: Outbox, action: PendingAction): void {
-  const local = outbox.jobs[action.order_id];
-  if (!end(outbox, action) || !local) return;
-  if (action.kind === 'complete' && local.notice?.about === 'start') local.notice = null;
+/** `remarks` are what the server wants the driver to know about work that it took. */
+export function acceptStep(outbox: Outbox, step: PendingStep, remarks: string[]): void {
+  const local = endAction(outbox, step);
+  if (!local) return;
+  const isOutdone = local.notice?.about === 'start' || remarks.length > 0;
+  if (step.kind === 'complete' && isOutdone) local.notice = null;
+  if (remarks.length > 0)
+    notify(local, { about: 'remark', code: null, reason: remarks.join('\n') });
+}
+
+/** The form of a refused completion, with what was added to it while it waited. */
+function returnedForm(outbox: Outbox, step: CompletionStep): ReportForm {
+  const additions = outbox.actions.filter((action) => isAdditionTo(step.id, action));
+  const payloads = [step, ...additions].map(({ payload }) => payload);
+  const { placed_number, collected_number, weight_note, problem } = mergeFindings(...payloads);
+  return {
+    ...blankForm(step.basis),
+    placed_number: placed_number ?? '',
+    collected_number: collected_number ?? '',
+    weight_note: weight_note ?? '',
+    problem,
+    photos: payloads.flatMap(({ photos }) => photos.map((photo) => ({ ...photo, queued: true }))),
+    returned: { id: step.id, at: step.payload.at },
+  };
 }
 
 /** Ends a refused step and tells the driver. Its photos stay queued, for the office's report. */
 export function refuseStep(
   outbox: Outbox,
   step: PendingStep,
-  reply: RefusalReply,
+  refusal: { code: string; reason: string },
   stillToDo: boolean,
 ): void {
-  const local = outbox.jobs[step.order_id];
-  if (!end(outbox, step) || !local) return;
-  const reason = reply.fields ? Object.values(reply.fields).join('. ') : reply.message;
-  notify(outbox, step.order_id, { about: step.kind, code: reply.code, reason });
-  if (step.kind !== 'complete' || !stillToDo) return;
-  const { placed_number, collected_number, weight_note, problem, photos, at } = step.payload;
-  local.form = {
-    basis: step.basis,
-    placed_number: placed_number ?? '',
-    collected_number: collected_number ?? '',
-    weight_note: weight_note ?? '',
-    problem: problem ?? null,
-    photos: photos.map((photo) => ({ ...photo, queued: true })),
-    first_sent_at: at,
-  };
+  const local = endAction(outbox, step);
+  if (!local || step.kind === 'discard-photo') return;
+  const isFirstOrdered = local.first_ordered?.completion_id === step.id;
+  if (isFirstOrdered && refusal.code === 'stale') return;
+  notify(local, { about: step.kind, ...refusal });
+  if (step.kind === 'complete' && stillToDo && !step.resent && !isFirstOrdered) {
+    local.forms.completion = returnedForm(outbox, step);
+  }
 }
 
 /** Marks a photo "Not uploaded". Its file stays until the driver retries or discards it. */
@@ -84,14 +104,15 @@ export function stopPhoto(
   code: string | null,
   reason: string,
 ): void {
-  const queued = find(outbox, photo);
-  if (!queued) return;
+  const queued = findQueued(outbox, photo);
+  const local = outbox.jobs[photo.order_id];
+  if (!queued || !local) return;
   queued.failure = reason;
-  notify(outbox, photo.order_id, { about: 'photo', code, reason });
+  notify(local, { about: 'photo', code, reason });
 }
 
 export function countFailure(outbox: Outbox, action: PendingAction): void {
-  const queued = find(outbox, action);
+  const queued = findQueued(outbox, action);
   // Two tabs that fail at the same attempt count it once.
   if (queued?.attempts !== action.attempts) return;
   queued.attempts += 1;
@@ -100,29 +121,30 @@ export function countFailure(outbox: Outbox, action: PendingAction): void {
   }
 }
 
-/** A notice about photos goes once none of the job's photos is stopped. */
-function withdrawPhotoNotice(outbox: Outbox, orderId: string): void {
+export function stuckPhotos(actions: readonly PendingAction[]): PendingPhoto[] {
+  return actions.filter(isPhoto).filter(({ failure }) => failure);
+}
+
+/** A notice about photos goes once none of the job's photos is stuck. */
+export function withdrawPhotoNotice(outbox: Outbox, orderId: string): void {
   const local = outbox.jobs[orderId];
-  const stopped = outbox.actions
-    .filter(isPhoto)
-    .some(({ order_id, failure }) => order_id === orderId && failure);
-  if (local?.notice?.about === 'photo' && !stopped) local.notice = null;
+  const isStuck = stuckPhotos(outbox.actions).some(({ order_id }) => order_id === orderId);
+  if (local?.notice?.about === 'photo' && !isStuck) local.notice = null;
 }
 
 export function retryPhotos(outbox: Outbox, orderId: string): void {
-  for (const photo of outbox.actions.filter(isPhoto)) {
-    if (photo.order_id === orderId && photo.failure)
-      Object.assign(photo, { attempts: 0, failure: null });
+  for (const photo of stuckPhotos(outbox.actions)) {
+    if (photo.order_id === orderId) Object.assign(photo, { attempts: 0, failure: null });
   }
   withdrawPhotoNotice(outbox, orderId);
 }
 
-export function discardStoppedPhoto(outbox: Outbox, photoId: string): void {
-  const photo = outbox.actions.filter(isPhoto).find(({ id, failure }) => id === photoId && failure);
-  const local = photo && outbox.jobs[photo.order_id];
-  if (!photo || !local) return;
-  end(outbox, photo);
+export function discardStuckPhoto(outbox: Outbox, photoId: string, tap: Omit<Tap, 'job'>): void {
+  const photo = stuckPhotos(outbox.actions).find(({ id }) => id === photoId);
+  const local = photo && endAction(outbox, photo);
+  if (!local) return;
   local.photo_count -= 1;
-  if (local.form) local.form.photos = local.form.photos.filter(({ id }) => id !== photoId);
-  withdrawPhotoNotice(outbox, photo.order_id);
+  removeFromForms(local, photoId);
+  withdrawPhotoNotice(outbox, local.job.id);
+  enqueueLostPhoto(outbox, { ...tap, job: local.job }, photoId, 'discarded');
 }

@@ -1,11 +1,12 @@
 import {
   declaredPhotoIds,
   isPhoto,
+  isReport,
   isStep,
   type PendingAction,
   type PendingPhoto,
   type PendingStep,
-} from '../stored/outbox';
+} from '../stored/actions';
 
 /** After this many failures a step no longer holds back the later steps of its job. */
 const FAILURES_BEFORE_OVERTAKING = 3;
@@ -16,9 +17,13 @@ export function nextStep(
   failed: ReadonlySet<string>,
 ): PendingStep | undefined {
   const heldBack = new Set<string>();
+  const withWaitingReport = new Set<string>();
   for (const step of actions.filter(isStep)) {
-    if (heldBack.has(step.order_id)) continue;
+    // An addition means nothing before its completion, and an older one would overwrite it.
+    const wouldOvertake = step.kind === 'amend' && withWaitingReport.has(step.order_id);
+    if (heldBack.has(step.order_id) || wouldOvertake) continue;
     if (!failed.has(step.id)) return step;
+    if (isReport(step)) withWaitingReport.add(step.order_id);
     if (step.attempts < FAILURES_BEFORE_OVERTAKING) heldBack.add(step.order_id);
   }
   return undefined;

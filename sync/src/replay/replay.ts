@@ -1,7 +1,7 @@
 import { SECOND } from '@dispatch/domain';
 import type { Device, Cancel } from '../device';
 import type { DriverRecords } from '../driver-records';
-import { isStep, type PendingPhoto } from '../stored/outbox';
+import { isStep, type PendingPhoto } from '../stored/actions';
 import { PHOTO_RETRY_DELAYS } from '../outbox/outcomes';
 import type { Connection } from '../session/connection';
 import { Coalesced } from './coalesced';
@@ -16,7 +16,8 @@ const RETRY_AFTER_STORAGE_ERROR = 60 * SECOND;
 const PARALLEL_UPLOADS = 2;
 
 export interface ReplayListener {
-  stepRefused(): void;
+  /** An answer showed that the phone's workday is out of date. */
+  workdayOutdated(): void;
   storageFailed(error: unknown): void;
 }
 
@@ -38,14 +39,14 @@ export class Replay {
     private readonly records: DriverRecords,
     private readonly listener: ReplayListener,
   ) {
-    this.courier = new Courier(connection, records, device.photos);
+    this.courier = new Courier(device, connection, records);
   }
 
   wake(): void {
     if (!this.lifetime.signal.aborted) void this.rounds.run();
   }
 
-  /** Gives up on the step under way, which may hang on the old link, and sends it again. */
+  /** Gives up on all that is under way, which may hang on the old link, and sends it again. */
   reconnect(): void {
     this.link.abort();
     this.link = new AbortController();
@@ -107,7 +108,7 @@ export class Replay {
       this.unreachable = delivery === 'unreachable';
       if (this.unreachable) return;
       if (delivery === 'failed') failed.add(step.id);
-      if (delivery === 'refused') this.listener.stepRefused();
+      if (delivery === 'unexpected') this.listener.workdayOutdated();
     }
   }
 
@@ -129,9 +130,9 @@ export class Replay {
     return this.device.storage.exclusive(`upload/${photo.id}`, async () => {
       const { actions } = await this.records.outbox.load();
       const current = photosToSend(actions).find(({ id }) => id === photo.id);
-      if (!current) return 'accepted';
+      if (!current) return 'ended';
       if (current.attempts > photo.attempts) return 'failed';
-      return this.courier.sendPhoto(current, this.lifetime.signal);
+      return this.courier.sendPhoto(current, this.link.signal);
     });
   }
 

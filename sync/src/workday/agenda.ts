@@ -1,31 +1,38 @@
-import { companyDay, compareStops, historyStart, isOverdue, isWithDriver } from '@dispatch/domain';
-import type { JobView } from './overlay';
+import { companyDay, compareStops, historyStart, isOverdue } from '@dispatch/domain';
+import type { OwnReport } from '../sent/own-reports';
+import { isPhoto } from '../stored/actions';
+import type { JobView } from './job-view';
 
 export interface Agenda {
   /** Unfinished jobs of earlier days. */
   overdue: JobView[];
-  /** Today's jobs, and those of other days that were done today. */
+  /** Today's jobs to do, and finished ones of which something is unsent, missing or unread. */
   today: JobView[];
   later: JobView[];
-  /** Cancelled or taken away, but holding a form, a notice or something unsent. */
+  /** Cancelled or taken away, with something to send, finish or read. */
   withdrawn: JobView[];
+  /** Today's jobs that need no further look. */
+  done: JobView[];
+}
+
+export interface HistoryEntry {
+  view: JobView;
+  report: OwnReport;
 }
 
 function sectionOf(view: JobView, today: string, timeZone: string): keyof Agenda | null {
-  const { job, withdrawn, holdsWork } = view;
-  if (job.completed_at) {
-    const doneToday = companyDay(Date.parse(job.completed_at), timeZone) === today;
-    return job.date === today || doneToday || holdsWork ? 'today' : null;
-  }
-  if (withdrawn || !isWithDriver(job.status)) {
-    return holdsWork ? 'withdrawn' : job.date === today ? 'today' : null;
-  }
-  return isOverdue(job, today) ? 'overdue' : job.date > today ? 'later' : 'today';
+  const { job, toDo, withdrawn, holdsWork, news, receipt } = view;
+  if (toDo) return isOverdue(job, today) ? 'overdue' : job.date > today ? 'later' : 'today';
+  if (holdsWork || news) return job.completed_at ? 'today' : 'withdrawn';
+  if (!job.completed_at) return !withdrawn && job.date === today ? 'done' : null;
+  if (job.date !== today && companyDay(Date.parse(job.completed_at), timeZone) !== today)
+    return null;
+  return receipt?.state === 'sent' ? 'done' : 'today';
 }
 
 /** The Today screen's sections, each in stop order. */
 export function agendaOf(jobs: readonly JobView[], today: string, timeZone: string): Agenda {
-  const agenda: Agenda = { overdue: [], today: [], later: [], withdrawn: [] };
+  const agenda: Agenda = { overdue: [], today: [], later: [], withdrawn: [], done: [] };
   for (const view of [...jobs].sort((a, b) => compareStops(a.job, b.job))) {
     const section = sectionOf(view, today, timeZone);
     if (section) agenda[section].push(view);
@@ -33,12 +40,25 @@ export function agendaOf(jobs: readonly JobView[], today: string, timeZone: stri
   return agenda;
 }
 
-/** Completed jobs of the last 30 days, newest first. */
-export function historyOf(jobs: readonly JobView[], today: string): JobView[] {
+/** Completions and whatever was refused, by the day of the work: the last 30, newest first. */
+export function historyOf(
+  jobs: readonly JobView[],
+  today: string,
+  timeZone: string,
+): HistoryEntry[] {
   const since = historyStart(today);
-  return jobs
-    .filter(({ job }) => job.status === 'completed' && job.date >= since)
-    .sort((a, b) => Date.parse(b.job.completed_at ?? '') - Date.parse(a.job.completed_at ?? ''));
+  // A report that the office made a further order of is listed once, with that order.
+  const entries = new Map<string, HistoryEntry>();
+  for (const view of jobs) {
+    for (const report of view.reports) {
+      const isStanding = report.key === view.job.completion_id;
+      if (isStanding || !entries.has(report.key)) entries.set(report.key, { view, report });
+    }
+  }
+  return [...entries.values()]
+    .filter(({ report }) => report.kind === 'completion' || report.refusal !== null)
+    .filter(({ report }) => companyDay(Date.parse(report.at), timeZone) >= since)
+    .sort((a, b) => Date.parse(b.report.at) - Date.parse(a.report.at));
 }
 
 export function hasUnsentWork({ unsent, hasDraft }: JobView): boolean {
@@ -47,10 +67,10 @@ export function hasUnsentWork({ unsent, hasDraft }: JobView): boolean {
 
 /** What would wait on this device if the driver signed out now. */
 export function countUnsent(jobs: readonly JobView[]): { jobs: number; photos: number } {
-  const unsent = jobs.filter(hasUnsentWork);
-  const photos = unsent.flatMap(({ unsent, form }) => [
-    ...unsent.filter(({ kind }) => kind === 'photo'),
-    ...(form?.photos.filter(({ queued }) => !queued) ?? []),
+  const withWork = jobs.filter(hasUnsentWork);
+  const photos = withWork.flatMap(({ unsent, forms }) => [
+    ...unsent.filter(isPhoto),
+    ...Object.values(forms).flatMap((form) => form.photos.filter(({ queued }) => !queued)),
   ]);
-  return { jobs: unsent.length, photos: photos.length };
+  return { jobs: withWork.length, photos: photos.length };
 }

@@ -1,42 +1,12 @@
-import { workChangedSince } from '@dispatch/domain';
 import { weakMapMemoize } from 'reselect';
-import { holdsWork, isFilledIn } from '../outbox/forms';
-import {
-  isPhoto,
-  isStep,
-  type Basis,
-  type LocalJob,
-  type Notice,
-  type Outbox,
-  type PendingAction,
-  type ReportForm,
-} from '../stored/outbox';
-import { movesOf } from './workday-cache';
+import type { DriverRecords } from '../driver-records';
+import { holdsWork } from '../outbox/forms';
+import type { PendingAction } from '../stored/actions';
 import type { Job } from '../stored/job';
-import type { OwnMove, StockGroup, WorkdayCache } from '../stored/workday';
-
-/** How much of a job's work the office has. */
-export type Receipt =
-  | { state: 'pending' }
-  | { state: 'photos' | 'not_uploaded'; sent: number; total: number }
-  | { state: 'sent' };
-
-export interface JobView {
-  /** The server's last word, with the driver's unsent work laid over it. */
-  job: Job;
-  /** The office has taken the job away. It stays while it holds work or a notice. */
-  withdrawn: boolean;
-  /** The driver still has something of it to send, finish or read. */
-  holdsWork: boolean;
-  receipt: Receipt | null;
-  unsent: readonly PendingAction[];
-  form: ReportForm | null;
-  /** The form holds something that would be lost with it. */
-  hasDraft: boolean;
-  /** What the work was when the form was begun, if the office has changed it since. */
-  changedFrom: Basis | null;
-  notice: Notice | null;
-}
+import type { FormKind } from '../stored/outbox';
+import type { OwnMove, StockGroup } from '../stored/workday';
+import { viewOf, type JobView } from './job-view';
+import { cachedJob, movesOf } from './workday-cache';
 
 export interface Stock {
   groups: readonly StockGroup[];
@@ -46,100 +16,84 @@ export interface Stock {
 export interface WorkView {
   /** False until the first list has arrived on this device. */
   loaded: boolean;
+  /** The server's list, and the jobs that only this phone still shows. */
   jobs: JobView[];
   stock: Stock;
+  /** The job and the form that the camera or gallery is open for. */
   cameraOrderId: string | null;
+  cameraForm: FormKind;
 }
 
-function layOver(job: Job, action: PendingAction): Job {
-  switch (action.kind) {
-    case 'start':
-      return job.status === 'assigned' ? { ...job, status: 'in_progress' } : job;
-    case 'attempt':
-      return { ...job, failed_attempt: action.payload.problem };
-    case 'complete': {
-      const {
-        placed_number = null,
-        collected_number = null,
-        weight_note = null,
-        problem = null,
-        at,
-      } = action.payload;
-      const findings = { placed_number, collected_number, weight_note, problem };
-      return { ...job, ...findings, status: 'completed', completed_at: at, failed_attempt: null };
-    }
-    case 'photo':
-      return job;
-  }
-}
-
-export function withUnsentWork(job: Job, actions: readonly PendingAction[]): Job {
-  return actions.filter(({ order_id }) => order_id === job.id).reduce(layOver, job);
-}
-
-function receiptOf(job: Job, total: number, unsent: readonly PendingAction[]): Receipt | null {
-  if (unsent.some(isStep)) return { state: 'pending' };
-  const photos = unsent.filter(isPhoto);
-  if (photos.length > 0) {
-    const state = photos.some(({ failure }) => failure) ? 'not_uploaded' : 'photos';
-    return { state, sent: total - photos.length, total };
-  }
-  return job.status === 'completed' || job.failed_attempt ? { state: 'sent' } : null;
-}
-
-/** Unchanged inputs give the same object, so that a screen redraws only the job that changed. */
-const viewOf = weakMapMemoize(
-  (
-    job: Job,
-    withdrawn: boolean,
-    holdsWork: boolean,
-    local: LocalJob | undefined,
-    ...unsent: PendingAction[]
-  ): JobView => {
-    const form = local?.form ?? null;
-    return {
-      job: withUnsentWork(job, unsent),
-      withdrawn,
-      holdsWork,
-      receipt: receiptOf(job, local?.photo_count ?? 0, unsent),
-      unsent,
-      form,
-      hasDraft: isFilledIn(form),
-      changedFrom: form && workChangedSince(form.basis.version, job) ? form.basis : null,
-      notice: local?.notice ?? null,
-    };
+const stockWith = weakMapMemoize(
+  (groups: StockGroup[], accepted: OwnMove[], actions: PendingAction[]): Stock => {
+    const moves = [...accepted, ...actions.flatMap(movesOf)];
+    return { groups, moves: [...new Map(moves.map((move) => [move.source, move])).values()] };
   },
 );
 
-const stockOf = weakMapMemoize(
-  (groups: StockGroup[], accepted: OwnMove[], actions: PendingAction[]): Stock => ({
-    groups,
-    moves: [...accepted, ...actions.filter(isStep).flatMap(movesOf)],
-  }),
-);
+export function stockOf({ cache, outbox }: DriverRecords): Stock {
+  return stockWith(cache.value.stock, cache.value.moves, outbox.value.actions);
+}
+
+const actionsByOrder = weakMapMemoize((actions: PendingAction[]) => {
+  const byOrder = new Map<string, PendingAction[]>();
+  for (const action of actions) {
+    byOrder.set(action.order_id, [...(byOrder.get(action.order_id) ?? []), action]);
+  }
+  return byOrder;
+});
+
+function viewOfStored(
+  { cache, outbox, sent }: DriverRecords,
+  job: Job,
+  isListed: boolean,
+): JobView {
+  const { loaded, unseen, reports } = cache.value;
+  const local = outbox.value.jobs[job.id];
+  return viewOf(
+    job,
+    isListed ? 'listed' : loaded ? 'unlisted' : 'unknown',
+    !!local && holdsWork(outbox.value, local),
+    local,
+    sent.of(job.id),
+    unseen[job.id],
+    reports.decisions,
+    ...(actionsByOrder(outbox.value.actions).get(job.id) ?? []),
+  );
+}
+
+/** The phone's own copy of a job that the server's list lacks. */
+function copyOf({ cache, outbox, sent }: DriverRecords, orderId: string): Job | undefined {
+  return outbox.value.jobs[orderId]?.job ?? cache.value.unseen[orderId] ?? sent.of(orderId)?.job;
+}
+
+/** One job as it is stored and as the driver sees it. */
+export function findJob(
+  records: DriverRecords,
+  orderId: string,
+): { job: Job; view: JobView } | undefined {
+  const listed = cachedJob(records.cache.value, orderId);
+  const job = listed ?? copyOf(records, orderId);
+  return job && { job, view: viewOfStored(records, job, !!listed) };
+}
 
 /** What the driver sees. It is derived afresh each time, so a refresh can't undo work on screen. */
-export function overlay(cache: WorkdayCache, outbox: Outbox): WorkView {
-  const unsent = new Map<string, PendingAction[]>();
-  for (const action of outbox.actions) {
-    unsent.set(action.order_id, [...(unsent.get(action.order_id) ?? []), action]);
-  }
-  const view = (job: Job, withdrawn: boolean): JobView => {
-    const local = outbox.jobs[job.id];
-    const isHeld = !!local && holdsWork(outbox, local);
-    return viewOf(job, withdrawn, isHeld, local, ...(unsent.get(job.id) ?? []));
-  };
-  const listed = new Set(cache.jobs.map(({ id }) => id));
-  const held = Object.values(outbox.jobs).filter(
-    (local) => !listed.has(local.job.id) && holdsWork(outbox, local),
-  );
+export function overlay(records: DriverRecords): WorkView {
+  const { loaded, jobs, unseen } = records.cache.value;
+  const outbox = records.outbox.value;
+  const held = Object.values(outbox.jobs).filter((local) => holdsWork(outbox, local));
+  const unlisted = new Set([...held, ...records.sent.all].map(({ job }) => job.id));
+  for (const id of Object.keys(unseen)) unlisted.add(id);
+  for (const { id } of jobs) unlisted.delete(id);
+  const copies = [...unlisted].flatMap((id) => copyOf(records, id) ?? []);
   return {
-    loaded: cache.loaded,
+    loaded,
     jobs: [
-      ...cache.jobs.map((job) => view(job, false)),
-      ...held.map(({ job }) => view(job, cache.loaded)),
+      ...jobs.map((job) => viewOfStored(records, job, true)),
+      ...copies.map((job) => viewOfStored(records, job, false)),
     ],
-    stock: stockOf(cache.stock, cache.moves, outbox.actions),
-    cameraOrderId: outbox.camera_order_id,
+    stock: stockOf(records),
+    cameraOrderId: outbox.camera?.order_id ?? null,
+    cameraForm: outbox.camera?.form ?? 'completion',
   };
 }

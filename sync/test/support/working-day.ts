@@ -1,5 +1,7 @@
+import { SECOND } from '@dispatch/domain';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { uniqueJpeg } from '../../../server/test/support/photos';
+import { agendaOf, historyOf } from '../../src';
 import { Phone } from './phone';
 import { hashOf, startWorld } from './yard';
 
@@ -22,7 +24,23 @@ export function workingDay() {
     await phone.launch();
     await phone.signIn(driver);
     yard.expectCompletedOnce = (order) => expectCompletedOnce(yard, order);
-    return { yard, driver, orders, phone, timeline, pass: (duration) => timeline.pass(duration) };
+    const today = () => phone.app.account.connection.value.today();
+    return {
+      yard,
+      driver,
+      orders,
+      phone,
+      timeline,
+      pass: (duration) => timeline.pass(duration),
+      /** Reads the workday, and lets the phone send whatever that calls for. */
+      refresh: async () => {
+        await timeline.settle(phone.app.sync.refresh());
+        await timeline.pass(5 * SECOND);
+      },
+      agenda: () => agendaOf(phone.app.view.jobs, today(), yard.timeZone),
+      history: () =>
+        historyOf(phone.app.view.jobs, today(), yard.timeZone).map(({ report }) => report),
+    };
   };
 }
 

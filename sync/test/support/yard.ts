@@ -16,6 +16,17 @@ class Yard extends TestCompany {
     return super.addOrder({ site: this.sites[0], ...fields });
   }
 
+  moveOrder(order, { id, customer_id }) {
+    return this.editOrder(order, { site_id: id, customer_id });
+  }
+
+  /** Accepts a refused report, corrects a completion or records one. */
+  async record(order, fields) {
+    const { version } = await this.readOrder(order);
+    const body = { action_id: crypto.randomUUID(), version, ...fields };
+    return (await this.admin.post(`/orders/${order.id}/record`, body)).order;
+  }
+
   async container(number) {
     const { items } = await this.admin.get(`/containers?q=${number}`);
     return items.find((container) => container.number === number);

@@ -6,6 +6,7 @@ import type { OrderRow } from './order-views';
 /** What a job's driver reads. A price note is not among these, and a stop number is no news. */
 const NEWS_FIELDS = [
   ...WORK_FIELDS,
+  'expected_container_id',
   'material',
   'date',
   'window_start',
@@ -13,8 +14,9 @@ const NEWS_FIELDS = [
   'notes',
 ] as const;
 
-/** Makes the driver's phone read its workday again, without a message. */
-export async function nudgeDriver({ db, revision }: Write, driverId: string): Promise<void> {
+/** Makes the driver's phone read its workday again, without a message. Of their own work it knows. */
+export async function nudgeDriver({ db, user, revision }: Write, driverId: string): Promise<void> {
+  if (driverId === user.id) return;
   await db
     .updateTable('users')
     .set({ job_revision: revision })

@@ -1,4 +1,4 @@
-import { workdaySchema } from '@dispatch/domain';
+import { workdayQuerySchema, workdaySchema } from '@dispatch/domain';
 import { route, type Routes } from '../../http/api';
 import { inSnapshot } from '../../services/scope';
 import { readWorkday } from './workday';
@@ -7,8 +7,9 @@ export const workdayRoutes: Routes = async (api) => {
   api.get(
     '/workday',
     route('driver', 'Read all that a phone needs in order to work without signal', {
+      querystring: workdayQuerySchema,
       response: { 200: workdaySchema },
     }),
-    ({ scope }) => inSnapshot(scope, readWorkday),
+    ({ scope, query }) => inSnapshot(scope, (snapshot) => readWorkday(snapshot, query)),
   );
 };

@@ -1,0 +1,149 @@
+import { workChangedSince } from '@dispatch/domain';
+import { isAdditionTo, isReport, type PendingAction, type ReportStep } from '../stored/actions';
+import { basisOf, type Basis, type Job } from '../stored/job';
+import type { SentReport } from '../stored/sent';
+import type { ReportStatus } from '../stored/workday';
+
+export interface Findings {
+  placed_number: string | null;
+  collected_number: string | null;
+  weight_note: string | null;
+  problem: string | null;
+}
+
+/** Something that the driver reported, with all that they added to it. */
+export interface OwnReport extends Findings {
+  key: string;
+  /** An addition stands alone only if it was refused. */
+  kind: 'completion' | 'attempt' | 'addition';
+  at: string;
+  /** The facts of its day. */
+  work: Basis;
+  photoCount: number;
+  /** Resent is a report that the server had forgotten, and that the office has yet to accept. */
+  fate: 'pending' | 'applied' | 'refused' | 'resent' | 'unknown_order';
+  refusal: string | null;
+  canAdd: boolean;
+}
+
+interface FiledReport extends SentReport {
+  isQueued: boolean;
+}
+
+const KINDS = { complete: 'completion', attempt: 'attempt', amend: 'addition' } as const;
+
+const NO_FINDINGS: Findings = {
+  placed_number: null,
+  collected_number: null,
+  weight_note: null,
+  problem: null,
+};
+
+/** A later number or weight replaces the earlier one. A later problem joins it. */
+export function mergeFindings(...reports: Partial<Findings>[]): Findings {
+  return reports.reduce<Findings>(
+    (earlier, later) => ({
+      placed_number: later.placed_number ?? earlier.placed_number,
+      collected_number: later.collected_number ?? earlier.collected_number,
+      weight_note: later.weight_note ?? earlier.weight_note,
+      problem: [earlier.problem, later.problem].filter(Boolean).join('\n') || null,
+    }),
+    NO_FINDINGS,
+  );
+}
+
+function countPhotos(steps: ReportStep[]): number {
+  return steps.reduce((count, { payload }) => count + payload.photos.length, 0);
+}
+
+/** A report that is both answered and queued counts as queued. */
+function filedReports(sent: SentReport[], unsent: readonly PendingAction[]): FiledReport[] {
+  const filed = new Map(sent.map((report) => [report.step.id, { ...report, isQueued: false }]));
+  for (const step of unsent.filter(isReport)) {
+    const refusal = step.resent ? (filed.get(step.id)?.refusal ?? null) : null;
+    filed.set(step.id, { step, refusal, isQueued: true });
+  }
+  return [...filed.values()];
+}
+
+function fateOf({ step, refusal, isQueued }: FiledReport, isAccepted: boolean): OwnReport['fate'] {
+  if (isAccepted) return 'applied';
+  if (refusal) return refusal.code === 'not_found' ? 'unknown_order' : 'refused';
+  if (isQueued) return 'pending';
+  return step.resent ? 'resent' : 'applied';
+}
+
+/** The completion that stands, as the server has it: the office may have corrected it. */
+function standingPart(job: Job, at: string, unsent: ReportStep[]) {
+  return {
+    ...mergeFindings(job, ...unsent.map(({ payload }) => payload)),
+    at,
+    photoCount: job.photo_count + countPhotos(unsent),
+  };
+}
+
+/** All that the driver reported on a job, oldest first, whatever became of it. */
+export function ownReports(
+  job: Job,
+  sent: SentReport[],
+  unsent: readonly PendingAction[],
+  decisions: ReportStatus['decisions'],
+): OwnReport[] {
+  const filed = filedReports(sent, unsent);
+  const isFolded = ({ step, refusal }: FiledReport): boolean =>
+    step.kind === 'amend' && (!refusal || refusal.code === 'not_found');
+  const folded = filed.filter(isFolded).map(({ step }) => step);
+  const reports = filed
+    .filter((report) => !isFolded(report))
+    .map((report): OwnReport => {
+      const { step, refusal } = report;
+      const parts = [step, ...folded.filter((other) => isAdditionTo(step.id, other))];
+      const isAccepted =
+        (step.id === job.completion_id && !report.isQueued) ||
+        decisions.some(({ action_id, accepted }) => accepted && action_id === step.id);
+      const fate = fateOf(report, isAccepted);
+      return {
+        ...mergeFindings(...parts.map(({ payload }) => payload)),
+        key: step.id,
+        kind: KINDS[step.kind],
+        at: step.payload.at,
+        work: step.basis,
+        photoCount: countPhotos(parts),
+        fate,
+        refusal: refusal && !isAccepted ? refusal.reason : null,
+        canAdd: step.kind === 'complete' && fate !== 'unknown_order',
+      };
+    });
+  return job.completed_at
+    ? withStandingCompletion(job, job.completed_at, reports, unsent)
+    : reports;
+}
+
+/** The job's completion may also have come from another phone, or from the office. */
+function withStandingCompletion(
+  job: Job,
+  completedAt: string,
+  reports: OwnReport[],
+  unsent: readonly PendingAction[],
+): OwnReport[] {
+  const own = reports.findLast(({ key, kind, fate, work }) =>
+    job.completion_id
+      ? key === job.completion_id
+      : kind === 'completion' && fate === 'applied' && !workChangedSince(work.version, job),
+  );
+  const key = own?.key ?? job.completion_id ?? job.id;
+  const additions = unsent.filter((action) => isAdditionTo(key, action));
+  const standing = standingPart(job, completedAt, additions);
+  if (own) return reports.map((report) => (report === own ? { ...own, ...standing } : report));
+  const adopted: OwnReport = {
+    ...standing,
+    key,
+    kind: 'completion',
+    work: basisOf(job),
+    fate: 'applied',
+    refusal: null,
+    canAdd: job.completion_id !== null,
+  };
+  const isPending = ({ fate }: OwnReport): boolean => fate === 'pending';
+  return [...reports.filter((report) => !isPending(report)), adopted, ...reports.filter(isPending)];
+}

@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+
+/** Copies every row of an SQLite database, and resolves with a function that puts them all back. */
+export async function backUp(db) {
+  const { rows: tables } = await sql`select name from sqlite_master where type = 'table'`.execute(
+    db,
+  );
+  const copy = [];
+  for (const { name } of tables) copy.push([name, await db.selectFrom(name).selectAll().execute()]);
+
+  return () =>
+    db.transaction().execute(async (restoring) => {
+      await sql`pragma defer_foreign_keys = on`.execute(restoring);
+      for (const [name] of copy) await restoring.deleteFrom(name).execute();
+      for (const [name, rows] of copy) {
+        for (const row of rows) await restoring.insertInto(name).values(row).execute();
+      }
+    });
+}
