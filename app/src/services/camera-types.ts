@@ -1,20 +1,49 @@
 import { limits } from '@dispatch/domain';
 import type { PhotoUpload } from '@dispatch/sync';
+import type { ExifTimes } from '../utils/exif-time';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** Valid only inside the `withJpeg` call that made it. */
+/** A temporary file, as the camera or the gallery left it. */
+export interface PickedPhoto {
+  uri: string;
+  source: PhotoSource;
+  /** What the gallery calls it. */
+  name?: string | null;
+  /** The file's tags, where the picker has read them. */
+  exif?: ExifTimes | null;
+}
+
+/** An upright, compressed copy. */
 export interface Jpeg extends PhotoUpload {
   uri: string;
+  source: PhotoSource;
+  /** When a photo from the gallery was taken, if its file tells. */
+  taken_at: string | null;
+  /** Deletes the copy. */
+  release(): void;
 }
 
 export interface Camera {
-  /** Resolves with temporary URIs, and with none if the user backs out. Pass each to `withJpeg`. */
-  pick(source: PhotoSource, atMost: number): Promise<string[]>;
+  /** Resolves with none if the user backs out. Pass each to `toJpeg` or `withJpeg`. */
+  pick(source: PhotoSource, atMost: number): Promise<PickedPhoto[]>;
   /** What was picked while Android had ended the app. It is handed over once. */
-  recover(): Promise<string[]>;
-  /** Lends an upright, compressed copy to `work`, then deletes it along with the picked file. */
-  withJpeg<Result>(pickedUri: string, work: (jpeg: Jpeg) => Promise<Result>): Promise<Result>;
+  recover(): Promise<PickedPhoto[]>;
+  /** Uses up the picked file. */
+  toJpeg(picked: PickedPhoto): Promise<Jpeg>;
+  /** Lends the copy to `work`, and then releases it. */
+  withJpeg<Result>(picked: PickedPhoto, work: (jpeg: Jpeg) => Promise<Result>): Promise<Result>;
+}
+
+export function lending(toJpeg: Camera['toJpeg']): Camera['withJpeg'] {
+  return async (picked, work) => {
+    const jpeg = await toJpeg(picked);
+    try {
+      return await work(jpeg);
+    } finally {
+      jpeg.release();
+    }
+  };
 }
 
 export class CameraDenied extends Error {
@@ -26,9 +55,20 @@ export class CameraDenied extends Error {
   }
 }
 
+export class PickerWontOpen extends Error {
+  constructor(source: PhotoSource, cause?: unknown) {
+    super(
+      `The ${source} will not open. Close the app completely, and open it again. ` +
+        'What you entered for a job is kept.',
+      { cause },
+    );
+  }
+}
+
 export class UnreadablePhoto extends Error {
-  constructor(cause: unknown) {
-    super("This photo can't be read. Take it again, or choose a JPEG or PNG.", { cause });
+  constructor({ source, name }: PickedPhoto, cause: unknown) {
+    const photo = (source === 'gallery' && name) || 'This photo';
+    super(`${photo} can't be read. Take it again, or choose a JPEG or PNG.`, { cause });
   }
 }
 

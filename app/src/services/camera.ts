@@ -1,31 +1,31 @@
 import { NotSaved } from '@dispatch/sync';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
+import { timeTaken } from '../utils/exif-time';
 import {
-  CameraDenied,
   JPEG_QUALITY,
+  lending,
   sizeToSend,
   UnreadablePhoto,
   type Camera,
+  type Jpeg,
+  type PickedPhoto,
 } from './camera-types';
-
-function urisOf({ assets }: ImagePicker.ImagePickerResult): string[] {
-  return assets?.map(({ uri }) => uri) ?? [];
-}
+import { deleteTemporary, pick, recover } from './system-picker';
 
 /** Measures the decoded image, which is upright. The picker's own measures may be 0 or sideways. */
-async function decodeAtSendingSize(uri: string): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(uri);
+async function decodeAtSendingSize(picked: PickedPhoto): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(picked.uri);
   try {
     const original = await context.renderAsync();
     const size = sizeToSend(original);
     original.release();
     return await context.resize(size).renderAsync();
   } catch (cause) {
-    throw new UnreadablePhoto(cause);
+    throw new UnreadablePhoto(picked, cause);
   } finally {
     context.release();
+    deleteTemporary(new File(picked.uri));
   }
 }
 
@@ -39,39 +39,17 @@ async function saveAsJpeg(image: ImageRef): Promise<string> {
   }
 }
 
-function deleteTemporary(uri: string): void {
-  try {
-    new File(uri).delete();
-  } catch {
-    // It is in the cache folder, which the system empties by itself.
-  }
+async function toJpeg(picked: PickedPhoto): Promise<Jpeg> {
+  const uri = await saveAsJpeg(await decodeAtSendingSize(picked));
+  const file = new File(uri);
+  return {
+    uri,
+    part: { uri, name: 'photo.jpg', type: 'image/jpeg' },
+    bytes: file.size,
+    source: picked.source,
+    taken_at: timeTaken(picked.exif),
+    release: () => deleteTemporary(file),
+  };
 }
 
-export const camera: Camera = {
-  async pick(source, atMost) {
-    if (source === 'gallery') {
-      const options = { allowsMultipleSelection: true, selectionLimit: atMost };
-      return urisOf(await ImagePicker.launchImageLibraryAsync(options));
-    }
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) throw new CameraDenied();
-    return urisOf(await ImagePicker.launchCameraAsync());
-  },
-
-  async recover() {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? urisOf(result) : [];
-  },
-
-  async withJpeg(pickedUri, work) {
-    const temporaries = [pickedUri];
-    try {
-      const uri = await saveAsJpeg(await decodeAtSendingSize(pickedUri));
-      temporaries.push(uri);
-      const part = { uri, name: 'photo.jpg', type: 'image/jpeg' };
-      return await work({ uri, part, bytes: new File(uri).size });
-    } finally {
-      temporaries.forEach(deleteTemporary);
-    }
-  },
-};
+export const camera: Camera = { pick, recover, toJpeg, withJpeg: lending(toJpeg) };

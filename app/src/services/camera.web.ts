@@ -1,10 +1,19 @@
-import { JPEG_QUALITY, sizeToSend, UnreadablePhoto, type Camera } from './camera-types';
+import { parse } from 'exifr/dist/lite.umd.js';
+import { timeTaken, type ExifTimes } from '../utils/exif-time';
+import {
+  JPEG_QUALITY,
+  lending,
+  sizeToSend,
+  UnreadablePhoto,
+  type Camera,
+  type Jpeg,
+  type PickedPhoto,
+} from './camera-types';
 
 // In a browser, Expo's picker drops every file if one is no image, and its resizing blocks the page.
 
-async function encodeAtSendingSize(uri: string): Promise<Blob> {
-  const picked = await fetch(uri);
-  const image = await createImageBitmap(await picked.blob());
+async function encodeAtSendingSize(file: Blob): Promise<Blob> {
+  const image = await createImageBitmap(file);
   try {
     const { width, height } = sizeToSend(image);
     const canvas = new OffscreenCanvas(width, height);
@@ -21,6 +30,34 @@ async function encodeAtSendingSize(uri: string): Promise<Blob> {
   }
 }
 
+/** A file without tags, or with broken ones, is still a photo. */
+async function readTags(file: Blob): Promise<ExifTimes | undefined> {
+  const tags = parse(await file.arrayBuffer(), { reviveValues: false }) as Promise<ExifTimes>;
+  return tags.catch(() => undefined);
+}
+
+async function toJpeg(picked: PickedPhoto): Promise<Jpeg> {
+  const { source } = picked;
+  try {
+    const file = await (await fetch(picked.uri)).blob();
+    const part = await encodeAtSendingSize(file);
+    const taken_at = source === 'gallery' ? timeTaken(await readTags(file)) : null;
+    const uri = URL.createObjectURL(part);
+    return {
+      uri,
+      part,
+      bytes: part.size,
+      source,
+      taken_at,
+      release: () => URL.revokeObjectURL(uri),
+    };
+  } catch (cause) {
+    throw new UnreadablePhoto(picked, cause);
+  } finally {
+    URL.revokeObjectURL(picked.uri);
+  }
+}
+
 export const camera: Camera = {
   pick(source) {
     const input = Object.assign(document.createElement('input'), {
@@ -32,7 +69,8 @@ export const camera: Camera = {
     if (source === 'camera') input.setAttribute('capture', 'environment');
     return new Promise((resolve) => {
       input.onchange = input.oncancel = () => {
-        resolve([...(input.files ?? [])].map((file) => URL.createObjectURL(file)));
+        const files = [...(input.files ?? [])];
+        resolve(files.map((file) => ({ uri: URL.createObjectURL(file), source, name: file.name })));
         input.remove();
       };
       // Safari forgets an input that is not in the page while the camera is open.
@@ -41,14 +79,6 @@ export const camera: Camera = {
   },
 
   recover: async () => [],
-
-  async withJpeg(pickedUri, work) {
-    const part = await encodeAtSendingSize(pickedUri)
-      .catch((cause: unknown) => {
-        throw new UnreadablePhoto(cause);
-      })
-      .finally(() => URL.revokeObjectURL(pickedUri));
-    const uri = URL.createObjectURL(part);
-    return work({ uri, part, bytes: part.size }).finally(() => URL.revokeObjectURL(uri));
-  },
+  toJpeg,
+  withJpeg: lending(toJpeg),
 };

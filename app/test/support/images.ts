@@ -1,7 +1,5 @@
-import { File, Paths } from 'expo-file-system';
-import * as ImagePicker from 'expo-image-picker';
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { picker, pickerFile, type Chosen } from './native/image-picker';
 
 export function jpeg(width = 400, height = 300, orientation = 1): Promise<Buffer> {
   const noise = { type: 'gaussian', mean: 128, sigma: 5 } as const;
@@ -11,21 +9,19 @@ export function jpeg(width = 400, height = 300, orientation = 1): Promise<Buffer
     .toBuffer();
 }
 
-/** Leaves the bytes in the cache folder, as the system's picker does. */
-export function inCache(bytes: Uint8Array): string {
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
-  file.write(bytes);
-  return file.uri;
-}
-
 export function pickerResult(...files: Uint8Array[]): any {
-  return { canceled: false, assets: files.map((bytes) => ({ uri: inCache(bytes) })) };
+  return { canceled: false, assets: files.map((bytes) => ({ uri: pickerFile(bytes).uri })) };
 }
 
 export function cameraGives(bytes: Uint8Array): void {
-  jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValueOnce(pickerResult(bytes));
+  picker.answers.push([{ bytes }]);
 }
 
-export function galleryGives(...files: Uint8Array[]): void {
-  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce(pickerResult(...files));
+export function galleryGives(...files: (Uint8Array | Chosen)[]): void {
+  picker.answers.push(files.map((file) => ('bytes' in file ? file : { bytes: file })));
+}
+
+/** The photo is taken, but Android ends the app's screen before it is handed over. */
+export function cameraNeverReturns(bytes: Uint8Array): void {
+  picker.answers.push({ interruptedWith: bytes });
 }

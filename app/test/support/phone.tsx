@@ -6,6 +6,7 @@ import { newCompany, PASSWORD, type TestCompany } from '../../../server/test/sup
 import { App } from '../../src/App';
 import { account } from '../../src/services/account';
 import { cameraGives, jpeg } from './images';
+import { endPickerProcess } from './native/image-picker';
 import { switchRadio } from './native/net-info';
 import { server } from './server';
 
@@ -22,6 +23,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   jest.restoreAllMocks();
+  endPickerProcess();
   await forgetAccount();
   for (const folder of [Paths.document, Paths.cache]) folder.list().forEach((it) => it.delete());
 });
@@ -39,6 +41,7 @@ export async function openApp(): Promise<void> {
 /** Drops the screens, the connection and the queue, so that only what is on disk is left. */
 export async function killApp(): Promise<void> {
   screen.unmount();
+  endPickerProcess();
   const stored = await AsyncStorage.getItem('account');
   await forgetAccount();
   await AsyncStorage.setItem('account', stored);

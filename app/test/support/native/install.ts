@@ -6,6 +6,7 @@ import '../../../src/services/strict-zod';
 configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => jest.requireActual('./networking'));
+jest.mock('expo-image-picker', () => jest.requireActual('./image-picker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./image-manipulator'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,12 +22,6 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(),
-}));
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
