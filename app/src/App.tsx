@@ -2,7 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppearanceProvider } from './components/appearance';
+import { ErrorBoundary } from './components/error-screen';
 import { NewVersionBanner } from './components/new-version-banner';
+import { TapGuard } from './components/tap-guard';
 import { ToastHost } from './components/toasts';
 import { RootNavigator } from './navigation/root-navigator';
 import { NeedsHttpsScreen } from './screens/access/needs-https-screen';
@@ -15,7 +17,7 @@ export function App(): ReactElement {
     <Provider store={store}>
       <SafeAreaProvider>
         <AppearanceProvider>
-          {webApp?.isSecure === false ? <NeedsHttpsScreen /> : <Workplace />}
+          <TapGuard>{webApp?.isSecure === false ? <NeedsHttpsScreen /> : <Workplace />}</TapGuard>
         </AppearanceProvider>
       </SafeAreaProvider>
     </Provider>
@@ -32,7 +34,7 @@ function Workplace(): ReactElement {
   return (
     <>
       <NewVersionBanner />
-      {accountLoaded && <RootNavigator />}
+      <ErrorBoundary>{accountLoaded && <RootNavigator />}</ErrorBoundary>
       <ToastHost />
     </>
   );

@@ -32,3 +32,13 @@ export async function tapDay(page: Page, date: string) {
   const [year, month = 1, day] = date.split('-').map(Number);
   await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
 }
+
+/** Taps a control, and a moment later the same spot again, whatever stands there by then. */
+export async function tapTwice(target: Locator, pause = 250) {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const tap = () => target.page().mouse.click(x + width / 2, y + height / 2);
+  await tap();
+  await target.page().waitForTimeout(pause);
+  await tap();
+}

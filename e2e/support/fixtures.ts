@@ -77,12 +77,16 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Signs in through the screen, and waits for the tabs of the user's role. */
-export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
+export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {
   if (page.url() === 'about:blank') await page.goto('/app/');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Signs in through the screen, and waits for the tabs of the user's role. */
+export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
+  await submitSignIn(page, email, password);
   await expect(page.getByRole('tablist')).toBeVisible();
 }
 

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, IconButton, Text } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
+import { guardLastTap } from './tap-guard';
 import { radius, space, touch, useAppTheme } from './theme';
 
 export interface ButtonProps {
@@ -34,12 +35,27 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     plain: { fill: 'transparent', text: colors.primary },
   }[look];
   const borderColor = look === 'outlined' ? colors.outline : fill;
+  const wasPressed = useRef(false);
+  // What takes a pressed button's place, however late, was not what a second tap was aimed at.
+  useLayoutEffect(
+    () => () => {
+      if (wasPressed.current) guardLastTap();
+      wasPressed.current = false;
+    },
+    [label],
+  );
+
+  function press(): void {
+    wasPressed.current = true;
+    if (!busy) onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={props['aria-label']}
       aria-busy={busy}
-      onPress={() => void (busy || onPress())}
+      onPress={press}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: fill, borderColor },

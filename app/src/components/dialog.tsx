@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { ActionButton } from './buttons';
-import { radius, space, useAppTheme } from './theme';
+import { Layer } from './layer';
+import { pageWidth, radius, space, useAppTheme, useSafePadding } from './theme';
 
 interface DialogProps {
   title: string;
@@ -11,30 +11,24 @@ interface DialogProps {
   /** Stays above the part that scrolls. */
   pinned?: ReactNode;
   actions?: ReactNode;
+  wide?: boolean;
   children?: ReactNode;
 }
 
-/**
- * Open for as long as it is rendered. The platform's modal, unlike Paper's, keeps the keyboard focus
- * inside, closes on Escape and leaves its children in their screen's context.
- */
-export function Dialog({ title, onClose, pinned, actions, children }: DialogProps): ReactElement {
+/** Open for as long as it is rendered. */
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, onClose, pinned, actions, wide, children } = props;
+  const safePadding = useSafePadding();
   const { colors } = useAppTheme();
   const skin = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
-        <SafeAreaView style={styles.centre}>
-          <View style={[styles.dialog, skin]}>
+        <View style={[styles.centre, safePadding]}>
+          <View style={[styles.dialog, skin, wide && styles.wide]}>
             <View style={styles.heading}>
               <Text variant="titleLarge" role="heading">
                 {title}
@@ -49,9 +43,9 @@ export function Dialog({ title, onClose, pinned, actions, children }: DialogProp
             </View>
           </View>
           <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
-        </SafeAreaView>
+        </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -103,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  wide: { maxWidth: pageWidth.form },
   heading: { padding: space.l, paddingBottom: space.s, gap: space.m },
   body: { paddingHorizontal: space.l, paddingVertical: space.xs, gap: space.m },
   actions: {

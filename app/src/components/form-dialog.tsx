@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { webApp } from '../services/web-app';
 import { ActionButton } from './buttons';
 import { ConfirmDialog, Dialog } from './dialog';
 import { FormFailure, type CheckedForm } from './form';
@@ -10,6 +11,7 @@ interface FormDialogProps<Typed extends FieldValues, Clean> {
   saveLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
+  wide?: boolean;
   onSave: (values: Clean) => Promise<unknown>;
   /** Called after a save too. */
   onClose: () => void;
@@ -30,9 +32,11 @@ export function FormDialog<Typed extends FieldValues, Clean>(
   const [asking, setAsking] = useState(false);
   const submit = (): void => void form.save((values) => onSave(values).then(onClose));
   const leave = (): void => (isDirty ? setAsking(true) : onClose());
+  useEffect(() => (isDirty ? webApp?.askBeforeClosing() : undefined), [isDirty]);
   return (
     <Dialog
       title={title}
+      wide={props.wide}
       onClose={leave}
       pinned={<FormFailure control={control} />}
       actions={

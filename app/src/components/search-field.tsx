@@ -3,7 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { inputKinds } from './input-kinds';
-import { radius, useAppTheme } from './theme';
+import { Repeatable } from './tap-guard';
+import { radius, touch, useAppTheme } from './theme';
 
 const TYPING_PAUSE = 200;
 
@@ -32,24 +33,35 @@ interface Props {
 
 export function SearchField({ search, placeholder, autoFocus }: Props): ReactElement {
   const { colors } = useAppTheme();
+  // In a dialog over another, the owner's text arrives one render late, which would move the cursor.
+  const [text, setText] = useState({ given: search.typed, shown: search.typed });
+  if (text.given !== search.typed) setText({ given: search.typed, shown: search.typed });
+
+  function type(shown: string): void {
+    setText({ ...text, shown });
+    search.setTyped(shown);
+  }
+
   return (
-    <Searchbar
-      {...inputKinds.verbatim}
-      role="searchbox"
-      aria-label={`Search: ${placeholder}`}
-      placeholder={placeholder}
-      placeholderTextColor={colors.onSurfaceVariant}
-      autoFocus={autoFocus}
-      maxLength={limits.nameLength}
-      value={search.typed}
-      onChangeText={search.setTyped}
-      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-      inputStyle={styles.input}
-    />
+    <Repeatable>
+      <Searchbar
+        {...inputKinds.verbatim}
+        role="searchbox"
+        aria-label={`Search: ${placeholder}`}
+        placeholder={placeholder}
+        placeholderTextColor={colors.onSurfaceVariant}
+        autoFocus={autoFocus}
+        maxLength={limits.nameLength}
+        value={text.shown}
+        onChangeText={type}
+        style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+        inputStyle={styles.input}
+      />
+    </Repeatable>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 44, borderWidth: 1, borderRadius: radius.control },
+  bar: { minHeight: touch.least, borderWidth: 1, borderRadius: radius.control },
   input: { minHeight: 0, paddingLeft: 0, outlineWidth: 0 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { Repeatable } from './tap-guard';
 import { radius, space, useAppTheme } from './theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme'> {
@@ -12,21 +13,28 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
 
 export function TextField({ label, error, hint, style, ...input }: TextFieldProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const { minHeight = 48, fontSize = 16 } = StyleSheet.flatten([style]);
+  // Paper gives one line a fixed height, and pads it as if the system never enlarged text.
+  const height = Math.max(Number(minHeight), Math.ceil(fontSize * fontScale * 1.5) + space.s);
   return (
     <FieldFrame label={label} error={error} hint={hint}>
-      <TextInput
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={!!error}
-        error={!!error}
-        outlineStyle={styles.outline}
-        style={[
-          { backgroundColor: colors.surface },
-          input.multiline ? styles.lines : styles.line,
-          style,
-        ]}
-        {...input}
-      />
+      <Repeatable>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={!!error}
+          error={!!error}
+          outlineStyle={styles.outline}
+          style={[
+            { backgroundColor: colors.surface },
+            input.multiline ? styles.lines : { height },
+            style,
+          ]}
+          contentStyle={!input.multiline && styles.line}
+          {...input}
+        />
+      </Repeatable>
     </FieldFrame>
   );
 }
@@ -93,6 +101,6 @@ export function FormText<Values extends FieldValues>({
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   outline: { borderRadius: radius.control },
-  line: { height: 48 },
+  line: { paddingTop: 0, paddingBottom: 0 },
   lines: { minHeight: 88 },
 });

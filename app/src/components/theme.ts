@@ -1,7 +1,8 @@
 import type { OrderType } from '@dispatch/domain';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 // Paper's dark theme can be had only by running all of Paper, which slows every start.
 import { DefaultTheme as base, useTheme, type MD3Theme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export type Tone = 'neutral' | 'info' | 'accent' | 'success' | 'warning' | 'danger';
 
@@ -145,6 +146,12 @@ export const darkTheme = themeOf({
 
 export function useAppTheme(): Theme {
   return useTheme<Theme>();
+}
+
+/** Keeps a layer's content clear of the system's bars. A SafeAreaView finds no insets in a Modal. */
+export function useSafePadding(): ViewStyle {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 }
 
 /** Whether there is room for two columns. */

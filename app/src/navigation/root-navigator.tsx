@@ -1,14 +1,16 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type LinkingOptions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { guardLastTap } from '../components/tap-guard';
 import { useAppTheme } from '../components/theme';
 import { linkPaths } from '../features/access/link-frame';
 import { SignedInContext, useAccount } from '../features/account/use-account';
@@ -17,6 +19,7 @@ import { InvitationScreen } from '../screens/access/invitation-screen';
 import { MagicLinkScreen } from '../screens/access/magic-link-screen';
 import { SetupScreen } from '../screens/access/setup-screen';
 import { SignInScreen } from '../screens/access/sign-in-screen';
+import { noteHistoryEntry } from '../services/browser-history';
 import { DriverNavigator, driverPaths, type DriverRoutes } from './driver-navigator';
 import { OfficeNavigator, officePaths } from './office-navigator';
 
@@ -44,10 +47,23 @@ export function RootNavigator(): ReactElement {
   const { dark, colors } = useAppTheme();
   const { signedIn, lastSignInId } = useAccount();
   const role = signedIn?.user.role;
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const screenInFront = useRef<string>(undefined);
+
+  function noteChange(): void {
+    noteHistoryEntry();
+    const screen = navigation.getCurrentRoute()?.key;
+    if (screen !== screenInFront.current) guardLastTap();
+    screenInFront.current = screen;
+  }
+
   return (
     <SignedInContext value={signedIn}>
       <NavigationContainer
+        ref={navigation}
         linking={linking}
+        onReady={noteHistoryEntry}
+        onStateChange={noteChange}
         documentTitle={{ enabled: false }}
         theme={{
           ...DefaultTheme,
@@ -55,7 +71,11 @@ export function RootNavigator(): ReactElement {
           colors: { ...DefaultTheme.colors, background: colors.background },
         }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          // A link that was opened before signing in is followed afterwards.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        >
           {/* A new sign-in closes every screen, the link that led to it included. */}
           <Stack.Group navigationKey={lastSignInId ?? 'nobody'}>
             {!role ? (

@@ -9,6 +9,8 @@ export interface WebApp {
   /** Stores the app for starts without signal, and tells when a newer version has been stored. */
   keepOffline(onNewVersion: () => void): void;
   restart(): void;
+  /** Sets the address back to the app's start, without loading anything. */
+  forgetAddress(): void;
   /** Has the browser ask before the page is closed or reloaded. */
   askBeforeClosing(): Cancel;
 }

@@ -24,6 +24,8 @@ export const webApp: WebApp = {
 
   restart: () => location.reload(),
 
+  forgetAddress: () => history.replaceState(null, '', '/app/'),
+
   askBeforeClosing() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

@@ -1,0 +1,111 @@
+import { button, dialog, field, openTab, shown } from './support/controls';
+import { expect, signIn, submitSignIn, tablet, test } from './support/fixtures';
+
+test('Back closes a dialog, asks first if there is text, and then goes back', async ({
+  office,
+}) => {
+  const back = () => office.evaluate(() => history.back());
+  await openTab(office, 'Customers');
+  await button(office, 'New customer').click();
+  await expect(dialog(office)).toBeVisible();
+  await back();
+  await expect(office.getByRole('dialog')).toHaveCount(0);
+  await expect(office).toHaveURL(/customers$/);
+
+  await button(office, 'New customer').click();
+  await field(office, 'Name').fill('Example Roofing');
+  await back();
+  await button(office, 'Keep editing').click();
+  await expect(field(office, 'Name')).toHaveValue('Example Roofing');
+  await expect(field(office, 'Name')).toBeFocused();
+  await expect(office).toHaveURL(/customers$/);
+  await back();
+  await button(office, 'Discard').click();
+  await expect(office.getByRole('dialog')).toHaveCount(0);
+  await expect(office).toHaveURL(/customers$/);
+
+  await back();
+  await expect(office.getByRole('tab', { name: 'Orders' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});
+
+test('on the first page of a visit too, Back closes the dialog before it leaves', async ({
+  office,
+  company,
+}) => {
+  const order = await company.addOrder();
+  const before = office.url();
+  await office.goto(`/app/orders/${order.id}`);
+  await button(office, 'Cancel order').click();
+  await field(office, 'Reason').fill('Rang off');
+  await office.evaluate(() => history.back());
+  await button(office, 'Discard').click();
+  await expect(office.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
+
+  await office.evaluate(() => history.back());
+  await expect(office).toHaveURL(before);
+});
+
+test('Back from an editor with text asks once, and a picker over it closes first', async ({
+  office,
+}) => {
+  await button(office, 'New order').click();
+  await field(office, 'Material').fill('Rubble');
+  await button(office, /^Container type: /).click();
+  await expect(dialog(office)).toBeVisible();
+  await office.evaluate(() => history.back());
+  await expect(office.getByRole('dialog')).toHaveCount(0);
+  await expect(office).toHaveURL(/orders\/new$/);
+
+  await office.evaluate(() => history.back());
+  await button(office, 'Keep editing').click();
+  await expect(field(office, 'Material')).toHaveValue('Rubble');
+  await expect(office).toHaveURL(/orders\/new$/);
+});
+
+test('a typed date waits for Enter, and says what is wrong with it', async ({ office }) => {
+  await button(office, 'New order').click();
+  await button(office, /^Date: /).click();
+  const typed = field(office, 'Or type it');
+  await typed.pressSequentially('31/2/2031');
+  await typed.press('Enter');
+  await expect(shown(office, /^Enter a day, month and year/)).toBeVisible();
+  await typed.clear();
+  await typed.pressSequentially('12/11/2031');
+  await typed.press('Enter');
+  await expect(button(office, 'Date: Wed 12 Nov 2031')).toBeVisible();
+});
+
+test('Space selects a chip and flips a switch', async ({ office }) => {
+  const darkMode = office.getByRole('switch', { name: 'Dark mode' });
+  await darkMode.press('Space');
+  await expect(darkMode).toBeChecked();
+  await button(office, 'New order').click();
+  const pickup = office.getByRole('radio', { name: 'Pickup' });
+  await pickup.press('Space');
+  await expect(pickup).toBeChecked();
+});
+
+test("signing in from a record's link lands on that record", async ({ openDevice, company }) => {
+  const order = await company.addOrder();
+  const page = await openDevice(tablet);
+  await page.goto(`/app/orders/${order.id}`);
+  await submitSignIn(page, company.admin.user.email);
+  await expect(page.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/orders/${order.id}$`));
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+test("a driver who signs in from the office's link lands on Today", async ({
+  openDevice,
+  company,
+}) => {
+  const [order, driver] = [await company.addOrder(), await company.addDriver()];
+  const page = await openDevice(tablet);
+  await page.goto(`/app/orders/${order.id}`);
+  await signIn(page, driver.user.email);
+  await expect(page).toHaveURL(/today$/);
+});
