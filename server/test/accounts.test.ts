@@ -45,6 +45,13 @@ describe('setting up a company', () => {
     expect((await setUp(token)).status).toBe(200);
   });
 
+  test('a link can be checked before the form is filled in', async () => {
+    const token = tokenOf(await yard.server.setupLink());
+    expect((await yard.post('/auth/setup/check', { token })).status).toBe(204);
+    expect((await setUp(token)).status).toBe(200);
+    expectRefusal(await yard.post('/auth/setup/check', { token }), 'expired');
+  });
+
   test('a link expires', async () => {
     const token = tokenOf(await yard.server.setupLink());
     yard.server.clock.advance(DAY);

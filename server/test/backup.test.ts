@@ -1,5 +1,6 @@
 import type { OrderDetail } from '@dispatch/domain';
-import { readdir, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { Client, succeeded } from './support/client';
@@ -7,8 +8,8 @@ import { newCompany, uniqueJpeg } from './support/company';
 import { runCommand } from './support/process';
 import { scratchFolder, serveForTest } from './support/scratch-install';
 
-async function busyInstall() {
-  const DATA_DIR = await scratchFolder();
+async function busyInstall(folder?: string) {
+  const DATA_DIR = folder ?? (await scratchFolder());
   const company = await newCompany(await serveForTest({ DATA_DIR }));
   const driver = await company.addDriver();
   const photos = new Map<string, Buffer>();
@@ -85,4 +86,34 @@ test('a missing photo file is reported, and all else is still copied', async () 
     stderr: expect.stringContaining('.jpeg'),
   });
   expect(await readdir(backup)).toContain('dispatch.sqlite');
+});
+
+test('a nightly backup copies only new photos, and restores by itself', async () => {
+  const parent = await scratchFolder();
+  const [DATA_DIR, monday, tuesday, restored] = ['data', 'monday', 'tuesday', 'restored'].map(
+    (name) => join(parent, name),
+  );
+  const { company, photos, completeJob } = await busyInstall(DATA_DIR);
+  const backUp = async (to: string) => (await runCommand(['backup', to], { DATA_DIR })).stdout;
+  const linkCounts = async (folder: string) => {
+    const names = (await readdir(folder, { recursive: true })).filter((n) => n.endsWith('.jpeg'));
+    const stats = await Promise.all(names.map((name) => stat(join(folder, name))));
+    return stats.map(({ nlink }) => nlink).sort();
+  };
+
+  const orders = [await completeJob(), await completeJob()];
+  expect(await backUp(monday)).toContain('2 photos (2 new)');
+  orders.push(await completeJob());
+  expect(await backUp(tuesday)).toContain('3 photos (1 new)');
+  expect(await linkCounts(tuesday)).toEqual([1, 2, 2]);
+  expect(await linkCounts(DATA_DIR)).toEqual([1, 1, 1]);
+
+  await rm(monday, { recursive: true });
+  expect((await runCommand(['restore', tuesday], { DATA_DIR: restored })).code).toBe(0);
+  expect(await linkCounts(restored)).toEqual([1, 1, 1]);
+  const admin = new Client(await serveForTest({ DATA_DIR: restored }), company.admin.session);
+  for (const { id, url } of orders.map((order) => order.photos[0]!)) {
+    expect((await admin.call('GET', url!)).bytes).toEqual(photos.get(id));
+  }
+  succeeded(await admin.upload(orders[0]!.id, randomUUID(), await uniqueJpeg()));
 });

@@ -1,5 +1,8 @@
 import { DAY, messages } from '@dispatch/domain';
-import { describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, test, vi } from 'vitest';
+import { accountsAndUploads } from '../src/db/migrations/005-accounts-and-uploads';
+import { sqliteTypes } from '../src/db/migrations/column-types';
 import { newCompany, PASSWORD, tokenOf, uniqueEmail } from './support/company';
 import { expectInvalid, expectRefusal, MORNING, yardForEachTest } from './support/yard';
 
@@ -204,4 +207,43 @@ test("a driver's link, which staff have seen, does not open the account once it 
   expectRefusal(await accept(invitation), 'expired');
   const resent = await yard.admin.patch(`/invitations/${invitation.id}`, {});
   expect((await accept(resent)).body.user.role).toBe('admin');
+});
+
+test('the list of invitations tells what became of each', async () => {
+  const invite = () => yard.admin.post('/invitations', { email: uniqueEmail() });
+  const expired = await invite();
+  yard.server.clock.advance(7 * DAY);
+  const [sent, accepted, voided] = [await invite(), await invite(), await invite()];
+  await accept(accepted);
+  await yard.admin.patch(`/users/${voided.user_id}`, { role: 'staff' });
+  vi.spyOn(yard.server.services.mailer, 'send').mockRejectedValueOnce(new Error('Mailbox full'));
+  vi.spyOn(yard.server.services.log, 'error').mockReturnValueOnce();
+  const unsent = await invite();
+
+  const { items } = await yard.admin.get('/invitations');
+  for (const [state, { id }] of Object.entries({ expired, sent, accepted, voided, unsent })) {
+    const mail_error = state === 'unsent' ? expect.stringContaining('Mailbox full') : null;
+    expect(items).toContainEqual(expect.objectContaining({ id, state, mail_error }));
+  }
+});
+
+test('a mistyped invitation is removed with its user, by whoever may manage them', async () => {
+  const staff = await yard.company.addStaff();
+  const invitation = await yard.admin.post('/invitations', { email: uniqueEmail(), role: 'staff' });
+  expectRefusal(await staff.call('DELETE', `/invitations/${invitation.id}`), 'forbidden');
+  await yard.admin.delete(`/invitations/${invitation.id}`);
+  expectRefusal(await accept(invitation), 'expired');
+  expectRefusal(await yard.admin.call('GET', `/users/${invitation.user_id}`), 'not_found');
+});
+
+test('a former user whom 0.1.0 had invited again is deactivated, and can come back', async () => {
+  const { db } = yard.server;
+  const invitation = await yard.admin.post('/invitations', { email: uniqueEmail() });
+  const { user_id, email } = invitation;
+  await db.updateTable('users').set({ last_seen_at: MORNING }).where('id', '=', user_id).execute();
+  await sql.raw(accountsAndUploads(sqliteTypes).at(-1) as string).execute(db);
+
+  expectRefusal(await accept(invitation), 'expired');
+  expectInvalid(await yard.admin.call('POST', '/invitations', { email }), 'email');
+  expect((await yard.admin.patch(`/users/${user_id}`, { status: 'active' })).status).toBe('active');
 });

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import { tidyDatabase } from '../db/housekeeping';
 import { createSetupLink } from '../features/accounts/setup';
+import { flagOverduePhotos } from '../features/reports/report-photos';
 import { clearOrphans } from '../services/photo-upkeep';
 import { exists } from '../services/records';
 import type { Services } from '../services/services';
@@ -51,9 +52,11 @@ export async function serve(settings: Settings, webRoot: string, greeting = ''):
   }
 }
 
-function keepHouse({ background, db, photoFiles, clock }: Services): void {
+function keepHouse(services: Services): void {
+  const { background, db, photoFiles, clock } = services;
   background.start('Tidying the database', () => tidyDatabase(db, clock()));
   background.start('Clearing failed uploads', () => clearOrphans(db, photoFiles));
+  background.start('Flagging overdue photos', () => flagOverduePhotos(services));
 }
 
 async function firstRunHint({ db, publicUrl, clock }: Services): Promise<string> {

@@ -51,6 +51,7 @@ function connect(config: pg.PoolConfig, timeouts: Record<string, number>): Db {
   const pool = new pg.Pool({
     ...config,
     connectionTimeoutMillis: CONNECT_TIMEOUT,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does wait for it
     async onConnect(client) {
       // A lost connection fails its query and is replaced. Without listeners it would end the process.
       client.on('error', () => undefined);

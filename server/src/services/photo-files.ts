@@ -46,13 +46,13 @@ export class PhotoFiles {
     return writeDurably(this.marker, Buffer.from(MARKER_TEXT));
   }
 
-  /** Hands `use` a name for the bytes of an upload. The file is gone afterwards, unless stored. */
-  async withIncoming<Result>(use: (file: string) => Promise<Result>): Promise<Result> {
+  /** Hands `work` a name for the bytes of an upload. The file is gone afterwards, unless stored. */
+  async withIncoming<Result>(work: (file: string) => Promise<Result>): Promise<Result> {
     if (!this.isMarked()) throw new Outage('photos');
     if (!existsSync(this.#incoming)) await mkdir(this.#incoming, { recursive: true });
     const file = join(this.#incoming, randomUUID());
     try {
-      return await use(file);
+      return await work(file);
     } finally {
       if (existsSync(file)) await rm(file, { force: true });
     }

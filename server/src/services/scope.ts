@@ -1,4 +1,5 @@
 import { companyDay, type Company, type User } from '@dispatch/domain';
+import type { Row } from '../db/schema';
 import type { Services } from './services';
 import { inTurn } from './turns';
 
@@ -12,6 +13,25 @@ export interface Scope extends Services {
 /** A scope whose `db` is a transaction that holds the company's write lock. */
 export interface Write extends Scope {
   revision: number;
+}
+
+/** For work in a user's name that no access token vouches for. */
+export async function scopeOf(
+  services: Services,
+  userId: string,
+): Promise<Scope & { user: Row<'users'> }> {
+  const { db } = services;
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const company = await db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', user.company_id)
+    .executeTakeFirstOrThrow();
+  return { ...services, now: services.clock(), user, company };
 }
 
 export function today({ now, company }: Scope): string {

@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { fetchFrom, type Server } from './client';
 
@@ -38,8 +39,9 @@ export function runCommand(
 export async function startProcess(
   settings: Environment,
   args: string[] = [CLI, 'serve'],
+  program = process.execPath,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { env: isolated(settings) });
+  const child = spawn(program, args, { env: isolated(settings) });
   const exited = once(child, 'close');
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
@@ -64,6 +66,16 @@ export async function startProcess(
       return (await exited)[0];
     },
   };
+}
+
+/** Starts `serve` after a line of shell, such as a `ulimit` that binds this process alone. */
+export const startAfter = (shell: string) => (settings: Environment) =>
+  startProcess(settings, ['-c', `${shell}; exec "$@"`, 'sh', process.execPath, CLI, 'serve'], 'sh');
+
+/** A figure from Linux's status of a process, in bytes: `VmHWM` is its peak memory. */
+export async function memoryOf(pid: number, figure: 'VmHWM' | 'VmRSS' | 'VmData'): Promise<number> {
+  const status = await readFile(`/proc/${pid}/status`, 'utf8');
+  return Number(new RegExp(`${figure}:\\s+(\\d+)`).exec(status)?.[1]) * 1024;
 }
 
 export const startDemo = (settings: Environment) => startProcess(settings, [CLI, 'demo']);

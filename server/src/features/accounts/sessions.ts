@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../../db/schema';
 import { unlessOutage } from '../../services/outages';
 import { Refusal } from '../../services/refusal';
-import type { Scope } from '../../services/scope';
+import { scopeOf, type Scope } from '../../services/scope';
 import { hashToken, newSecretToken } from '../../services/secrets';
 import type { Services } from '../../services/services';
 
@@ -45,25 +45,6 @@ export async function authenticate(services: Services, accessToken: string): Pro
     );
   }
   return { ...services, now, user, company: { id: user.company_id, name, time_zone, created_at } };
-}
-
-/** For a caller who has proved who they are without an access token. */
-export async function scopeOf(
-  services: Services,
-  userId: string,
-): Promise<Scope & { user: Row<'users'> }> {
-  const { db } = services;
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const company = await db
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', user.company_id)
-    .executeTakeFirstOrThrow();
-  return { ...services, now: services.clock(), user, company };
 }
 
 export function identityOf({ user, company, now }: Scope): Identity {

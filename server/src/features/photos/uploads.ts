@@ -2,11 +2,11 @@ import { limits, messages, type Photo, type PhotoReference } from '@dispatch/dom
 import type { Row } from '../../db/schema';
 import { checkWholeImage } from '../../services/images';
 import { requireRecord } from '../../services/records';
-import { invalid, Refusal } from '../../services/refusal';
+import { invalid } from '../../services/refusal';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { holdStamp } from '../../services/stamps';
-import { reassigned, requireAssignment, type OrderRow } from '../orders/order-views';
-import { photoOfAnotherOrder, toPhoto } from './photos';
+import { reassigned, requireOwnWork, type OrderRow } from '../orders/order-views';
+import { newPhoto, photoOfAnotherOrder, toPhoto } from './photos';
 
 /** An order that the caller may upload to, and the earliest that they can have photographed it. */
 export interface UploadTarget {
@@ -16,7 +16,7 @@ export interface UploadTarget {
 
 export async function requireUploadTarget(scope: Scope, orderId: string): Promise<UploadTarget> {
   const order = await requireRecord(scope, 'orders', orderId);
-  const since = scope.user.role === 'driver' ? await requireAssignment(scope, orderId) : 0;
+  const since = scope.user.role === 'driver' ? await requireOwnWork(scope, orderId) : 0;
   return { order, since };
 }
 
@@ -56,10 +56,11 @@ function hasFile({ photoFiles }: Scope, { storage_path }: Row<'photos'>): boolea
 async function recordUpload(
   write: Write,
   target: UploadTarget,
-  { id, taken_at }: PhotoReference,
+  reference: PhotoReference,
   storage_path: string,
 ): Promise<Row<'photos'>> {
   const { db, user, now } = write;
+  const { id } = reference;
   const known = await findOwnPhoto(write, target.order, id);
   if (known && hasFile(write, known)) return known;
   if (!known?.storage_path) await requireRoom(write, target.order);
@@ -70,16 +71,10 @@ async function recordUpload(
 
   const order = await requireRecord(write, 'orders', target.order.id);
   if (user.role === 'driver') await allowUndeclaredPhoto(write, order);
+  const taken_at = holdStamp(reference.taken_at, target.since, now).at;
   return db
     .insertInto('photos')
-    .values({
-      id,
-      order_id: order.id,
-      work_version: order.work_version,
-      taken_at: holdStamp(taken_at, target.since, now).at,
-      by_user: user.id,
-      storage_path,
-    })
+    .values({ ...newPhoto(write, order, { ...reference, taken_at }), storage_path })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

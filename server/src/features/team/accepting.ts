@@ -6,11 +6,11 @@ import {
   type Session,
 } from '@dispatch/domain';
 import { Refusal } from '../../services/refusal';
-import { inWrite } from '../../services/scope';
+import { inWrite, scopeOf } from '../../services/scope';
 import { hashToken } from '../../services/secrets';
 import type { Services } from '../../services/services';
 import { requireFreeAddress } from '../accounts/accounts';
-import { openSession, scopeOf } from '../accounts/sessions';
+import { openSession } from '../accounts/sessions';
 
 const ACCEPTED = 'This invitation has been accepted. Sign in with the password that you chose.';
 
