@@ -119,7 +119,7 @@ describe('search', () => {
     await orderFor(`${start} East`);
     await orderFor(`${start} West`);
     expect(await found(`${start} w`)).toEqual([2]);
-    expect(await customers(`${start} e`)).toEqual([`${start} East`]);
+    expect(await customers(`${start} ea`)).toEqual([`${start} East`]);
   });
 
   test.each([

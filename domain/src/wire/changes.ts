@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SECOND } from '../calendar';
+import { identitySchema } from './accounts';
 import { line } from './fields';
 
 /** How long `GET /changes` waits for something to happen: less than a proxy's usual timeout. */
@@ -16,6 +17,8 @@ export const changesQuerySchema = z.object({
   after: z.coerce.number<number>().int().nonnegative().optional(),
   /** False answers at once, which tells a client that is back in signal that it is. */
   wait: z.stringbool().default(true),
+  /** Also answer what `GET /me` would, as the change may be to the caller or their company. */
+  identity: z.stringbool().default(false),
 });
 
 /**
@@ -27,6 +30,8 @@ export const changesSchema = z.object({
   messages: z.array(jobMessageSchema),
 });
 export type Changes = z.infer<typeof changesSchema>;
+
+export const changesWithIdentitySchema = changesSchema.extend(identitySchema.partial().shape);
 
 const platformSchema = z.enum(['ios', 'android', 'web']);
 

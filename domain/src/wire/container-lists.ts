@@ -40,3 +40,4 @@ export type Availability = z.infer<typeof availabilitySchema>;
 export * from './order-lists';
 export * from '../look-alikes';
 export * from '../phone-numbers';
+export * from '../site-rules';

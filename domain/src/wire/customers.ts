@@ -52,13 +52,13 @@ export const newCustomerSchema = z.object({
   name: line("Enter the customer's name"),
   phone,
   email: blankable(email),
-  /** A first site, saved with the customer or not at all. */
+  /** A site that is saved with the customer or not at all. In a change, a known id changes it. */
   site: newSiteSchema.omit({ customer_id: true }).optional(),
 });
 export type NewCustomer = z.infer<typeof newCustomerSchema>;
 
 export const customerChangesSchema = newCustomerSchema
-  .omit({ id: true, site: true })
+  .omit({ id: true })
   .extend({ archived: z.boolean() })
   .partial();
 export type CustomerChanges = z.infer<typeof customerChangesSchema>;

@@ -1,9 +1,11 @@
-import { CHANGES_WAIT, changesSchema, SECOND, type JobMessage } from '@dispatch/domain';
+import { CHANGES_WAIT, changesWithIdentitySchema, SECOND, type JobMessage } from '@dispatch/domain';
 import type { Clock, Cancel } from '../device';
-import type { Connection } from './connection';
+import { userIfKnown, type Connection } from './connection';
 
 const RETRY_DELAY = 2 * SECOND;
 const POLL_TIMEOUT = CHANGES_WAIT + 10 * SECOND;
+
+const replySchema = changesWithIdentitySchema.extend({ user: userIfKnown.user.optional() });
 
 /**
  * Long-polls the server for changes. The listener is called when something changed, and also on
@@ -17,6 +19,8 @@ export class ChangeFeed {
     private readonly connection: Connection,
     private readonly clock: Clock,
     private readonly listener: (messages: JobMessage[]) => void,
+    /** With `identity`, the connection also learns of a new name, role or time zone. */
+    private readonly asks: { identity?: true } = {},
   ) {}
 
   /** Call it again when the network changes: the request under way may hang on a dead link. */
@@ -35,8 +39,8 @@ export class ChangeFeed {
     const changes = await this.connection
       .call({
         url: '/changes',
-        params: { after: this.revision, ...(afterGap && { wait: false }) },
-        expect: changesSchema,
+        params: { ...this.asks, after: this.revision, ...(afterGap && { wait: false }) },
+        expect: replySchema,
         timeout: POLL_TIMEOUT,
         signal: request.signal,
       })

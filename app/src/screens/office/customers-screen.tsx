@@ -1,45 +1,49 @@
+import { customerQuerySchema } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '../../components/chips';
 import { Pill } from '../../components/pill';
 import { RecordRow } from '../../components/record-row';
-import { useSearch } from '../../components/search-field';
-import { CustomerDialog } from '../../features/office/customers/customer-dialog';
-import { useCustomers } from '../../features/office/customers/customers-api';
 import { ListScreen } from '../../features/office/common/list-screen';
 import { useOfficeNavigation } from '../../features/office/common/routes';
+import { useListFilters } from '../../features/office/common/use-list-filters';
+import { CustomerDialog } from '../../features/office/customers/customer-dialog';
+import {
+  describeSites,
+  SEARCH_HINT,
+  useWhyEmpty,
+} from '../../features/office/customers/customer-words';
+import { useCustomers } from '../../features/office/customers/customers-api';
+
+const filtersSchema = customerQuerySchema.pick({ archived: true });
 
 export function CustomersScreen(): ReactElement {
   const navigation = useOfficeNavigation();
-  const search = useSearch();
-  const [archived, setArchived] = useState(false);
+  const { filters, setFilters, search } = useListFilters(filtersSchema);
   const [adding, setAdding] = useState(false);
-  const customers = useCustomers({ q: search.q, archived });
+  const customers = useCustomers({ ...filters, count: true });
+  const whyEmpty = useWhyEmpty(filters, customers.data);
   const open = (id: string): void => navigation.push('Customer', { id });
   return (
     <>
       <ListScreen
         title="Customers"
+        noun="customer"
         source={customers}
-        search={{ search, placeholder: 'Customer name' }}
+        search={{ search, placeholder: SEARCH_HINT }}
         filters={
           <Chip
             role="checkbox"
             label="Archived"
-            on={archived}
-            onPress={() => setArchived(!archived)}
+            on={!!filters.archived}
+            onPress={() => setFilters({ archived: filters.archived ? undefined : true })}
           />
         }
-        empty={{
-          icon: 'domain',
-          message:
-            search.q || archived
-              ? 'No customer matches. Change the search or the filter.'
-              : 'No customers yet – create your first customer.',
-        }}
+        empty={{ icon: 'domain', message: whyEmpty }}
         add={{ label: 'New customer', onPress: () => setAdding(true) }}
         row={(customer) => (
           <RecordRow
             title={customer.name}
+            subtitle={describeSites(customer)}
             cells={[
               { icon: 'phone-outline', text: customer.phone },
               { icon: 'email-outline', text: customer.email },
@@ -49,7 +53,13 @@ export function CustomersScreen(): ReactElement {
           />
         )}
       />
-      {adding && <CustomerDialog onSaved={open} onClose={() => setAdding(false)} />}
+      {adding && (
+        <CustomerDialog
+          searched={customers.data?.length === 0 ? search.typed : ''}
+          onSaved={open}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,60 +1,61 @@
-import { containerStateLabels, type ContainerState, type ContainerType } from '@dispatch/domain';
+import { containerListQuerySchema, containerStateLabels } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
-import { RecordRow } from '../../components/record-row';
-import { useSearch } from '../../components/search-field';
-import { useContainerTypes } from '../../features/office/company/company-api';
-import { ContainerDialog } from '../../features/office/containers/container-dialog';
-import { useContainers } from '../../features/office/containers/containers-api';
-import { StatePill } from '../../features/office/containers/state-pill';
+import { Chip } from '../../components/chips';
 import { ListScreen } from '../../features/office/common/list-screen';
 import { LabelFilter, RecordFilter } from '../../features/office/common/pickers';
-import { useOfficeNavigation } from '../../features/office/common/routes';
+import { useListFilters } from '../../features/office/common/use-list-filters';
+import { useContainerTypes } from '../../features/office/company/company-api';
+import { ContainerDialog } from '../../features/office/containers/container-dialog';
+import { ContainerRow } from '../../features/office/containers/container-row';
+import { useContainers } from '../../features/office/containers/containers-api';
+import { StockSummary } from '../../features/office/containers/stock-summary';
+
+const filtersSchema = containerListQuerySchema.pick({ type_id: true, state: true, sort: true });
 
 export function InventoryScreen(): ReactElement {
-  const navigation = useOfficeNavigation();
-  const search = useSearch();
+  const { filters, setFilters, search } = useListFilters(filtersSchema);
+  const { q, type_id, state, sort } = filters;
   const types = useContainerTypes();
-  const [type, setType] = useState<ContainerType>();
-  const [state, setState] = useState<ContainerState>();
   const [adding, setAdding] = useState(false);
-  const containers = useContainers({ q: search.q, type_id: type?.id, state });
+  const containers = useContainers({ ...filters, count: true });
+  const isLongestFirst = sort === 'longest_on_site';
+  const chooseType = (id: string | undefined): void => setFilters({ type_id: id });
   return (
     <>
       <ListScreen
         title="Containers"
+        noun="container"
         source={containers}
-        search={{ search, placeholder: 'Container number' }}
+        search={{ search, placeholder: 'Number, customer, street or phone' }}
         filters={
           <>
-            <RecordFilter label="Type" source={types} value={type} onChange={setType} />
+            <Chip
+              role="checkbox"
+              label="Longest on site"
+              on={isLongestFirst}
+              onPress={() => setFilters({ sort: isLongestFirst ? undefined : 'longest_on_site' })}
+            />
+            <RecordFilter label="Type" source={types} value={type_id} onChange={chooseType} />
             <LabelFilter
               label="State"
               labels={containerStateLabels}
               value={state}
-              onChange={setState}
+              onChange={(state) => setFilters({ state })}
             />
           </>
+        }
+        summary={
+          !q && <StockSummary types={types.data ?? []} chosenId={type_id} onChoose={chooseType} />
         }
         empty={{
           icon: 'package-variant-closed',
           message:
-            search.q || type || state
+            q || type_id || state
               ? 'No container matches. Change the search or clear a filter.'
               : 'No containers yet – add your first container.',
         }}
         add={{ label: 'Add container', onPress: () => setAdding(true) }}
-        row={(container) => (
-          <RecordRow
-            title={container.number}
-            subtitle={container.type_name}
-            cells={[
-              { icon: 'domain', text: container.customer_name },
-              { icon: 'map-marker-outline', text: container.site_address },
-            ]}
-            status={<StatePill state={container.state} />}
-            onPress={() => navigation.push('Container', { id: container.id })}
-          />
-        )}
+        row={(container) => <ContainerRow container={container} />}
       />
       {adding && <ContainerDialog onClose={() => setAdding(false)} />}
     </>

@@ -1,11 +1,12 @@
 import {
   CHANGES_WAIT,
   changesQuerySchema,
-  changesSchema,
+  changesWithIdentitySchema,
   deviceTokenSchema,
   newDeviceTokenSchema,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
+import { identityOf, scopeOf } from '../accounts/sessions';
 import { awaitChanges } from './changes';
 import { forgetDevice, registerDevice } from './device-tokens';
 
@@ -14,7 +15,7 @@ export const changeRoutes: Routes = async (api) => {
     '/changes',
     route('signed-in', 'Wait for something to change', {
       querystring: changesQuerySchema,
-      response: { 200: changesSchema },
+      response: { 200: changesWithIdentitySchema },
     }),
     async ({ scope, query }, reply) => {
       const waiting = new AbortController();
@@ -22,7 +23,9 @@ export const changeRoutes: Routes = async (api) => {
       const deadline = setTimeout(giveUp, query.wait ? CHANGES_WAIT : 0);
       reply.raw.once('close', giveUp);
       try {
-        return await awaitChanges(scope, query.after, waiting.signal);
+        const changes = await awaitChanges(scope, query.after, waiting.signal);
+        if (!query.identity) return changes;
+        return { ...changes, ...identityOf(await scopeOf(scope, scope.user.id)) };
       } finally {
         clearTimeout(deadline);
       }

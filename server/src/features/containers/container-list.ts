@@ -11,26 +11,32 @@ import { z } from 'zod';
 import { textKey } from '../../services/paging';
 import { readRankedPage } from '../../services/ranked-list';
 import type { Scope } from '../../services/scope';
-import { sourceAt, tiersOf, type Test, type Tiers } from '../../services/search';
+import { anyOf, sourceAt, tiersOf, type Test, type Tiers } from '../../services/search';
 import { standingTexts, textsOf } from '../../services/search-texts';
 import { containersWithNames } from './container-views';
 
 const COUNTED_CONTAINERS = 50_000;
 
-const IN_NATURAL_ORDER = [sql.ref('containers.sort_key'), sql.ref('containers.number')];
+/** Containers that stand nowhere come after all that do. */
+const NEVER = '9999';
+const NATURAL_ORDER = [sql.ref('containers.sort_key'), sql.ref('containers.number')];
+const LONGEST_FIRST = [
+  sql`coalesce(containers.on_site_since, ${sql.lit(NEVER)})`,
+  ...NATURAL_ORDER,
+];
 
 export async function listContainers(
   scope: Scope,
   query: ContainerListQuery,
 ): Promise<Page<Container>> {
-  const columns = IN_NATURAL_ORDER;
+  const isByStay = query.sort === 'longest_on_site';
+  const columns = isByStay ? LONGEST_FIRST : NATURAL_ORDER;
   const listed = filtered(scope, query);
-  const tiers = query.q ? await containerTiers(scope, query.q) : undefined;
+  const found = query.q ? await containerTiers(scope, query.q) : undefined;
 
   const read = (test: Test, most: number) => {
     const page = listed.where(test).orderBy(sql.join(columns)).limit(sql.lit(most));
     return containersWithNames(scope.db)
-      .select(sql<string>`containers.sort_key`.as('sort_key'))
       .where('containers.id', 'in', page)
       .orderBy(sql.join(columns))
       .execute();
@@ -38,12 +44,14 @@ export async function listContainers(
   return readRankedPage(
     scope,
     {
-      tiers,
+      // An order that was asked for outranks how well a container matches.
+      tiers: found && query.sort ? [anyOf(found.filter((tier) => tier !== undefined))] : found,
       read,
       order: {
         columns,
         types: z.array(textKey).length(columns.length),
-        keyOf: ({ sort_key, number }) => [sort_key, number],
+        keyOf: ({ on_site_since, sort_key, number }) =>
+          isByStay ? [on_site_since ?? NEVER, sort_key, number] : [sort_key, number],
       },
       counted: { rows: listed, upTo: COUNTED_CONTAINERS },
     },

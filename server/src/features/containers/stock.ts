@@ -1,9 +1,4 @@
-import {
-  SLOTS_OF,
-  type Availability,
-  type AvailabilityQuery,
-  type ContainerCount,
-} from '@dispatch/domain';
+import { type Availability, type AvailabilityQuery, type ContainerCount } from '@dispatch/domain';
 import { sql } from 'kysely';
 import { requireRecord } from '../../services/records';
 import type { Scope } from '../../services/scope';
@@ -39,15 +34,19 @@ export async function readAvailability(
   // The day is compared here, so that no database is tempted by the index of all days.
   const open = await db
     .selectFrom('orders')
-    .select(['orders.id', 'type', 'date', 'container_type_id'])
+    .leftJoin('containers as expected', 'expected.id', 'orders.expected_container_id')
+    .select(['orders.id', 'type', 'date', 'container_type_id', 'expected.type_id as expected_type'])
     .where('orders.company_id', '=', company.id)
     .where(inStatuses('scheduled', 'in_progress'))
     .execute();
   const due = open.filter((order) => order.id !== except_order_id && (order.date ?? '') <= date);
-  const ofType = due.filter((order) => order.container_type_id === typeId);
+  const leaving = due.filter(({ type }) => type === 'delivery' || type === 'exchange');
+  const returning = due.filter(({ type }) => type === 'pickup' || type === 'exchange');
   return {
     in_yard: yard.count,
-    booked: ofType.filter(({ type }) => type && SLOTS_OF[type].includes('placed')).length,
-    due_back: ofType.filter(({ type }) => type === 'pickup' || type === 'exchange').length,
+    booked: leaving.filter((order) => order.container_type_id === typeId).length,
+    due_back: returning.filter(
+      (order) => (order.expected_type ?? order.container_type_id) === typeId,
+    ).length,
   };
 }

@@ -12,7 +12,7 @@ import { addOnce, exists, requireRecord, updateRecord } from '../../services/rec
 import { Refusal } from '../../services/refusal';
 import type { Scope, Write } from '../../services/scope';
 import { tellDriversOfEdit } from '../orders/job-messages';
-import { addSite, deleteSite, renewSiteKeys } from './sites';
+import { deleteSite, renewSiteKeys, saveSiteOf } from './sites';
 
 type CustomerEntry = Omit<NewCustomer, 'site'> & { id: string; archived?: boolean };
 
@@ -48,7 +48,7 @@ export function insertCustomers({ db, company }: Write, entries: CustomerEntry[]
 export async function addCustomer(write: Write, wanted: NewCustomer): Promise<Customer> {
   const id = await addOnce(write, 'customers', wanted.id, async (id) => {
     await insertCustomers(write, [{ ...wanted, id }]);
-    if (wanted.site) await addSite(write, { ...wanted.site, customer_id: id });
+    if (wanted.site) await saveSiteOf(write, id, wanted.site);
   });
   return toCustomer(await requireRecord(write, 'customers', id));
 }
@@ -56,7 +56,7 @@ export async function addCustomer(write: Write, wanted: NewCustomer): Promise<Cu
 export async function updateCustomer(
   write: Write,
   id: string,
-  changes: CustomerChanges,
+  { site, ...changes }: CustomerChanges,
 ): Promise<Customer> {
   const before = await requireRecord(write, 'customers', id);
   const after = await updateRecord(write, 'customers', before, {
@@ -68,6 +68,7 @@ export async function updateCustomer(
     await renewSiteKeys(write, after);
     await tellDriversOfEdit(write, 'customer_id', id);
   }
+  if (site) await saveSiteOf(write, id, site);
   return toCustomer(after);
 }
 

@@ -46,6 +46,17 @@ export async function addSite(write: Write, fields: NewSite): Promise<Site> {
   return requireRecord(write, 'sites', id);
 }
 
+/** Adds a site to a customer, or changes the one of theirs that has its id. */
+export async function saveSiteOf(
+  write: Write,
+  customer_id: string,
+  { id, ...fields }: Omit<NewSite, 'customer_id'>,
+): Promise<void> {
+  const site = await addSite(write, { ...fields, id, customer_id });
+  if (site.customer_id !== customer_id) throw invalid({ 'site.id': 'This id is already in use' });
+  await updateSite(write, site.id, fields);
+}
+
 /** For after a change to the customer's name or phone. */
 export async function renewSiteKeys(write: Write, customer: SiteOwner): Promise<void> {
   const sites = await write.db
@@ -72,12 +83,14 @@ export async function updateSite(write: Write, id: string, changes: SiteChanges)
 export async function deleteSite(write: Write, id: string): Promise<void> {
   const { db } = write;
   const { address } = await requireRecord(write, 'sites', id);
-  const inUse =
-    (await exists(db.selectFrom('orders').select('id').where('site_id', '=', id))) ||
-    (await exists(db.selectFrom('containers').select('id').where('current_site_id', '=', id))) ||
-    (await exists(db.selectFrom('container_moves').select('id').where('site_id', '=', id)));
-  if (inUse) {
-    throw new Refusal('invalid', `${address} has had orders or containers, so it can't be deleted`);
+  // Every container that stands there came with a first entry or a move.
+  for (const table of ['orders', 'first_entries', 'container_moves', 'reports'] as const) {
+    if (await exists(db.selectFrom(table).select('site_id').where('site_id', '=', id))) {
+      throw new Refusal(
+        'invalid',
+        `${address} has had orders or containers, so it can't be deleted`,
+      );
+    }
   }
   await db.deleteFrom('sites').where('id', '=', id).execute();
 }

@@ -18,7 +18,11 @@ import { orderWhere as where } from './order-views';
 /** A container has many more orders than a site has, so fewer of them are gathered. */
 const FEW_CONTAINERS = 250;
 
-const OWN_CONTAINERS = ['orders.placed_container_id', 'orders.collected_container_id'];
+const OWN_CONTAINERS = [
+  'orders.placed_container_id',
+  'orders.collected_container_id',
+  'orders.expected_container_id',
+];
 
 /** Orders by their number, their containers, their customer's name or phone, or their address. */
 export async function orderTiers(scope: Scope, typed: string): Promise<Tiers> {
@@ -28,6 +32,7 @@ export async function orderTiers(scope: Scope, typed: string): Promise<Tiers> {
   const terms = searchTermsOf(typed);
   const sources = [
     byContainer(scope),
+    byColumn('orders.id', unknownNumbers(scope)),
     byColumn('orders.customer_id', textsOf(scope, 'customers')),
     byColumn('orders.site_id', textsOf(scope, 'sites')),
   ];
@@ -53,7 +58,13 @@ function byColumn(column: string, texts: Expression<unknown>): Source {
 /** An open order that names no container may collect any of its type that stands at its site. */
 const mayCollect: Test = sql`orders.site_id = standing.current_site_id
   and orders.company_id = standing.company_id and ${inStatuses('draft', 'in_progress')}
-  and orders.type <> 'delivery' and orders.container_type_id = standing.type_id`;
+  and orders.type <> 'delivery' and orders.container_type_id = standing.type_id
+  and orders.expected_container_id is null`;
+
+/** A refused report may name a number that never became a container. */
+const unknownNumbers = ({ company }: Scope): Expression<unknown> =>
+  sql`(select order_id as key, ' ' || search_key || ' ' as search_text from reported_numbers
+    where container_id is null and company_id = ${company.id})`;
 
 function byContainer(scope: Scope): Source {
   return {
@@ -64,12 +75,16 @@ function byContainer(scope: Scope): Source {
         ...OWN_CONTAINERS.map((column) => listKeysWith(column, keys)),
         sql`select list_key from ${keys} as found cross join containers as standing cross join orders
           where standing.id = found.key and ${mayCollect}`,
+        sql`select list_key from ${keys} as found cross join reported_numbers as reported cross join orders
+          where reported.container_id = found.key and orders.id = reported.order_id`,
       ]),
     check: (matches) =>
       anyOf([
         ...OWN_CONTAINERS.map(matches),
         sql`exists (select 1 from containers as standing
           where ${mayCollect} and ${matches('standing.id')})`,
+        sql`exists (select 1 from reported_numbers as reported
+          where reported.order_id = orders.id and ${matches('reported.container_id')})`,
       ]),
   };
 }

@@ -6,12 +6,12 @@ import { Screen, type ScreenProps } from '../../../components/screen';
 import { useOfficeNavigation } from './routes';
 import type { Live } from './use-live';
 
-interface Props extends Omit<ScreenProps, 'banner' | 'onRefresh' | 'actions'> {
+interface Props extends Omit<ScreenProps, 'banner' | 'onRefresh'> {
   /** What the screen shows. It can be refreshed, and the banner says when it is out of date. */
   source?: Live<unknown>;
 }
 
-export function OfficeScreen({ source, ...screen }: Props): ReactElement {
+export function OfficeScreen({ source, actions, ...screen }: Props): ReactElement {
   const navigation = useOfficeNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const openSettings = (): void => navigation.navigate('Settings');
@@ -20,7 +20,12 @@ export function OfficeScreen({ source, ...screen }: Props): ReactElement {
       width="wide"
       {...screen}
       onRefresh={source?.refresh}
-      actions={isTab && <IconAction icon="cog-outline" label="Settings" onPress={openSettings} />}
+      actions={
+        <>
+          {actions}
+          {isTab && <IconAction icon="cog-outline" label="Settings" onPress={openSettings} />}
+        </>
+      }
       banner={
         <OfflineBanner
           message="Offline – showing what was last loaded."

@@ -85,21 +85,22 @@ export function LabelFilter<Value extends string>(
   );
 }
 
-/** Filters by one of the company's records. */
+/** Filters by the id of one of the company's records. */
 export function RecordFilter<Item extends { id: string; name: string }>(
-  props: FilterProps<Item> & { source: LiveList<Item> },
+  props: FilterProps<string> & { source: LiveList<Item> },
 ): ReactElement {
   const { label, source, value, onChange } = props;
+  const shown = value && (source.data?.find(({ id }) => id === value)?.name ?? label);
   return (
-    <FilterChip label={label} shown={value?.name} onClear={() => onChange(undefined)}>
+    <FilterChip label={label} shown={shown} onClear={() => onChange(undefined)}>
       {(close) => (
         <RecordPicker
           title={label}
           source={source}
           empty="There are none yet."
           describe={({ name }) => ({ label: name })}
-          onPick={(item) => {
-            onChange(item);
+          onPick={({ id }) => {
+            onChange(id);
             close();
           }}
           onClose={close}

@@ -12,11 +12,8 @@ export function useChangeFeed(): void {
   useEffect(() => {
     const connection = account.connection.value;
     if (!connection) return;
-    const feed = new ChangeFeed(connection, device.clock, () => {
-      dispatch(recordsChanged());
-      // The change may be to this user's role or to the company's time zone.
-      void connection.checkIn();
-    });
+    const onChange = (): void => void dispatch(recordsChanged());
+    const feed = new ChangeFeed(connection, device.clock, onChange, { identity: true });
     feed.start();
     const cancelHints = onNetworkHint(() => feed.start());
     return () => {

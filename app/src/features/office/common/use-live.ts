@@ -1,8 +1,9 @@
-import { MINUTE, SECOND, type Page } from '@dispatch/domain';
+import { MINUTE, SECOND, type ListTotal, type Page } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { failureOf, type Failure } from '../../../services/failure';
+import type { ListView } from './list-pages';
 
 const RETRY_DELAY = 5 * SECOND;
 /** Photo links and "last in touch" grow old without any change that the server announces. */
@@ -18,9 +19,14 @@ export interface Live<Data> {
 export interface LiveList<Item> extends Live<Item[]> {
   /** Left out at the end of the list. */
   loadMore?: () => void;
+  total?: ListTotal;
+  /** Changes when the rows are those of another filter. */
+  filterKey?: string;
+  /** Says which rows are on screen, so that only those are kept fresh. */
+  setView?: (view: ListView) => void;
 }
 
-interface Query<Data> {
+export interface Query<Data> {
   data?: Data;
   currentData?: Data;
   error?: unknown;

@@ -1,19 +1,29 @@
-import type { ContainerDetail } from '@dispatch/domain';
+import { companyDay, type ContainerDetail } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
 import { ActionButton, ButtonRow } from '../../../components/buttons';
 import { Card, Fact } from '../../../components/card';
+import { useAppTheme } from '../../../components/theme';
 import { WriteDialog } from '../../../components/write-dialog';
+import { countOf, formatDay } from '../../../utils/format';
+import { useSignedIn } from '../../account/use-account';
 import { useOfficeNavigation } from '../common/routes';
 import { useCompanyTime } from '../common/use-company-time';
 import { useDialogs } from '../common/use-dialogs';
+import { CollectButtons, useOrderWork } from './collect-buttons';
 import { ContainerDialog } from './container-dialog';
+import { retiringMessage, useDaysOnSite } from './container-words';
 import { useDeleteContainerMutation, useSaveContainerMutation } from './containers-api';
 import { StatePill } from './state-pill';
 
 export function ContainerCard({ container }: { container: ContainerDetail }): ReactElement {
-  const { id, number, state } = container;
+  const { id, number, state, customer_id, customer_name, site_address, on_site_since } = container;
+  const orderWork = useOrderWork();
   const navigation = useOfficeNavigation();
   const { showInstant } = useCompanyTime();
+  const { time_zone } = useSignedIn().company;
+  const { colors } = useAppTheme();
+  const days = useDaysOnSite(container);
   const [saveContainer] = useSaveContainerMutation();
   const [deleteContainer] = useDeleteContainerMutation();
   const { open, dialog } = useDialogs((close) => ({
@@ -21,7 +31,7 @@ export function ContainerCard({ container }: { container: ContainerDetail }): Re
     retire: (
       <WriteDialog
         title={`Retire ${number}?`}
-        message="It is no longer suggested to drivers. Its history is kept, and Edit brings it back."
+        message={retiringMessage(container)}
         confirmLabel="Retire"
         destructive
         write={() => saveContainer({ id, body: { state: 'retired' } }).unwrap()}
@@ -50,18 +60,36 @@ export function ContainerCard({ container }: { container: ContainerDetail }): Re
       title={number}
       corner={<StatePill state={state} />}
       actions={
-        <ButtonRow>
-          <ActionButton label="Edit" icon="pencil-outline" onPress={() => open('edit')} />
-          {state !== 'retired' && <ActionButton label="Retire" onPress={() => open('retire')} />}
-          {!container.has_history && (
-            <ActionButton label="Delete" look="danger" onPress={() => open('delete')} />
-          )}
-        </ButtonRow>
+        <>
+          {state === 'at_customer' && <CollectButtons container={container} onChoose={orderWork} />}
+          <ButtonRow>
+            <ActionButton label="Edit" icon="pencil-outline" onPress={() => open('edit')} />
+            {state !== 'retired' && <ActionButton label="Retire" onPress={() => open('retire')} />}
+            {!container.has_history && (
+              <ActionButton label="Delete" look="danger" onPress={() => open('delete')} />
+            )}
+          </ButtonRow>
+        </>
       }
     >
       <Fact label="Type">{container.type_name}</Fact>
-      <Fact label="Customer">{container.customer_name}</Fact>
-      <Fact label="Current site">{container.site_address}</Fact>
+      <Fact label="Customer">
+        {customer_id && (
+          <Text
+            role="link"
+            style={{ color: colors.primary }}
+            onPress={() => navigation.push('Customer', { id: customer_id })}
+          >
+            {customer_name}
+          </Text>
+        )}
+      </Fact>
+      <Fact label="Current site">{site_address}</Fact>
+      <Fact label="Standing since">
+        {on_site_since &&
+          days !== null &&
+          `${formatDay(companyDay(Date.parse(on_site_since), time_zone))} (${countOf(days, 'day')})`}
+      </Fact>
       <Fact label="Last changed">{showInstant(container.updated_at)}</Fact>
       {dialog}
     </Card>

@@ -2,6 +2,7 @@ import { containerStateLabels, fields, newContainerSchema, type Container } from
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { Banner } from '../../../components/banner';
 import { FormChips } from '../../../components/chips';
 import { useCheckedForm } from '../../../components/form';
 import { FormDialog } from '../../../components/form-dialog';
@@ -10,7 +11,9 @@ import { FormText } from '../../../components/text-field';
 import { toast } from '../../../components/toasts';
 import { ContainerTypeField } from '../company/container-type-field';
 import { PlaceFields } from '../customers/place-fields';
+import { DateField } from '../common/date-field';
 import { useSaveOnce } from '../common/use-save-once';
+import { retiringMessage } from './container-words';
 import { useSaveContainerMutation } from './containers-api';
 
 const withCustomer = newContainerSchema.extend({ customer_id: fields.blankable(fields.id) });
@@ -27,19 +30,30 @@ export function ContainerDialog({ container, onClose }: Props): ReactElement {
     state: container?.state ?? 'in_yard',
     customer_id: container?.customer_id ?? null,
     current_site_id: container?.current_site_id ?? null,
+    on_site_since: null,
   });
-  const atCustomer = useWatch({ control: form.control, name: 'state' }) === 'at_customer';
+  const state = useWatch({ control: form.control, name: 'state' });
+  const atCustomer = state === 'at_customer';
   const saveContainer = useSaveOnce(container, useSaveContainerMutation()[0]);
 
   async function save({ customer_id, ...values }: z.output<typeof withCustomer>): Promise<void> {
     const current_site_id = atCustomer ? values.current_site_id : null;
-    const { number } = await saveContainer({ ...values, current_site_id });
+    const on_site_since = atCustomer && !container ? values.on_site_since : undefined;
+    const { number } = await saveContainer({ ...values, current_site_id, on_site_since });
     toast.done(`${number} saved`);
   }
 
+  const leavesSite = state === 'retired' && container?.state === 'at_customer';
   const title = container ? 'Edit container' : 'Add container';
   return (
-    <FormDialog title={title} form={form} onSave={save} onClose={onClose}>
+    <FormDialog
+      title={title}
+      saveLabel={leavesSite ? 'Retire' : undefined}
+      destructive={leavesSite}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
       {({ control, ...field }) => (
         <>
           <FormText
@@ -59,6 +73,15 @@ export function ContainerDialog({ container, onClose }: Props): ReactElement {
               siteField="current_site_id"
             />
           )}
+          {atCustomer && !container && (
+            <DateField
+              control={control}
+              name="on_site_since"
+              label="Standing since (optional)"
+              looking="back"
+            />
+          )}
+          {leavesSite && <Banner tone="warning" message={retiringMessage(container)} />}
         </>
       )}
     </FormDialog>

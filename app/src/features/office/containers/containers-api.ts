@@ -1,32 +1,57 @@
 import {
+  availabilitySchema,
+  containerCountSchema,
   containerDetailSchema,
   containerSchema,
+  pageOf,
   timelineEntrySchema,
+  type Availability,
+  type AvailabilityQuery,
   type Container,
   type ContainerChanges,
+  type ContainerCount,
   type ContainerDetail,
-  type ContainerQuery,
+  type ContainerListQuery,
+  type NewContainer,
   type Page,
   type TimelineEntry,
 } from '@dispatch/domain';
 import { api } from '../../../services/api';
-import { deleteCall, paged, recordUrl, saveCall, type Cursor, type Saving } from '../common/calls';
-import { useLive, useLiveList, type Live, type LiveList } from '../common/use-live';
+import { deleteCall, recordUrl, saveCall, type Saving } from '../common/calls';
+import { pagedList, usePagedList } from '../common/paged-list';
+import { useLive, type Live, type LiveList } from '../common/use-live';
 
-type ContainerFilter = Pick<ContainerQuery, 'q' | 'type_id' | 'state'>;
+export type ContainerFilter = Omit<ContainerListQuery, 'cursor' | 'limit'>;
+
+/** Every entry brings photos to load. */
+const TIMELINE_PAGE = 20;
 
 const containersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    containers: build.infiniteQuery<Page<Container>, ContainerFilter, Cursor>(
-      paged(containerSchema, (params) => ({ url: '/containers', params })),
+    containers: build.query(
+      pagedList(containerSchema, (params: ContainerFilter) => ({ url: '/containers', params })),
     ),
     container: build.query<ContainerDetail, string>({
       query: (id) => ({ url: recordUrl('containers', id), expect: containerDetailSchema }),
     }),
-    timeline: build.infiniteQuery<Page<TimelineEntry>, string, Cursor>(
-      paged(timelineEntrySchema, (id) => ({ url: `${recordUrl('containers', id)}/timeline` })),
+    timeline: build.query(
+      pagedList(
+        timelineEntrySchema,
+        (id: string) => ({ url: `${recordUrl('containers', id)}/timeline` }),
+        TIMELINE_PAGE,
+      ),
     ),
-    saveContainer: build.mutation<Container, Saving<ContainerChanges>>({
+    containerCounts: build.query<Page<ContainerCount>, void>({
+      query: () => ({ url: '/container-counts', expect: pageOf(containerCountSchema) }),
+    }),
+    availability: build.query<Availability, AvailabilityQuery & { typeId: string }>({
+      query: ({ typeId, ...params }) => ({
+        url: `${recordUrl('container-types', typeId)}/availability`,
+        params,
+        expect: availabilitySchema,
+      }),
+    }),
+    saveContainer: build.mutation<Container, Saving<NewContainer | ContainerChanges>>({
       query: saveCall('containers'),
     }),
     deleteContainer: build.mutation<unknown, string>({ query: deleteCall('containers') }),
@@ -36,7 +61,7 @@ const containersApi = api.injectEndpoints({
 export const { useSaveContainerMutation, useDeleteContainerMutation } = containersApi;
 
 export function useContainers(filter: ContainerFilter): LiveList<Container> {
-  return useLiveList(containersApi.useContainersInfiniteQuery(filter));
+  return usePagedList(containersApi.endpoints.containers, filter);
 }
 
 export function useContainerDetail(id: string): Live<ContainerDetail> {
@@ -44,5 +69,15 @@ export function useContainerDetail(id: string): Live<ContainerDetail> {
 }
 
 export function useTimeline(id: string): LiveList<TimelineEntry> {
-  return useLiveList(containersApi.useTimelineInfiniteQuery(id));
+  return usePagedList(containersApi.endpoints.timeline, id);
+}
+
+export function useContainerCounts(): ContainerCount[] | undefined {
+  return useLive(containersApi.useContainerCountsQuery()).data?.items;
+}
+
+export function useAvailability(typeId: string, query: AvailabilityQuery): Live<Availability> {
+  const read = containersApi.useAvailabilityQuery({ typeId, ...query });
+  // Another day's figures must not stand in.
+  return useLive({ ...read, data: read.currentData });
 }

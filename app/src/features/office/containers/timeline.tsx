@@ -11,6 +11,13 @@ import { PhotoGrid } from '../../photos/photo-grid';
 import { useTimeline } from './containers-api';
 import { StatePill } from './state-pill';
 
+/** A report is named by its work, unless it is too old to say. */
+const KINDS: Record<TimelineEntry['kind'], string> = {
+  report: 'Completed job',
+  edit: 'Changed by the office',
+  first_entry: 'First entered',
+};
+
 export function Timeline({ containerId }: { containerId: string }): ReactElement {
   const timeline = useTimeline(containerId);
   return (
@@ -21,12 +28,12 @@ export function Timeline({ containerId }: { containerId: string }): ReactElement
 }
 
 function Move(props: { entry: TimelineEntry; renewLinks: () => unknown }): ReactElement {
-  const { at, by_name, state, order_id, order_number, order_type, ...entry } = props.entry;
+  const { kind, at, by_name, state, order_id, order_number, order_type, ...entry } = props.entry;
   const navigation = useOfficeNavigation();
   const { showInstant } = useCompanyTime();
   return (
     <Card
-      title={order_type ? orderTypeLabels[order_type] : 'Changed by the office'}
+      title={order_type ? orderTypeLabels[order_type] : KINDS[kind]}
       subtitle={joinParts(showInstant(at), by_name)}
       corner={<StatePill state={state} />}
       actions={

@@ -1,13 +1,16 @@
 import { fields, newCustomerSchema, newSiteSchema, type Customer } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useCheckedForm } from '../../../components/form';
 import { FormDialog } from '../../../components/form-dialog';
 import { inputKinds } from '../../../components/input-kinds';
 import { FormText } from '../../../components/text-field';
 import { toast } from '../../../components/toasts';
+import { device } from '../../../services/device';
 import { useSaveOnce } from '../common/use-save-once';
-import { useSaveCustomerMutation, useSaveSiteMutation } from './customers-api';
+import { useSaveCustomerMutation } from './customers-api';
+import { LookAlikes } from './look-alikes';
 
 const { address, access_notes } = newSiteSchema.shape;
 const withFirstSite = newCustomerSchema
@@ -20,28 +23,40 @@ const withFirstSite = newCustomerSchema
 interface Props {
   /** Left out for a new customer, who can be given a first site at once. */
   customer?: Customer;
-  suggestedName?: string;
+  /** What was searched for in vain: a name, or the number that they ring from. */
+  searched?: string;
+  /** Also called with an existing customer who was chosen in place of a new one. */
   onSaved?: (customerId: string, siteId: string | null) => void;
   onClose: () => void;
 }
 
-export function CustomerDialog({ customer, suggestedName, onSaved, onClose }: Props): ReactElement {
+export function CustomerDialog({ customer, searched = '', onSaved, onClose }: Props): ReactElement {
+  const isPhone = /\d/.test(searched) && !/\p{L}/u.test(searched);
   const form = useCheckedForm(withFirstSite, {
-    name: customer?.name ?? suggestedName ?? '',
-    phone: customer?.phone ?? '',
+    name: customer?.name ?? (isPhone ? '' : searched),
+    phone: customer?.phone ?? (isPhone ? searched : ''),
     email: customer?.email ?? '',
     address: '',
     access_notes: '',
   });
+  const [name, phone, email, typedAddress] = useWatch({
+    control: form.control,
+    name: ['name', 'phone', 'email', 'address'],
+  });
   const saveCustomer = useSaveOnce(customer, useSaveCustomerMutation()[0]);
-  const saveSite = useSaveOnce(undefined, useSaveSiteMutation()[0]);
+  const [siteId] = useState(() => device.newId());
 
   async function save(values: z.output<typeof withFirstSite>): Promise<void> {
     const { address, access_notes, ...details } = values;
-    const { id } = await saveCustomer(details);
-    const site = address ? await saveSite({ customer_id: id, address, access_notes }) : null;
+    const site = address ? { id: siteId, address, access_notes } : undefined;
+    const { id } = await saveCustomer({ ...details, site });
     toast.done('Customer saved');
     onSaved?.(id, site?.id ?? null);
+  }
+
+  function takeExisting(customerId: string): void {
+    onSaved?.(customerId, null);
+    onClose();
   }
 
   const title = customer ? 'Edit customer' : 'New customer';
@@ -51,6 +66,12 @@ export function CustomerDialog({ customer, suggestedName, onSaved, onClose }: Pr
         <>
           <FormText {...field} {...inputKinds.name} name="name" label="Name" autoFocus />
           <FormText {...field} {...inputKinds.phone} name="phone" label="Phone (optional)" />
+          {!customer && (
+            <LookAlikes
+              typed={{ name, phone: phone ?? '', email: email ?? '', address: typedAddress ?? '' }}
+              onUse={takeExisting}
+            />
+          )}
           <FormText {...field} {...inputKinds.email} name="email" label="E-mail (optional)" />
           {!customer && (
             <>

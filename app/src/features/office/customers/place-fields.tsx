@@ -6,21 +6,25 @@ import { SearchField, useSearch } from '../../../components/search-field';
 import { joinParts } from '../../../utils/format';
 import { RecordPicker } from '../common/pickers';
 import { CustomerDialog } from './customer-dialog';
-import { useCustomer, useCustomers } from './customers-api';
+import { describeSites, SEARCH_HINT, useWhyEmpty } from './customer-words';
+import { useCustomer, useCustomers, useSite } from './customers-api';
 import { SiteDialog } from './site-dialog';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
   customerField: Path<Values>;
   siteField: Path<Values>;
+  /** The user has chosen another customer or site. */
+  onPlaceChange?: () => void;
 }
 
 /** A customer and one of their sites. Either can be created on the spot. */
 export function PlaceFields<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { control, customerField, siteField } = props;
+  const { control, customerField, siteField, onPlaceChange } = props;
   const customer = useController({ control, name: customerField });
   const site = useController({ control, name: siteField });
-  const details = useCustomer(customer.field.value);
+  const customerId: string | null = customer.field.value;
+  const details = useCustomer(customerId);
   const sites = details.data?.sites;
 
   // Most customers have one site, which then needs no choosing.
@@ -30,35 +34,51 @@ export function PlaceFields<Values extends FieldValues>(props: Props<Values>): R
     if (onlySiteId && !siteId) setSite(onlySiteId);
   }, [onlySiteId, siteId, setSite]);
 
-  function choose(customerId: string, newSiteId: string | null): void {
-    if (customerId === customer.field.value) return;
-    customer.field.onChange(customerId);
-    setSite(newSiteId);
+  // A site that the customer lacks is either brand new, or deleted or another customer's by now.
+  const listed = sites?.find(({ id }) => id === siteId);
+  const unlisted = useSite(listed || (customerId && !sites) ? null : siteId);
+  const isStray = unlisted.data
+    ? unlisted.data.customer_id !== customerId
+    : unlisted.failure?.code === 'not_found';
+  useEffect(() => {
+    if (isStray) setSite(null);
+  }, [isStray, setSite]);
+
+  function chooseSite(id: string | null): void {
+    if (id === siteId) return;
+    setSite(id);
+    onPlaceChange?.();
   }
 
-  const pending = details.failure ? "Couldn't be loaded" : 'Loading…';
+  function choose(id: string, newSiteId: string | null): void {
+    if (id === customerId) return;
+    customer.field.onChange(id);
+    chooseSite(newSiteId);
+  }
+
+  const pending = details.failure || unlisted.failure ? "Couldn't be loaded" : 'Loading…';
   return (
     <>
       <PickerField
         label="Customer"
         shown={details.data?.name}
-        placeholder={customer.field.value ? pending : 'Choose or create'}
+        placeholder={customerId ? pending : 'Choose or create'}
         error={customer.fieldState.error?.message}
       >
         {(close) => <CustomerPicker onPick={choose} onClose={close} />}
       </PickerField>
       <PickerField
         label="Site address"
-        shown={sites?.find(({ id }) => id === siteId)?.address}
+        shown={(listed ?? unlisted.data)?.address}
         placeholder={siteId ? pending : 'Choose or create'}
         error={site.fieldState.error?.message}
       >
         {(close) =>
-          customer.field.value ? (
+          customerId ? (
             <SitePicker
-              customerId={customer.field.value}
+              customerId={customerId}
               selectedId={siteId}
-              onPick={setSite}
+              onPick={chooseSite}
               onClose={close}
             />
           ) : (
@@ -78,17 +98,21 @@ interface CustomerPickerProps {
 function CustomerPicker({ onPick, onClose }: CustomerPickerProps): ReactElement {
   const search = useSearch();
   const customers = useCustomers({ q: search.q });
+  const whyEmpty = useWhyEmpty({ q: search.q }, customers.data);
   const [creating, setCreating] = useState(false);
   if (creating) {
-    return <CustomerDialog suggestedName={search.typed} onSaved={onPick} onClose={onClose} />;
+    return <CustomerDialog searched={search.typed} onSaved={onPick} onClose={onClose} />;
   }
   return (
     <RecordPicker
       title="Customer"
       source={customers}
-      empty={search.q ? 'No customer has that name.' : 'No customers yet.'}
-      describe={({ name, phone, email }) => ({ label: name, detail: joinParts(phone, email) })}
-      pinned={<SearchField search={search} placeholder="Customer name" autoFocus />}
+      empty={whyEmpty}
+      describe={(each) => ({
+        label: each.name,
+        detail: joinParts(describeSites(each), each.phone),
+      })}
+      pinned={<SearchField search={search} placeholder={SEARCH_HINT} autoFocus />}
       actions={<CreateButton label="New customer" onPress={() => setCreating(true)} />}
       onPick={({ id }) => {
         onPick(id, null);

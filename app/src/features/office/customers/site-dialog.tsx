@@ -1,12 +1,17 @@
 import { newSiteSchema, type NewSite, type Site } from '@dispatch/domain';
+import { Refusal } from '@dispatch/sync';
 import type { ReactElement } from 'react';
+import { Banner } from '../../../components/banner';
+import { ActionButton } from '../../../components/buttons';
 import { useCheckedForm } from '../../../components/form';
 import { FormDialog } from '../../../components/form-dialog';
 import { inputKinds } from '../../../components/input-kinds';
 import { FormText } from '../../../components/text-field';
 import { toast } from '../../../components/toasts';
+import { countOf } from '../../../utils/format';
 import { useSaveOnce } from '../common/use-save-once';
 import { useSaveSiteMutation } from './customers-api';
+import { useSiteUse } from './site-use';
 
 interface Props {
   customerId: string;
@@ -21,7 +26,9 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
     address: site?.address ?? '',
     access_notes: site?.access_notes ?? '',
   });
-  const saveSite = useSaveOnce(site, useSaveSiteMutation()[0]);
+  const [send] = useSaveSiteMutation();
+  const saveSite = useSaveOnce(site, send);
+  const addSite = useSaveOnce(undefined, send);
 
   async function save(values: NewSite): Promise<void> {
     const saved = await saveSite(values);
@@ -29,11 +36,23 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
     onSaved?.(saved);
   }
 
+  const addInstead = (): Promise<void> =>
+    form.save(async (values) => {
+      if (values.address === site?.address) {
+        const fields = { address: "Type the new site's address first" };
+        throw new Refusal({ code: 'invalid', message: 'Not added', fields });
+      }
+      await addSite(values);
+      toast.done('Site added');
+      onClose();
+    });
+
   return (
     <FormDialog title={site ? 'Edit site' : 'New site'} form={form} onSave={save} onClose={onClose}>
       {(field) => (
         <>
           <FormText {...field} {...inputKinds.name} name="address" label="Site address" autoFocus />
+          {site && <SiteInUse siteId={site.id} onAddInstead={addInstead} />}
           <FormText
             control={field.control}
             name="access_notes"
@@ -44,5 +63,24 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
         </>
       )}
     </FormDialog>
+  );
+}
+
+/** A new address moves all that is at the site, which is right only for a correction. */
+function SiteInUse(props: { siteId: string; onAddInstead: () => unknown }): ReactElement | null {
+  const { containers, openOrders } = useSiteUse({ site_id: props.siteId });
+  const uses = Object.entries({
+    container: containers.data,
+    'open order': openOrders.data,
+  }).flatMap(([thing, items]) => (items?.length ? countOf(items.length, thing) : []));
+  if (uses.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`This site has ${uses.join(' and ')}`}
+      message="Change the address only to correct it, since all that is here goes with it. For another place, type its address and add a site."
+    >
+      <ActionButton label="Add site instead" icon="plus" onPress={props.onAddInstead} />
+    </Banner>
   );
 }
