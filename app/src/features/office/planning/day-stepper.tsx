@@ -1,8 +1,9 @@
 import { addDays } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton, IconAction } from '../../../components/buttons';
 import { DayPicker } from '../../../components/date-pickers';
+import { Repeatable } from '../../../components/tap-guard';
 import { space, useIsWide } from '../../../components/theme';
 import { formatDay } from '../../../utils/format';
 
@@ -17,7 +18,7 @@ export function DayStepper({ day, today, onChange }: Props): ReactElement {
   const wide = useIsWide();
   const shown = day === today ? `Today, ${formatDay(day)}` : formatDay(day);
   return (
-    <View style={styles.row}>
+    <Repeatable style={styles.row}>
       <IconAction
         icon="chevron-left"
         label="Previous day"
@@ -33,7 +34,7 @@ export function DayStepper({ day, today, onChange }: Props): ReactElement {
       <IconAction icon="chevron-right" label="Next day" onPress={() => onChange(addDays(day, 1))} />
       {day !== today && <ActionButton label="Today" look="plain" onPress={() => onChange(today)} />}
       {picking && <DayPicker day={day} onPick={onChange} onClose={() => setPicking(false)} />}
-    </View>
+    </Repeatable>
   );
 }
 
