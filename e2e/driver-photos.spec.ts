@@ -48,7 +48,7 @@ test('photos arrive as upright JPEGs, and one that cannot be read costs no other
   const transparent = await sharp({ create: clear }).png().toBuffer();
   const tiny = await plainJpeg('lime', 8, 6);
   await pickFiles(cab, 'Gallery', [await sidewaysJpeg(), HEIC, tiny, transparent]);
-  await expect(notice(cab, "This photo can't be read")).toBeVisible();
+  await expect(notice(cab, "1.jpg can't be read")).toBeVisible();
   await expect(button(cab, 'Open photo 3')).toBeVisible();
   await button(cab, 'Complete').click();
 

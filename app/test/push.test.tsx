@@ -64,13 +64,15 @@ test('the device has one token however often the app opens, and gives it up at s
   await expectTokens([]);
 });
 
-test('sign-out needs no signal', async () => {
+test('sign-out needs no signal, and empties the tray', async () => {
   await openApp();
   await expectTokens([{}]);
+  jest.mocked(Notifications.dismissAllNotificationsAsync).mockClear();
   setSignal(false);
   await tap('Profile', 'tab');
   await tapAndConfirm('Sign out');
   expect(await screen.findByLabelText('Password')).toBeVisible();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('jobs still sync when notifications are denied', async () => {

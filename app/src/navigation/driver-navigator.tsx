@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { DriverRoutes, DriverTabRoutes } from '../features/driver/jobs/driver-routes';
 import { ShiftProvider } from '../features/driver/shift/shift-provider';
+import { AdditionScreen } from '../screens/driver/addition-screen';
 import { AttemptScreen } from '../screens/driver/attempt-screen';
 import { CompletionScreen } from '../screens/driver/completion-screen';
 import { HistoryScreen } from '../screens/driver/history-screen';
@@ -22,6 +23,7 @@ export const driverPaths: PathConfig<DriverRoutes> = {
     Job: 'jobs/:id',
     Completion: 'jobs/:id/complete',
     Attempt: 'jobs/:id/cannot-do',
+    Addition: 'jobs/:id/add',
     Unsent: 'unsent',
   },
 };
@@ -50,6 +52,7 @@ export function DriverNavigator(): ReactElement {
         <Stack.Screen name="Job" component={JobScreen} getId={perJob} />
         <Stack.Screen name="Completion" component={CompletionScreen} getId={perJob} />
         <Stack.Screen name="Attempt" component={AttemptScreen} getId={perJob} />
+        <Stack.Screen name="Addition" component={AdditionScreen} getId={perJob} />
         <Stack.Screen name="Unsent" component={UnsentScreen} />
       </Stack.Navigator>
     </ShiftProvider>

@@ -32,3 +32,7 @@ export async function notify(title: string, body: string): Promise<void> {
     trigger: { channelId: CHANNEL },
   });
 }
+
+export async function clearNotifications(): Promise<void> {
+  await Notifications.dismissAllNotificationsAsync();
+}

@@ -14,3 +14,9 @@ export async function notify(title: string, body: string): Promise<void> {
   const worker = await navigator.serviceWorker.ready;
   await worker.showNotification(title, { body });
 }
+
+export async function clearNotifications(): Promise<void> {
+  if (!supported) return;
+  const worker = await navigator.serviceWorker.getRegistration();
+  for (const notification of (await worker?.getNotifications()) ?? []) notification.close();
+}

@@ -1,5 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { Screen } from '../../components/screen';
 import type { DriverScreenProps } from '../../features/driver/jobs/driver-routes';
+import { JobNotice } from '../../features/driver/jobs/job-notice';
+import { jobName } from '../../features/driver/jobs/job-words';
 import { MissingJob } from '../../features/driver/jobs/missing-job';
 import { CompletedJob } from '../../features/driver/report/completed-job';
 import { CompletionForm } from '../../features/driver/report/completion-form';
@@ -10,8 +13,7 @@ const RECEIPT_TIME = 700;
 
 export function CompletionScreen(props: DriverScreenProps<'Completion'>): ReactElement {
   const { navigation, route } = props;
-  const { id } = route.params;
-  const view = useJob(id);
+  const view = useJob(route.params.id);
   const [justCompleted, setJustCompleted] = useState(false);
 
   useEffect(() => {
@@ -22,12 +24,12 @@ export function CompletionScreen(props: DriverScreenProps<'Completion'>): ReactE
 
   if (!view) return <MissingJob />;
   if (view.job.status === 'completed' && !view.form) return <CompletedJob view={view} />;
-  return (
-    <CompletionForm
-      view={view}
-      onCompleted={() => setJustCompleted(true)}
-      onShowJob={() => navigation.navigate('Job', { id }, { pop: true })}
-      onCannotDo={() => navigation.navigate('Attempt', { id })}
-    />
-  );
+  if (view.mustChoose) {
+    return (
+      <Screen title={jobName(view.job)}>
+        <JobNotice view={view} onForm />
+      </Screen>
+    );
+  }
+  return <CompletionForm view={view} onCompleted={() => setJustCompleted(true)} />;
 }

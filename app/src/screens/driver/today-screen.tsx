@@ -1,12 +1,15 @@
 import { agendaOf } from '@dispatch/sync';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../components/offline-banner';
 import { Screen } from '../../components/screen';
 import { ErrorState, WaitingState } from '../../components/states';
+import { space } from '../../components/theme';
 import { useSignedIn } from '../../features/account/use-account';
-import { agendaRows } from '../../features/driver/jobs/agenda-rows';
+import { agendaRows, nextStop } from '../../features/driver/jobs/agenda-rows';
 import { DaySummary } from '../../features/driver/jobs/day-summary';
 import { JobList } from '../../features/driver/jobs/job-list';
+import { DayNews } from '../../features/driver/jobs/job-news';
 import { PinnedNotices } from '../../features/driver/jobs/pinned-notices';
 import { useRefresh } from '../../features/driver/workday/use-refresh';
 import { withWorkday } from '../../features/driver/workday/with-workday';
@@ -20,6 +23,10 @@ export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): 
   const offline = useIsOffline();
   const agenda = agendaOf(jobs, today, time_zone);
   const hasList = loaded || jobs.length > 0;
+  const next = nextStop(agenda)?.job.id;
+  // What is done folds away again at each new stop, and lies open once no stop is left.
+  const [fold, setFold] = useState<{ at: string | undefined; open: boolean }>();
+  const showsDone = fold && fold.at === next ? fold.open : !next;
 
   const banners = (
     <>
@@ -28,7 +35,15 @@ export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): 
     </>
   );
   const header = hasList ? (
-    <DaySummary agenda={agenda} day={today} />
+    <View style={styles.header}>
+      <DayNews views={jobs} />
+      <DaySummary
+        agenda={agenda}
+        day={today}
+        showsDone={showsDone}
+        onShowDone={(open) => setFold({ at: next, open })}
+      />
+    </View>
   ) : offline ? (
     <ErrorState message={NOT_LOADED} onRetry={refresh} />
   ) : (
@@ -37,7 +52,17 @@ export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): 
 
   return (
     <Screen title="Today" banner={banners} onRefresh={refresh}>
-      {(scroll) => <JobList {...scroll} header={header} rows={hasList ? agendaRows(agenda) : []} />}
+      {(scroll) => (
+        // A new next stop begins the list afresh, at its top.
+        <JobList
+          key={next}
+          {...scroll}
+          header={header}
+          rows={hasList ? agendaRows(agenda, showsDone) : []}
+        />
+      )}
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({ header: { gap: space.m } });

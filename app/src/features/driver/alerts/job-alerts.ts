@@ -3,7 +3,12 @@ import type { Cancel } from '@dispatch/sync';
 import { toast } from '../../../components/toasts';
 import { deviceStorage } from '../../../services/device-storage';
 import type { PushService } from '../../../services/push';
-import { askToNotify, mayNotify, notify } from '../../../services/push-notifications';
+import {
+  askToNotify,
+  clearNotifications,
+  mayNotify,
+  notify,
+} from '../../../services/push-notifications';
 
 const HAPPENED: Record<JobMessage['kind'], string> = {
   job_assigned: 'was assigned to you',
@@ -39,6 +44,8 @@ export class JobAlerts {
   }
 
   listen(): Cancel {
+    // The tray may hold another driver's, if the server ended their sign-in.
+    clearNotifications().catch(() => undefined);
     this.askIfWanted().catch(() => undefined);
     return this.push.onMessage((batch) => void this.announce(batch).catch(() => undefined));
   }
@@ -58,12 +65,12 @@ export class JobAlerts {
 
   async turnOff(): Promise<void> {
     await deviceStorage.write(this.key, 'off');
-    void this.unregister();
+    void this.withdraw();
   }
 
-  /** Never fails: a token that stays behind on the server reaches nobody. */
-  async unregister(): Promise<void> {
-    await this.push.unregister().catch(() => undefined);
+  /** Gives up the token and empties the tray. Never fails: a token left behind reaches nobody. */
+  async withdraw(): Promise<void> {
+    await Promise.allSettled([this.push.unregister(), clearNotifications()]);
   }
 
   /** Without signal it is tried again at the next contact. */

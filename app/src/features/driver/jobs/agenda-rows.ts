@@ -1,24 +1,56 @@
 import type { Agenda, JobView } from '@dispatch/sync';
-import { rowsByDay, type JobRow } from './job-list';
-import { isToDo } from './job-words';
+import type { JobCardProps } from './job-card';
+import { emptyRow, rowsByDay, section, type JobRow } from './job-list';
 
-/** The Today screen from top to bottom. */
-export function agendaRows({ overdue, today, later, withdrawn }: Agenda): JobRow[] {
-  const open = [...overdue, ...today].filter((view) => isToDo(view) && !view.job.failed_attempt);
-  const next = open.find(({ job }) => job.status === 'in_progress') ?? open[0];
-  const row = (view: JobView): JobRow => ({
-    view,
-    turn: view === next ? 'next' : 'waiting',
-    overdue: overdue.includes(view),
-  });
-  const section = (heading: string, views: JobView[]): JobRow[] =>
-    views.length > 0 ? [{ heading }, ...views.map(row)] : [];
+export function isStop({ toDo, mustChoose }: JobView): boolean {
+  return toDo && !mustChoose;
+}
 
-  const above = [...section('No longer yours to do', withdrawn), ...section('Overdue', overdue)];
+/** The job under way, or else the first that the driver has not given up on. */
+export function nextStop({ overdue, today }: Agenda): JobView | undefined {
+  const open = [...overdue, ...today].filter((view) => isStop(view) && !view.job.failed_attempt);
+  return open.find(({ job }) => job.status === 'in_progress') ?? open[0];
+}
+
+/**
+ * The Today screen from top to bottom. It begins with the next stop, however much has been done.
+ * Right below comes what the office does not have or did not take, and then the other stops.
+ */
+export function agendaRows(agenda: Agenda, showsDone: boolean): JobRow[] {
+  const { overdue, today, later, withdrawn, done } = agenda;
+  const next = nextStop(agenda);
+  const cards = (views: JobView[]): JobCardProps[] =>
+    views.map((view) => ({
+      view,
+      turn: view === next ? 'next' : 'waiting',
+      overdue: overdue.includes(view),
+    }));
+  const waiting = (views: JobView[]): JobView[] =>
+    views.filter((view) => isStop(view) && view !== next);
+
+  const nextDay = next && overdue.includes(next) ? 'Overdue' : 'Today';
+  const groups: [heading: string, views: JobView[]][] = [
+    [nextDay, next ? [next] : []],
+    ['Not settled yet', [...overdue, ...today].filter((view) => !isStop(view))],
+    ['No longer yours to do', withdrawn],
+    ['Overdue', waiting(overdue)],
+    ['Today', waiting(today)],
+  ];
+  const unfolded = showsDone ? done : [];
+  const rows = groups
+    .filter(([, views]) => views.length > 0)
+    .flatMap(([heading, views], index, filled) => {
+      const above = filled[index - 1]?.[0] ?? (unfolded.length > 0 ? 'Done' : 'Today');
+      return section(heading === above ? null : heading, cards(views));
+    });
+
   return [
-    ...above,
-    ...(above.length > 0 ? section('Today', today) : today.map(row)),
-    ...(today.length === 0 ? [{ empty: 'No jobs assigned for today.' }] : []),
-    ...rowsByDay(later, ({ job }) => job.date),
+    ...section(null, cards(unfolded)),
+    ...rows,
+    ...(today.length + done.length === 0 ? [emptyRow('No jobs assigned for today.')] : []),
+    ...rowsByDay(
+      later.map((view): JobCardProps => ({ view, turn: 'later' })),
+      ({ view }) => view.job.date,
+    ),
   ];
 }

@@ -1,15 +1,25 @@
 import type { Agenda } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { Card, QuietText } from '../../../components/card';
-import { formatDay } from '../../../utils/format';
+import { Icon } from '../../../components/icon';
+import { radius, space, touch, useAppTheme } from '../../../components/theme';
+import { formatDay, joinParts } from '../../../utils/format';
+import { isStop } from './agenda-rows';
 import { UnsentButton } from './unsent-button';
-import { isToDo } from './job-words';
 
-export function DaySummary({ agenda, day }: { agenda: Agenda; day: string }): ReactElement {
-  const jobs = [...agenda.overdue, ...agenda.today];
-  const toDo = jobs.filter(isToDo).length;
+interface DaySummaryProps {
+  agenda: Agenda;
+  day: string;
+  showsDone: boolean;
+  onShowDone: (shown: boolean) => void;
+}
+
+export function DaySummary(props: DaySummaryProps): ReactElement {
+  const { agenda, day } = props;
+  const jobs = [...agenda.overdue, ...agenda.today, ...agenda.done];
+  const toDo = jobs.filter(isStop).length;
   const done = jobs.filter(({ job }) => job.status === 'completed').length;
   return (
     <Card testID="day-summary">
@@ -18,7 +28,35 @@ export function DaySummary({ agenda, day }: { agenda: Agenda; day: string }): Re
         <QuietText>{`${toDo} to do · ${done} done`}</QuietText>
       </View>
       <UnsentButton />
+      {agenda.done.length > 0 && <DoneLine {...props} />}
     </Card>
+  );
+}
+
+/** Stands for all the jobs that need nothing more, and unfolds them. */
+function DoneLine({ agenda, showsDone, onShowDone }: DaySummaryProps): ReactElement {
+  const { fill, text } = useAppTheme().tones.success;
+  const sent = agenda.done.filter(({ job }) => job.status === 'completed').length;
+  const cancelled = agenda.done.length - sent;
+  return (
+    <TouchableRipple
+      role="button"
+      aria-expanded={showsDone}
+      borderless
+      onPress={() => onShowDone(!showsDone)}
+      style={[styles.line, { backgroundColor: fill }]}
+    >
+      <>
+        <Icon name="cloud-check-outline" color={text} />
+        <Text variant="labelLarge" style={[styles.words, { color: text }]}>
+          {joinParts(
+            sent > 0 && `${sent} done and sent`,
+            cancelled > 0 && `${cancelled} called off`,
+          )}
+        </Text>
+        <Icon name={showsDone ? 'chevron-up' : 'chevron-down'} size={24} color={text} />
+      </>
+    </TouchableRipple>
   );
 }
 
@@ -29,4 +67,13 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: touch.least,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
+  words: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import type { FormKind } from '@dispatch/sync';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -11,6 +12,7 @@ export type DriverRoutes = {
   Job: { id: string };
   Completion: { id: string };
   Attempt: { id: string };
+  Addition: { id: string };
   Unsent: undefined;
 };
 
@@ -21,4 +23,12 @@ export type DriverScreenProps<Name extends keyof DriverRoutes> = NativeStackScre
 
 export function useDriverNavigation(): NativeStackNavigationProp<DriverRoutes> {
   return useNavigation<NativeStackNavigationProp<DriverRoutes>>();
+}
+
+const FORM_ROUTES = { completion: 'Completion', attempt: 'Attempt', addition: 'Addition' } as const;
+
+/** Goes back to the form if it is open already, so that a job never has two of one kind. */
+export function useOpenForm(): (orderId: string, kind: FormKind) => void {
+  const navigation = useDriverNavigation();
+  return (id, kind) => navigation.navigate(FORM_ROUTES[kind], { id }, { pop: true });
 }

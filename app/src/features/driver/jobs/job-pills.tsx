@@ -1,14 +1,33 @@
-import type { JobView } from '@dispatch/sync';
-import type { ReactElement } from 'react';
+import type { JobView, OwnReport } from '@dispatch/sync';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OrderStatusPill, Pill } from '../../../components/pill';
 import { space } from '../../../components/theme';
-import { isToDo } from './job-words';
+import { countOf } from '../../../utils/format';
+
+const COULD_NOT_DO = { tone: 'warning', label: "Couldn't do" } as const;
+
+const NOT_APPLIED: Partial<Record<OwnReport['fate'], ComponentProps<typeof Pill>>> = {
+  refused: { tone: 'danger', label: 'Refused' },
+  resent: { tone: 'warning', label: 'Sent again' },
+  unknown_order: { tone: 'danger', label: 'Not received' },
+};
+
+/** What became of one of the driver's reports. */
+export function FatePill({ report }: { report: OwnReport }): ReactElement {
+  const pill = NOT_APPLIED[report.fate] ?? (report.kind === 'attempt' && COULD_NOT_DO);
+  return pill ? <Pill {...pill} /> : <OrderStatusPill status="completed" />;
+}
 
 export function JobStatusPill({ view }: { view: JobView }): ReactElement {
-  if (view.withdrawn) return <Pill tone="danger" label="Taken away" />;
-  if (isToDo(view) && view.job.failed_attempt) return <Pill tone="warning" label="Couldn't do" />;
-  return <OrderStatusPill status={view.job.status} />;
+  const { job, withdrawn, toDo, mustChoose, completion, news } = view;
+  if (completion && (mustChoose || (job.status === 'completed' && news?.kind !== 'recorded'))) {
+    return <FatePill report={completion} />;
+  }
+  if (withdrawn) return <Pill tone="danger" label="Taken away" />;
+  if (toDo && job.failed_attempt) return <Pill {...COULD_NOT_DO} />;
+  if (toDo && news?.kind === 'new') return <Pill tone="info" icon="bell-outline" label="New" />;
+  return <OrderStatusPill status={job.status} />;
 }
 
 /** How much of the job's work the office has. */
@@ -29,6 +48,13 @@ export function JobReceipt({ view }: { view: JobView }): ReactElement | null {
       )}
       {receipt?.state === 'not_uploaded' && (
         <Pill tone="danger" icon="cloud-alert-outline" label="Not uploaded" />
+      )}
+      {receipt?.state === 'incomplete' && (
+        <Pill
+          tone="warning"
+          icon="image-off-outline"
+          label={`${countOf(receipt.missing, 'photo')} missing`}
+        />
       )}
       {hasDraft ? (
         <Pill tone="neutral" icon="pencil-outline" label="form not sent" />

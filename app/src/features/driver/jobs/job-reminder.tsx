@@ -1,25 +1,23 @@
 import type { Job } from '@dispatch/sync';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 import { Card } from '../../../components/card';
 import { Icon } from '../../../components/icon';
 import { joinParts } from '../../../utils/format';
+import { useDriverNavigation } from './driver-routes';
+import { SiteButtons, SiteNotes } from './site-parts';
 
-/** Which job a form is for, and whatever the office wrote about it. */
-export function JobReminder({ job, onPress }: { job: Job; onPress?: () => void }): ReactElement {
-  const notes = [job.access_notes, job.notes].filter(Boolean).join('\n');
+/** Which job a form is for, with all that the driver needs on the way there and at the gate. */
+export function JobReminder({ job }: { job: Job }): ReactElement {
+  const navigation = useDriverNavigation();
   return (
     <Card
       title={job.site_address}
       subtitle={joinParts(job.customer_name, job.container_type_name)}
-      corner={onPress && <Icon name="chevron-right" size={28} />}
-      onPress={onPress}
+      corner={<Icon name="chevron-right" size={28} />}
+      onPress={() => navigation.navigate('Job', { id: job.id }, { pop: true })}
+      actions={<SiteButtons job={job} />}
     >
-      {onPress && !!notes && (
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {notes}
-        </Text>
-      )}
+      <SiteNotes job={job} brief />
     </Card>
   );
 }

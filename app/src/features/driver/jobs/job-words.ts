@@ -1,6 +1,6 @@
-import { isWithDriver, orderTypeLabels, type Slot } from '@dispatch/domain';
-import type { JobView, StorageTrouble, Job } from '@dispatch/sync';
-import { countOf } from '../../../utils/format';
+import { orderTypeLabels, type Slot, type SlotNumbers } from '@dispatch/domain';
+import type { StorageTrouble, Job } from '@dispatch/sync';
+import { countOf, joinParts } from '../../../utils/format';
 
 export const SLOT_LABELS: Record<Slot, string> = {
   placed: 'Container placed',
@@ -8,12 +8,16 @@ export const SLOT_LABELS: Record<Slot, string> = {
 };
 
 /** "Pickup #12" */
-export function jobName({ type, number }: Job): string {
+export function jobName({ type, number }: Pick<Job, 'type' | 'number'>): string {
   return `${orderTypeLabels[type]} #${number}`;
 }
 
-export function isToDo({ job, withdrawn }: JobView): boolean {
-  return !withdrawn && isWithDriver(job.status);
+/** "Placed AB-12 · Collected AB-7" */
+export function describeNumbers({ placed_number, collected_number }: SlotNumbers): string {
+  return joinParts(
+    placed_number && `Placed ${placed_number}`,
+    collected_number && `Collected ${collected_number}`,
+  );
 }
 
 /** "2 jobs and 5 photos" */

@@ -4,10 +4,14 @@ import { EmptyState } from '../../../components/states';
 import { BackToTodayButton } from './back-to-today-button';
 
 /** In place of a job that the office has taken away, or that never was this driver's. */
-export function MissingJob(): ReactElement {
+export function MissingJob({
+  message = 'This job is not assigned to you.',
+}: {
+  message?: string;
+}): ReactElement {
   return (
     <Screen title="Job">
-      <EmptyState icon="lock-outline" message="This job is not assigned to you.">
+      <EmptyState icon="lock-outline" message={message}>
         <BackToTodayButton />
       </EmptyState>
     </Screen>

@@ -1,28 +1,75 @@
-import type { Job } from '@dispatch/sync';
-import type { ReactElement } from 'react';
+import type { FormKind, JobView } from '@dispatch/sync';
+import { useState, type ReactElement } from 'react';
 import { ActionButton } from '../../../components/buttons';
+import { ConfirmDialog } from '../../../components/dialog';
 import { toastIfFails } from '../../../components/toasts';
-import { useShift } from '../workday/use-workday';
-import { useDriverNavigation } from './driver-routes';
+import { formatDay } from '../../../utils/format';
+import { useShift, useToday } from '../workday/use-workday';
+import { useOpenForm } from './driver-routes';
+import { jobName } from './job-words';
 
-/** Start, which leads straight on to the completion form, or Continue once the job is started. */
-export function NextStepButton({ job, quiet }: { job: Job; quiet?: boolean }): ReactElement {
+interface StepProps {
+  view: JobView;
+  quiet?: boolean;
+}
+
+/** Leads to the completion form, and starts the job on the way if that is still to be done. */
+export function StartButton({ view, quiet, label }: StepProps & { label?: string }): ReactElement {
+  const { job } = view;
   const { actions } = useShift().sync;
-  const navigation = useDriverNavigation();
-  const isNew = job.status === 'assigned';
+  const openForm = useOpenForm();
+  const today = useToday();
+  const [asking, setAsking] = useState(false);
+  const starts = job.status === 'assigned' || !!job.failed_attempt;
 
   async function goOn(): Promise<void> {
-    if (isNew) await actions.start(job.id);
-    navigation.navigate('Completion', { id: job.id }, { pop: true });
+    setAsking(false);
+    if (starts) await actions.start(job.id);
+    openForm(job.id, 'completion');
   }
 
   return (
+    <>
+      <ActionButton
+        label={label ?? (job.failed_attempt ? 'Start again' : starts ? 'Start' : 'Continue')}
+        icon={starts ? 'play' : 'arrow-right'}
+        look={quiet ? 'outlined' : 'accent'}
+        large
+        onPress={() => (starts && job.date > today ? setAsking(true) : toastIfFails(goOn()))}
+      />
+      {asking && (
+        <ConfirmDialog
+          title="Start this job today?"
+          message={`${jobName(job)} is planned for ${formatDay(job.date)}.`}
+          confirmLabel="Start today"
+          onConfirm={() => toastIfFails(goOn())}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Whatever there is to do with a job now, if anything. A half-filled form reopens as itself. */
+export function NextStepButton({ view, quiet }: StepProps): ReactElement | null {
+  const { job, toDo, draft } = view;
+  const openForm = useOpenForm();
+  const button = (kind: FormKind, label: string): ReactElement => (
     <ActionButton
-      label={isNew ? 'Start' : 'Continue'}
-      icon={isNew ? 'play' : 'arrow-right'}
+      label={label}
+      icon={draft ? 'arrow-right' : 'plus'}
       look={quiet ? 'outlined' : 'accent'}
-      large
-      onPress={() => toastIfFails(goOn())}
+      large={toDo || !quiet}
+      onPress={() => openForm(job.id, kind)}
     />
   );
+
+  if (!hasNextStep(view)) return null;
+  if (toDo && draft === 'attempt') return button(draft, 'Continue');
+  if (toDo) return <StartButton view={view} quiet={quiet} />;
+  return draft ? button(draft, 'Open form') : button('addition', 'Add to this job');
+}
+
+export function hasNextStep({ toDo, draft, completion, mustChoose }: JobView): boolean {
+  return !mustChoose && (toDo || !!draft || !!completion?.canAdd);
 }

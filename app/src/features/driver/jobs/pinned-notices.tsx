@@ -1,34 +1,42 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { pageWidth, space, useAppTheme } from '../../../components/theme';
 import { useWorkday } from '../workday/use-workday';
 import { StorageTroubleBanner } from '../workday/work-banners';
-import { JobNotice } from './job-notice';
+import { isNoticed, JobNotice } from './job-notice';
 
 /** Stands above the day's list and not in it, so that no scrolling can hide a refusal. */
 export function PinnedNotices(): ReactElement | null {
   const { jobs, trouble } = useWorkday();
-  const borderColor = useAppTheme().colors.outlineVariant;
-  const noticed = jobs.filter(({ notice }) => notice);
-  if (!trouble && noticed.length === 0) return null;
+  const { colors } = useAppTheme();
+  const noticed = jobs.filter(isNoticed);
+  const count = noticed.length + (trouble ? 1 : 0);
+  if (count === 0) return null;
   return (
-    <ScrollView style={[styles.area, { borderColor }]} contentContainerStyle={styles.notices}>
-      <StorageTroubleBanner />
-      {noticed.map((view) => (
-        <JobNotice key={view.job.id} view={view} withLinks />
-      ))}
-    </ScrollView>
+    <View style={[styles.area, { borderColor: colors.outlineVariant }]}>
+      {count > 1 && (
+        <Text variant="titleMedium" style={[styles.column, { color: colors.error }]}>
+          {`${count} notices`}
+        </Text>
+      )}
+      <ScrollView contentContainerStyle={[styles.column, styles.notices]}>
+        <StorageTroubleBanner />
+        {noticed.map((view) => (
+          <JobNotice key={view.job.id} view={view} />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 0, flexShrink: 0, maxHeight: '42%', borderBottomWidth: 1 },
-  notices: {
+  area: { maxHeight: '52%', borderBottomWidth: 1 },
+  column: {
     width: '100%',
     maxWidth: pageWidth.form,
     alignSelf: 'center',
     paddingHorizontal: space.l,
-    paddingVertical: space.s,
-    gap: space.s,
   },
+  notices: { paddingVertical: space.s, gap: space.s },
 });

@@ -4,17 +4,28 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
 import { DiscardFormButton } from './discard-form-button';
 
-function whyNotToDo({ job, withdrawn }: JobView): string {
+function whyNotToDo({ job, withdrawn, news }: JobView): string {
   if (withdrawn) return messages.orderReassigned;
-  return job.status === 'cancelled' ? messages.orderCancelled : 'This job is already completed';
+  if (job.status === 'cancelled') return messages.orderCancelled;
+  return news?.kind === 'recorded'
+    ? 'The office recorded this job as done'
+    : 'This job is already completed';
+}
+
+function adviceOn({ draft, unsent }: JobView): string {
+  if (draft === 'completion') {
+    return 'If you did the work, complete your form anyway, so that the office knows.';
+  }
+  if (draft) return 'You have a form that is not sent yet.';
+  return unsent.length > 0
+    ? 'Some of your work has not reached the office yet.'
+    : 'There is nothing more to do here.';
 }
 
 /** For a job that is no longer to be done, though a container may already stand there. */
 export function WithdrawnBanner({ view }: { view: JobView }): ReactElement {
   const { job, hasDraft } = view;
-  const advice = hasDraft
-    ? 'If you did the work, complete your form anyway, so that the office knows.'
-    : 'There is nothing more to do here.';
+  const advice = adviceOn(view);
   return (
     <Banner
       tone="warning"

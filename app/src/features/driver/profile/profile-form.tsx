@@ -1,5 +1,5 @@
 import { userChangesSchema, userSchema } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActionButton } from '../../../components/buttons';
 import { Card } from '../../../components/card';
 import { FormFailure, useCheckedForm } from '../../../components/form';
@@ -14,13 +14,20 @@ const profileSchema = userChangesSchema.pick({ name: true, phone: true });
 
 export function ProfileForm(): ReactElement {
   const { user, company } = useSignedIn();
-  const { control, formState, save, reset } = useCheckedForm(profileSchema, {
-    name: user.name,
-    phone: user.phone ?? '',
-  });
+  const { name } = user;
+  const phone = user.phone ?? '';
+  const { control, formState, save, reset } = useCheckedForm(profileSchema, { name, phone });
+  const { isDirty, isSubmitting, dirtyFields } = formState;
+
+  // The office, or the driver on another phone, may change them while this screen is open.
+  useEffect(() => reset({ name, phone }, { keepDirtyValues: true }), [reset, name, phone]);
 
   const submit = (): Promise<void> =>
-    save(async (body) => {
+    save(async (typed) => {
+      const body = {
+        ...(dirtyFields.name && { name: typed.name }),
+        ...(dirtyFields.phone && { phone: typed.phone }),
+      };
       const connection = currentConnection();
       const url = `/users/${user.id}`;
       const saved = await connection.call({ method: 'PATCH', url, body, expect: userSchema });
@@ -34,14 +41,8 @@ export function ProfileForm(): ReactElement {
       <FormText control={control} {...inputKinds.name} name="name" label="Name" />
       <FormText control={control} {...inputKinds.phone} name="phone" label="Phone" />
       <FormFailure control={control} />
-      {formState.isDirty && (
-        <ActionButton
-          label="Save"
-          look="accent"
-          large
-          busy={formState.isSubmitting}
-          onPress={submit}
-        />
+      {isDirty && (
+        <ActionButton label="Save" look="accent" large busy={isSubmitting} onPress={submit} />
       )}
     </Card>
   );

@@ -20,7 +20,7 @@ export function SignOutButton(): ReactElement {
       icon="logout"
       question="Sign out?"
       consequence={`${leftBehind} You need a signal to sign in again.`}
-      onConfirm={() => account.signOut(alerts.unregister())}
+      onConfirm={() => account.signOut(alerts.withdraw())}
     />
   );
 }

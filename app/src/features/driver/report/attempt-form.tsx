@@ -1,4 +1,4 @@
-import { checkAttempt, type JobView } from '@dispatch/sync';
+import type { JobView } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, ButtonRow } from '../../../components/buttons';
@@ -6,9 +6,10 @@ import { Card, QuietText } from '../../../components/card';
 import { TextField } from '../../../components/text-field';
 import { space } from '../../../components/theme';
 import { JobReminder } from '../jobs/job-reminder';
+import { StartButton } from '../jobs/next-step-button';
 import { useShift } from '../workday/use-workday';
-import { PhotoField } from './photo-field';
 import { ReportFrame } from './report-frame';
+import { photoPart } from './report-parts';
 import { useReportForm } from './use-report-form';
 
 /** So that the usual cases need no typing in gloves. */
@@ -19,12 +20,11 @@ interface AttemptFormProps {
   onSent: () => void;
 }
 
-/** "Can't do this job". It shares its text and photos with the job's completion form. */
+/** "Can't do this job". Its reason is its own, and the job's completion form stays as it is. */
 export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
   const { job } = view;
   const { actions } = useShift().sync;
-  const report = useReportForm(view, {
-    check: (_job, form) => checkAttempt(form),
+  const report = useReportForm(view, 'attempt', {
     send: ({ problem }) => actions.reportAttempt(job.id, problem ?? ''),
     onSent,
   });
@@ -70,10 +70,16 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
       send={{ label: 'Tell the office', icon: 'send-outline' }}
       parts={[
         { field: 'job', content: <JobReminder job={job} /> },
-        { field: 'problem', name: 'what the problem is', content: reason },
         {
-          field: 'photos',
-          content: <PhotoField title="Photos (optional)" orderId={job.id} report={report} />,
+          field: 'problem',
+          name: 'what the problem is',
+          isFilled: !!typed.trim(),
+          content: reason,
+        },
+        photoPart(report, 'Photos (optional)'),
+        {
+          field: 'completion',
+          content: view.toDo && <StartButton view={view} label="Do the job after all" quiet />,
         },
       ]}
     />

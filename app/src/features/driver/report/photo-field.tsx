@@ -1,4 +1,3 @@
-import { limits } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
@@ -10,23 +9,21 @@ import { SettingsLink } from '../../../components/settings-link';
 import { FieldError } from '../../../components/text-field';
 import { radius, space, thumbnail } from '../../../components/theme';
 import { toastIfFails } from '../../../components/toasts';
-import { useShift } from '../workday/use-workday';
+import { countOf } from '../../../utils/format';
 import { StoredPhoto } from './stored-photo';
 import type { ReportFormState } from './use-report-form';
 
 interface PhotoFieldProps {
   title: string;
-  orderId: string;
   report: ReportFormState;
 }
 
-export function PhotoField({ title, orderId, report }: PhotoFieldProps): ReactElement {
-  const { actions } = useShift().sync;
+export function PhotoField({ title, report }: PhotoFieldProps): ReactElement {
   const { photos } = report.form;
-  const { preparing, failures, cameraDenied, pick } = report.photos;
+  const { room, preparing, trouble, pick, remove } = report.photos;
   const [openId, setOpenId] = useState<string | null>(null);
   const close = (): void => setOpenId(null);
-  const count = <QuietText>{`${photos.length} of up to ${limits.photosPerReport}`}</QuietText>;
+  const count = <QuietText>{`${photos.length} of up to ${photos.length + room}`}</QuietText>;
 
   return (
     <Card title={title} corner={photos.length > 0 && count}>
@@ -64,11 +61,15 @@ export function PhotoField({ title, orderId, report }: PhotoFieldProps): ReactEl
         />
       </ButtonRow>
       {!!report.errors.photos && <FieldError message={report.errors.photos} />}
-      {[...new Set(failures)].map((failure) => (
-        <Banner key={failure} tone="danger" message={failure}>
-          {cameraDenied && <SettingsLink />}
+      {trouble && (
+        <Banner
+          tone="danger"
+          title={trouble.lost > 0 ? `${countOf(trouble.lost, 'photo')} not added` : undefined}
+          message={trouble.reasons.join('\n')}
+        >
+          {trouble.cameraDenied && <SettingsLink />}
         </Banner>
-      ))}
+      )}
       {openId !== null && (
         <Dialog
           title="Photo"
@@ -79,7 +80,7 @@ export function PhotoField({ title, orderId, report }: PhotoFieldProps): ReactEl
                 label="Remove"
                 look="danger"
                 large
-                onPress={() => toastIfFails(actions.removePhoto(orderId, openId).finally(close))}
+                onPress={() => toastIfFails(remove(openId).finally(close))}
               />
               <ActionButton label="Keep" large onPress={close} />
             </>

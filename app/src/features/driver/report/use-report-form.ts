@@ -1,20 +1,22 @@
-import type { FieldErrors } from '@dispatch/domain';
+import { isEmpty, type FieldErrors } from '@dispatch/domain';
 import {
-  blankForm,
+  checkForm,
+  entriesOf,
+  formOf,
   type FormEntries,
+  type FormKind,
   type JobView,
   type ReportForm,
-  type Job,
 } from '@dispatch/sync';
 import { useEffect, useRef, useState } from 'react';
 import { failureOf } from '../../../services/failure';
-import { useShift } from '../workday/use-workday';
+import { useShift, useStock } from '../workday/use-workday';
+import { useNumberChecks, type NumberCheck } from './use-number-checks';
 import { usePhotoPicking, type PhotoPicking } from './use-photo-picking';
 
-/** What tells a completion from a "Can't do this job". */
-interface ReportKind {
-  check(job: Job, form: ReportForm): FieldErrors;
-  send(form: FormEntries): Promise<FieldErrors | null>;
+interface Sending {
+  /** Resolves with null once the report is queued. */
+  send(entries: FormEntries): Promise<FieldErrors | null>;
   onSent(): void;
 }
 
@@ -28,36 +30,55 @@ export interface ReportFormState {
   /** Counts the tries at sending that were turned back. */
   refusals: number;
   sending: boolean;
+  numbers: NumberCheck[];
   photos: PhotoPicking;
   enter: (entries: Partial<FormEntries>) => void;
   submit: () => Promise<void>;
 }
 
+function doubtsAbout(numbers: NumberCheck[]): FieldErrors {
+  const doubted = numbers.filter(({ isDoubted }) => isDoubted);
+  return Object.fromEntries(
+    doubted.map(({ field, number }) => [
+      field,
+      `${number} is not in the inventory. Pick a similar number, or use it anyway.`,
+    ]),
+  );
+}
+
 /** A form that saves itself at each change. */
-export function useReportForm(view: JobView, kind: ReportKind): ReportFormState {
-  const { actions } = useShift().sync;
+export function useReportForm(view: JobView, kind: FormKind, way: Sending): ReportFormState {
+  const { sync } = useShift();
+  const { actions } = sync;
   const { job } = view;
-  const photos = usePhotoPicking(view);
+  const stock = useStock();
+  const photos = usePhotoPicking(view, kind);
   const [unsaved, setUnsaved] = useState<Partial<FormEntries>>({});
   const [notSaved, setNotSaved] = useState<string | null>(null);
   const [refusals, setRefusals] = useState(0);
   const [sending, setSending] = useState(false);
   const submitting = useRef(false);
-  const form = { ...(view.form ?? blankForm(job)), ...unsaved };
+  const form = { ...formOf(view, kind), ...unsaved };
+  const numbers = useNumberChecks((kind === 'addition' && view.completion?.work) || job, form);
+  const doubts = kind === 'attempt' ? {} : doubtsAbout(numbers);
 
   // The driver may type on while a photo is being prepared, after the tap that sends.
-  const latest = useRef(form);
-  useEffect(() => void (latest.current = form));
+  const latest = useRef({ form, doubts });
+  useEffect(() => void (latest.current = { form, doubts }));
 
-  // Beginning the form records the work that the driver saw.
   useEffect(() => {
-    actions.saveForm(job.id).catch((error: unknown) => setNotSaved(failureOf(error).message));
-  }, [actions, job.id]);
+    // Beginning the form records the work that the driver saw.
+    actions
+      .saveForm(job.id, {}, kind)
+      .catch((error: unknown) => setNotSaved(failureOf(error).message));
+    // Other drivers move containers all day. The form does not wait for the answer.
+    if (kind !== 'attempt') sync.refreshStock();
+  }, [sync, actions, job.id, kind]);
 
   function enter(entries: Partial<FormEntries>): void {
     const typed = { ...unsaved, ...entries };
     setUnsaved(typed);
-    actions.saveForm(job.id, typed).then(
+    actions.saveForm(job.id, typed, kind).then(
       () => {
         setUnsaved((newest) => (newest === typed ? {} : newest));
         setNotSaved(null);
@@ -67,9 +88,8 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
   }
 
   async function send(): Promise<boolean> {
-    if (!(await photos.settle())) return false;
-    const { placed_number, collected_number, weight_note, problem } = latest.current;
-    return (await kind.send({ placed_number, collected_number, weight_note, problem })) === null;
+    if (!(await photos.settle()) || !isEmpty(latest.current.doubts)) return false;
+    return (await way.send(entriesOf(latest.current.form))) === null;
   }
 
   async function submit(): Promise<void> {
@@ -78,7 +98,7 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
     submitting.current = true;
     setSending(photos.preparing > 0);
     try {
-      if (await send()) return kind.onSent();
+      if (await send()) return way.onSent();
       setNotSaved(null);
       setRefusals((count) => count + 1);
     } catch (error) {
@@ -88,6 +108,6 @@ export function useReportForm(view: JobView, kind: ReportKind): ReportFormState 
     setSending(false);
   }
 
-  const errors = refusals > 0 ? kind.check(job, form) : {};
-  return { form, errors, notSaved, refusals, sending, photos, enter, submit };
+  const errors = refusals > 0 ? { ...doubts, ...checkForm(view, kind, form, stock) } : {};
+  return { form, errors, notSaved, refusals, sending, numbers, photos, enter, submit };
 }

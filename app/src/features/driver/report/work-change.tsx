@@ -1,44 +1,47 @@
-import { orderTypeLabels } from '@dispatch/domain';
-import type { Basis, JobView } from '@dispatch/sync';
-import type { ReactElement } from 'react';
+import { entriesOf, type JobView } from '@dispatch/sync';
+import { useState, type ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
 import { ActionButton } from '../../../components/buttons';
 import { FieldError } from '../../../components/text-field';
 import { toastIfFails } from '../../../components/toasts';
+import { describeChangedWork } from '../jobs/change-words';
 import { useShift } from '../workday/use-workday';
+import type { ReportFormState } from './use-report-form';
 
-const PARTS: Record<string, (work: Basis) => string> = {
-  Job: ({ type }) => orderTypeLabels[type],
-  Site: ({ site_address }) => site_address,
-  Container: ({ container_type_name }) => container_type_name,
-};
-
-function describeChange(before: Basis, now: Basis): string {
-  const lines = Object.entries(PARTS)
-    .filter(([, read]) => read(before) !== read(now))
-    .map(([name, read]) => `${name}: now ${read(now)} (was ${read(before)})`);
-  return lines.join('\n') || 'It was edited or reopened, and asks for the same work as before.';
+interface WorkChangeProps {
+  view: JobView;
+  report: ReportFormState;
+  onSent: () => void;
 }
 
-/** What the office changed under an open form. It has to be seen before the job is completed. */
-export function WorkChange({
-  view,
-  error,
-}: {
-  view: JobView;
-  error?: string;
-}): ReactElement | null {
+/**
+ * What the office changed under an open form. The container may stand at the first site by now, so
+ * the driver says which work the form is about before it is sent.
+ */
+export function WorkChange({ view, report, onSent }: WorkChangeProps): ReactElement {
   const { actions } = useShift().sync;
-  const { job, changedFrom } = view;
-  if (!changedFrom) return null;
+  const { job, draft } = view;
+  const [lacking, setLacking] = useState<string>();
+  const error = lacking ?? report.errors.work;
+
+  async function sendAsFirstOrdered(): Promise<void> {
+    if (!(await report.photos.settle())) return;
+    const errors = await actions.keepAsFirstOrdered(job.id, entriesOf(report.form));
+    if (errors) setLacking(Object.values(errors).join('\n'));
+    else onSent();
+  }
+
   return (
-    <Banner
-      tone="warning"
-      title="The office changed this job"
-      message={describeChange(changedFrom, job)}
-    >
+    <Banner tone="warning" title="The office changed this job" message={describeChangedWork(view)}>
+      {draft === 'completion' && (
+        <ActionButton
+          label="I did it as first ordered"
+          large
+          onPress={() => toastIfFails(sendAsFirstOrdered())}
+        />
+      )}
       <ActionButton
-        label="I've seen the change"
+        label={draft === 'completion' ? 'Do it as now ordered' : "I've seen the change"}
         large
         onPress={() => toastIfFails(actions.acceptChange(job.id))}
       />

@@ -8,7 +8,7 @@ import { space, thumbnail } from '../../../components/theme';
 import { toastIfFails } from '../../../components/toasts';
 import { countOf, formatInstant } from '../../../utils/format';
 import { useSignedIn } from '../../account/use-account';
-import { useDriverNavigation } from '../jobs/driver-routes';
+import { useOpenForm } from '../jobs/driver-routes';
 import { JobReceipt } from '../jobs/job-pills';
 import { jobName } from '../jobs/job-words';
 import { StoredPhoto } from '../report/stored-photo';
@@ -19,9 +19,11 @@ const STEP_LABELS: Record<Exclude<PendingAction['kind'], 'photo'>, string> = {
   start: 'Started',
   complete: 'Completed',
   attempt: "Couldn't do",
+  amend: 'Added to',
+  'discard-photo': 'Photo discarded',
 };
 
-function StoppedPhoto({ photo }: { photo: PendingPhoto }): ReactElement {
+function StuckPhoto({ photo }: { photo: PendingPhoto }): ReactElement {
   const { actions } = useShift().sync;
   return (
     <View style={styles.photoRow}>
@@ -31,7 +33,7 @@ function StoppedPhoto({ photo }: { photo: PendingPhoto }): ReactElement {
         <ConfirmedButton
           label="Discard photo"
           question="Discard this photo?"
-          consequence="It is deleted from this device for good, and the office never gets it."
+          consequence="It is deleted from this device for good, and the office is told that it will not come."
           onConfirm={() => actions.discardPhoto(photo.id)}
         />
       </View>
@@ -41,12 +43,11 @@ function StoppedPhoto({ photo }: { photo: PendingPhoto }): ReactElement {
 
 /** All of one job's work that exists only on this device. */
 export const UnsentCard = memo(function UnsentCard({ view }: { view: JobView }): ReactElement {
-  const { job, unsent, hasDraft } = view;
+  const { job, unsent, draft, stuckPhotos } = view;
   const { actions } = useShift().sync;
   const { time_zone } = useSignedIn().company;
-  const navigation = useDriverNavigation();
-  const stopped = unsent.filter(isPhoto).filter(({ failure }) => failure);
-  const waiting = unsent.filter(isPhoto).length - stopped.length;
+  const openForm = useOpenForm();
+  const waiting = unsent.filter(isPhoto).length - stuckPhotos.length;
   return (
     <Card
       testID={`unsent-${job.number}`}
@@ -64,10 +65,10 @@ export const UnsentCard = memo(function UnsentCard({ view }: { view: JobView }):
           ),
       )}
       {waiting > 0 && <Fact label="Waiting to go">{countOf(waiting, 'photo')}</Fact>}
-      {stopped.map((photo) => (
-        <StoppedPhoto key={photo.id} photo={photo} />
+      {stuckPhotos.map((photo) => (
+        <StuckPhoto key={photo.id} photo={photo} />
       ))}
-      {stopped.length > 0 && (
+      {stuckPhotos.length > 0 && (
         <ActionButton
           label="Retry upload"
           icon="refresh"
@@ -76,13 +77,13 @@ export const UnsentCard = memo(function UnsentCard({ view }: { view: JobView }):
           onPress={() => toastIfFails(actions.retryPhotos(job.id))}
         />
       )}
-      {hasDraft && (
+      {draft && (
         <>
           <ActionButton
             label="Open form"
             icon="arrow-right"
             large
-            onPress={() => navigation.navigate('Completion', { id: job.id })}
+            onPress={() => openForm(job.id, draft)}
           />
           <DiscardFormButton job={job} />
         </>

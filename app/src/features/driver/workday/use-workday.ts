@@ -29,6 +29,11 @@ export function useJob(orderId: string): JobView | undefined {
   return useSelectorOnWorkday(({ workday }) => workday.jobs.find(({ job }) => job.id === orderId));
 }
 
+/** The company's day. */
+export function useToday(): string {
+  return useSelectorOnWorkday(({ workday }) => workday.today);
+}
+
 export function useStock(): Stock {
   return useSelectorOnWorkday(({ workday }) => workday.stock);
 }

@@ -13,6 +13,7 @@ const initialState: WorkdayState = {
   jobs: [],
   stock: { groups: [], moves: [] },
   cameraOrderId: null,
+  cameraForm: 'completion',
   trouble: null,
   today: '',
 };
