@@ -10,7 +10,7 @@ export type SearchTerm = string[];
 /** People write these in a word, leave them out, or put a space there. Other signs are text. */
 const SEPARATORS = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}\p{Cf}−'"`´ʼ′.,:;/_+#]+/u;
 const PHONE_NUMBER = /(^|\s)(\(?\+\d[\d ()./\p{Pd}]*|[\d(](?:[ ()./\p{Pd}]*\d){6,})(?=\s|$)/gu;
-const ORDER_NUMBER = /^(#?) ?(\d{1,8})$/;
+const ORDER_NUMBER = /^(# ?|(?!0))(\d{1,8})$/;
 
 const partsOf = (word: string): string[] => word.split(SEPARATORS).map(searchKey).filter(Boolean);
 
@@ -57,10 +57,10 @@ export function searchTermsOf(typed: string): SearchTerm[] {
   return [...words, ...phones].filter((term) => term.length > 0);
 }
 
-/** "4" may be order 4 among other things, and "#4" is nothing else. */
+/** "4" may be order 4 among other things, "#4" is nothing else, and "004" is a container. */
 export function orderNumberIn(typed: string): { number: number; isAll: boolean } | undefined {
   const [, sign, digits] = ORDER_NUMBER.exec(tidyLine(typed)) ?? [];
-  return digits ? { number: Number(digits), isAll: sign === '#' } : undefined;
+  return digits ? { number: Number(digits), isAll: !!sign } : undefined;
 }
 
 /** Sorts 2 before 10, by putting the length of each run of digits in front of it. */

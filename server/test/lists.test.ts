@@ -3,25 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { listKey } from '../src/features/orders/list-key';
 import { newCompany } from './support/company';
+import { everyPage } from './support/pages';
 import { expectInvalid, yardForEachTest } from './support/yard';
 
 const yard = yardForEachTest();
 
-async function everyPage(url: string): Promise<any[]> {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await yard.admin.get(`${url}&cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.next_cursor;
-  }
-  return items;
-}
-
 const numbers = async (query: string) =>
-  (await everyPage(`/orders?limit=2&${query}`)).map(({ number }: Order) => number);
+  (await everyPage(yard.admin, `/orders?limit=2&${query}`)).map(({ number }: Order) => number);
 const found = (text: string) => numbers(`q=${encodeURIComponent(text)}`);
 const customers = async (text: string) =>
-  (await everyPage(`/customers?limit=2&q=${encodeURIComponent(text)}`)).map(({ name }) => name);
+  (await everyPage(yard.admin, `/customers?limit=2&q=${encodeURIComponent(text)}`)).map(({ name }) => name);
 
 test('orders are grouped by status, newest first, and filters combine', async () => {
   const { company, driver } = yard;
@@ -65,8 +56,8 @@ test('customers, sites and containers page without gaps, also among namesakes', 
     await yard.company.addContainer(`C-${5 - index}`);
   }
   expect(await customers('')).toEqual(['Ärger', 'Same', 'Same', 'Same', 'zed']);
-  expect(new Set((await everyPage('/sites?limit=2')).map(({ id }) => id)).size).toBe(5);
-  expect((await everyPage('/containers?limit=2')).map(({ number }) => number)).toEqual([
+  expect(new Set((await everyPage(yard.admin, '/sites?limit=2')).map(({ id }) => id)).size).toBe(5);
+  expect((await everyPage(yard.admin, '/containers?limit=2')).map(({ number }) => number)).toEqual([
     'C-1',
     'C-2',
     'C-3',
@@ -158,7 +149,6 @@ describe('search', () => {
       });
       await yard.server.db.insertInto('orders').values(drafts).execute();
     }
-    // One customer is asked for a page of their orders. Past 50, the list is walked instead.
     for (const namesakes of [0, 60]) {
       for (let count = 0; count < namesakes; count++)
         await yard.admin.post('/customers', { name: 'Busy' });

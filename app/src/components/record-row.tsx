@@ -21,6 +21,8 @@ interface Props {
   status?: ReactNode;
   /** Further pills. */
   flags?: ReactElement[];
+  /** A button of its own. Rows without one pass `false`, which keeps the columns in line. */
+  action?: ReactNode;
   onPress?: () => void;
 }
 
@@ -31,11 +33,12 @@ export function RecordRow({
   cells,
   status,
   flags = [],
+  action,
   onPress,
 }: Props): ReactElement {
   if (!useFitsTable()) {
     return (
-      <Card title={title} subtitle={subtitle} corner={status} onPress={onPress}>
+      <Card title={title} subtitle={subtitle} corner={status} actions={action} onPress={onPress}>
         {cells.map(
           ({ icon, text, detail }) =>
             !!text && <IconLine key={icon} icon={icon} text={joinParts(text, detail)} />,
@@ -45,8 +48,8 @@ export function RecordRow({
     );
   }
   return (
-    <Card onPress={onPress}>
-      <View style={styles.row}>
+    <View style={styles.withAction}><Card onPress={onPress}>
+      <View style={[styles.row, action !== undefined && styles.besideAction]}>
         <View style={styles.titles}>
           <Text variant="titleMedium" numberOfLines={1}>
             {title}
@@ -63,7 +66,7 @@ export function RecordRow({
           {flags}
         </View>
       </View>
-    </Card>
+    </Card>{!!action && <View style={styles.action}>{action}</View>}</View>
   );
 }
 
@@ -81,11 +84,17 @@ export function IconLine({ icon, text, detail }: Cell): ReactElement {
   );
 }
 
+const ACTION_WIDTH = 96;
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.l, marginVertical: -space.xs },
   titles: { flex: 5 },
   cell: { flex: 3 },
   line: { flexDirection: 'row', gap: space.s },
   words: { flex: 1 },
-  pills: { width: 150, gap: space.xs },
+  pills: { width: 170, gap: space.xs },
+  // One button may not lie inside another, so the action is laid over the room that the row leaves.
+  withAction: { justifyContent: 'center' },
+  besideAction: { paddingRight: ACTION_WIDTH },
+  action: { position: 'absolute', right: space.l },
 });

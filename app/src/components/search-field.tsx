@@ -1,12 +1,11 @@
 import { limits } from '@dispatch/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { inputKinds } from './input-kinds';
 import { Repeatable } from './tap-guard';
 import { radius, touch, useAppTheme } from './theme';
-
-const TYPING_PAUSE = 200;
+import { useAfterTyping } from './use-after-typing';
 
 export interface Search {
   typed: string;
@@ -15,14 +14,9 @@ export interface Search {
   q: string | undefined;
 }
 
-export function useSearch(): Search {
-  const [typed, setTyped] = useState('');
-  const [q, setQ] = useState<string>();
-  useEffect(() => {
-    const pause = setTimeout(() => setQ(typed.trim() || undefined), TYPING_PAUSE);
-    return () => clearTimeout(pause);
-  }, [typed]);
-  return { typed, setTyped, q };
+export function useSearch(initial = ''): Search {
+  const [typed, setTyped] = useState(initial);
+  return { typed, setTyped, q: useAfterTyping(typed) || undefined };
 }
 
 interface Props {

@@ -20,6 +20,8 @@ export interface NewOrderParams {
   container?: string;
   /** An order to copy. */
   repeat?: string;
+  /** The draft that the editor kept, so that a reload comes back to it. */
+  draft?: string;
 }
 
 export type OfficeRoutes = {

@@ -1,8 +1,7 @@
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { z } from 'zod';
-import type { Search } from '../../../components/search-field';
-import { useAfterTyping } from '../../../components/use-after-typing';
+import { useSearch, type Search } from '../../../components/search-field';
 import type { ListParams } from './routes';
 
 interface ListFilters<Filters> {
@@ -18,8 +17,8 @@ export function useListFilters<Schema extends z.ZodObject<Record<string, z.ZodTy
 ): ListFilters<z.output<Schema>> {
   const navigation = useNavigation<NavigationProp<Record<string, ListParams>>>();
   const params: ListParams = (useRoute().params as ListParams | undefined) ?? {};
-  const [typed, setTyped] = useState(params.q ?? '');
-  const q = useAfterTyping(typed) || undefined;
+  const search = useSearch(params.q);
+  const { q } = search;
   useEffect(() => navigation.setParams({ q }), [navigation, q]);
 
   const chosen = Object.entries(schema.shape).map(([name, field]) => [
@@ -34,6 +33,6 @@ export function useListFilters<Schema extends z.ZodObject<Record<string, z.ZodTy
       );
       navigation.setParams(Object.fromEntries(asText) as ListParams);
     },
-    search: { typed, setTyped, q },
+    search,
   };
 }

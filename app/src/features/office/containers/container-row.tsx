@@ -2,6 +2,7 @@ import type { Container } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { RecordRow } from '../../../components/record-row';
 import { useOfficeNavigation } from '../common/routes';
+import { CollectButtons, useOrderWork } from './collect-buttons';
 import { DaysPill } from './days-pill';
 import { StatePill } from './state-pill';
 
@@ -10,6 +11,7 @@ export const ContainerRow = memo(function ContainerRow(props: {
 }): ReactElement {
   const { container } = props;
   const navigation = useOfficeNavigation();
+  const orderWork = useOrderWork();
   const isStanding = container.state === 'at_customer';
   return (
     <RecordRow
@@ -21,6 +23,11 @@ export const ContainerRow = memo(function ContainerRow(props: {
       ]}
       status={<StatePill state={container.state} />}
       flags={isStanding ? [<DaysPill key="days" container={container} />] : []}
+      action={
+        isStanding && (
+          <CollectButtons container={container} types={['pickup']} onChoose={orderWork} />
+        )
+      }
       onPress={() => navigation.push('Container', { id: container.id })}
     />
   );
