@@ -12,7 +12,9 @@ const numbers = async (query: string) =>
   (await everyPage(yard.admin, `/orders?limit=2&${query}`)).map(({ number }: Order) => number);
 const found = (text: string) => numbers(`q=${encodeURIComponent(text)}`);
 const customers = async (text: string) =>
-  (await everyPage(yard.admin, `/customers?limit=2&q=${encodeURIComponent(text)}`)).map(({ name }) => name);
+  (await everyPage(yard.admin, `/customers?limit=2&q=${encodeURIComponent(text)}`)).map(
+    ({ name }) => name,
+  );
 
 test('orders are grouped by status, newest first, and filters combine', async () => {
   const { company, driver } = yard;

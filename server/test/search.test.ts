@@ -8,10 +8,12 @@ import { yardForEachTest } from './support/yard';
 
 const yard = yardForEachTest();
 
-const searching = (list: string, field: string) => async (text: string, filter = '') =>
-  (await everyPage(yard.admin, `${list}?limit=2&q=${encodeURIComponent(text)}${filter}`)).map(
-    (item) => item[field],
-  );
+const searching =
+  (list: string, field: string) =>
+  async (text: string, filter = '') =>
+    (await everyPage(yard.admin, `${list}?limit=2&q=${encodeURIComponent(text)}${filter}`)).map(
+      (item) => item[field],
+    );
 const orders = searching('/orders', 'number');
 const customers = searching('/customers', 'name');
 const containers = searching('/containers', 'number');
@@ -149,7 +151,9 @@ test('a customer is listed with the address that was searched for', async () => 
 
 test('a name and an address of the greatest length, in letters that unfold, are stored', async () => {
   const text = (length: number) =>
-    Array.from({ length }, (_, index) => (index % 4 ? String.fromCharCode(0xac00 + index * 19) : '㍿')).join('');
+    Array.from({ length }, (_, index) =>
+      index % 4 ? String.fromCharCode(0xac00 + index * 19) : '㍿',
+    ).join('');
   await yard.company.addSite(text(200), text(500));
   expect(await customers(text(12))).toEqual([text(200)]);
 });
@@ -176,7 +180,11 @@ describe.each([
     await addOthers();
     const { company, driver } = yard;
     const complete = (job, placed_number) =>
-      driver.call('POST', `/orders/${job.id}/complete`, company.completionOf(job, { placed_number }));
+      driver.call(
+        'POST',
+        `/orders/${job.id}/complete`,
+        company.completionOf(job, { placed_number }),
+      );
     const reopened = await company.addJob(driver);
     await complete(reopened, 'AB-77');
     await company.editOrder(reopened, { status: 'scheduled' });
@@ -187,7 +195,11 @@ describe.each([
       expect((await complete(job, number)).status).toBe(409);
     }
     expect(await orders('77')).toEqual([1, 2, 3]);
-    expect([await orders('ab-77'), await orders('cd77'), await orders('new-77')]).toEqual([[1], [2], [3]]);
+    expect([await orders('ab-77'), await orders('cd77'), await orders('new-77')]).toEqual([
+      [1],
+      [2],
+      [3],
+    ]);
     expect(await orders('77', '&status=scheduled')).toEqual([1]);
   });
 });

@@ -10,7 +10,19 @@ const numbers = async (query = '') =>
   (await everyPage(yard.admin, `/containers?limit=2&${query}`)).map(({ number }) => number);
 
 test('containers are in natural order, also across pages', async () => {
-  const sorted = ['1-23', '2', '10', '12-3', '130', 'A-2', 'A10', 'A-010B', 'S7-2', 'S7-010', 'S10-1'];
+  const sorted = [
+    '1-23',
+    '2',
+    '10',
+    '12-3',
+    '130',
+    'A-2',
+    'A10',
+    'A-010B',
+    'S7-2',
+    'S7-010',
+    'S10-1',
+  ];
   for (const number of [...sorted].reverse()) await yard.company.addContainer(number);
   expect(await numbers()).toEqual(sorted);
   expect(await numbers('state=in_yard')).toEqual(sorted);
@@ -69,7 +81,12 @@ test('availability counts the scheduled work up to a day', async () => {
 
   const edited = await company.addJob(driver);
   await company.addOrder({ type: 'pickup', date: tomorrow });
-  await company.addOrder({ type: 'exchange', date: tomorrow, site, expected_container_id: standing.id });
+  await company.addOrder({
+    type: 'exchange',
+    date: tomorrow,
+    site,
+    expected_container_id: standing.id,
+  });
   await company.addOrder({ type: 'empty_return' });
   await company.addOrder({ date: later });
   await company.addOrder({ status: 'draft' });
@@ -90,7 +107,10 @@ test('a list says how many it holds when it is asked', async () => {
     await company.addOrder({ site: await company.addSite() });
   }
   for (const list of ['/containers', '/orders', '/customers']) {
-    expect((await admin.get(`${list}?limit=2&count=true`)).total).toEqual({ count: 3, is_exact: true });
+    expect((await admin.get(`${list}?limit=2&count=true`)).total).toEqual({
+      count: 3,
+      is_exact: true,
+    });
     expect(await admin.get(`${list}?limit=2`)).not.toHaveProperty('total');
   }
   const { total } = await admin.get('/orders?limit=2&count=true&q=builders');
@@ -102,7 +122,11 @@ test("a site's open orders are told from its closed ones", async () => {
   const site = await company.addSite('Another');
   await company.addOrder();
   await company.addOrder({ site, status: 'draft' });
-  await company.editOrder(await company.addOrder({ site }), { status: 'cancelled', cancel_reason: 'No' });
-  const at = async (open: boolean) => (await admin.get(`/orders?site_id=${site.id}&open=${open}`)).items;
+  await company.editOrder(await company.addOrder({ site }), {
+    status: 'cancelled',
+    cancel_reason: 'No',
+  });
+  const at = async (open: boolean) =>
+    (await admin.get(`/orders?site_id=${site.id}&open=${open}`)).items;
   expect([await at(true), await at(false)]).toMatchObject([[{ number: 2 }], [{ number: 3 }]]);
 });

@@ -48,25 +48,28 @@ export function RecordRow({
     );
   }
   return (
-    <View style={styles.withAction}><Card onPress={onPress}>
-      <View style={[styles.row, action !== undefined && styles.besideAction]}>
-        <View style={styles.titles}>
-          <Text variant="titleMedium" numberOfLines={1}>
-            {title}
-          </Text>
-          {!!subtitle && <QuietText lines={1}>{subtitle}</QuietText>}
-        </View>
-        {cells.map((cell) => (
-          <View key={cell.icon} style={styles.cell}>
-            {!!cell.text && <IconLine {...cell} />}
+    <View style={styles.withAction}>
+      <Card onPress={onPress}>
+        <View style={[styles.row, action !== undefined && styles.besideAction]}>
+          <View style={styles.titles}>
+            <Text variant="titleMedium" numberOfLines={1}>
+              {title}
+            </Text>
+            {!!subtitle && <QuietText lines={1}>{subtitle}</QuietText>}
           </View>
-        ))}
-        <View style={styles.pills}>
-          {status}
-          {flags}
+          {cells.map((cell) => (
+            <View key={cell.icon} style={styles.cell}>
+              {!!cell.text && <IconLine {...cell} />}
+            </View>
+          ))}
+          <View style={styles.pills}>
+            {status}
+            {flags}
+          </View>
         </View>
-      </View>
-    </Card>{!!action && <View style={styles.action}>{action}</View>}</View>
+      </Card>
+      {!!action && <View style={styles.action}>{action}</View>}
+    </View>
   );
 }
 

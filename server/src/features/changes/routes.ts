@@ -6,7 +6,7 @@ import {
   newDeviceTokenSchema,
 } from '@dispatch/domain';
 import { byId, noContent, route, type Routes } from '../../http/api';
-import { identityOf, scopeOf } from '../accounts/sessions';
+import { authenticate, identityOf } from '../accounts/sessions';
 import { awaitChanges } from './changes';
 import { forgetDevice, registerDevice } from './device-tokens';
 
@@ -17,7 +17,7 @@ export const changeRoutes: Routes = async (api) => {
       querystring: changesQuerySchema,
       response: { 200: changesWithIdentitySchema },
     }),
-    async ({ scope, query }, reply) => {
+    async ({ scope, query, headers }, reply) => {
       const waiting = new AbortController();
       const giveUp = (): void => waiting.abort();
       const deadline = setTimeout(giveUp, query.wait ? CHANGES_WAIT : 0);
@@ -25,7 +25,8 @@ export const changeRoutes: Routes = async (api) => {
       try {
         const changes = await awaitChanges(scope, query.after, waiting.signal);
         if (!query.identity) return changes;
-        return { ...changes, ...identityOf(await scopeOf(scope, scope.user.id)) };
+        const caller = await authenticate(scope, headers.authorization?.split(' ').at(-1) ?? '');
+        return { ...changes, ...identityOf(caller) };
       } finally {
         clearTimeout(deadline);
       }
