@@ -5,7 +5,6 @@ import { Coalesced } from './replay/coalesced';
 import { Replay } from './replay/replay';
 import type { Connection } from './session/connection';
 import { NoAnswer, Refusal } from './session/transport';
-import { isStep } from './stored/actions';
 import { UnreadableRecord } from './stored/stored-record';
 import { Watched } from './watched';
 import { overlay, type WorkView } from './workday/overlay';
@@ -120,7 +119,7 @@ export class DriverSync {
       throw error;
     } finally {
       // The reply may have shown that something has to be sent again.
-      if (this.records.outbox.value.actions.some(isStep)) this.replay.wake();
+      if (this.records.outbox.value.actions.length > 0) this.replay.wake();
     }
   }
 

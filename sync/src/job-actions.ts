@@ -12,13 +12,13 @@ import { checkCompletionOf, checkForm, findingsOf, photoRoom } from './outbox/fo
 import {
   formOf,
   holdForm,
-  holdJob,
   isFilledIn,
   isOutdated,
   removeFromForms,
   takeOnChange,
   withdrawRefusalNotice,
 } from './outbox/forms';
+import { changeForm, changeJob, changeLocalJob, takesForm, type Held } from './outbox/job-changes';
 import { discardStuckPhoto, retryPhotos } from './outbox/outcomes';
 import type { Connection } from './session/connection';
 import type { DeclaredPhoto } from './stored/actions';
@@ -28,26 +28,16 @@ import {
   type FormEntries,
   type FormKind,
   type LocalJob,
-  type Outbox,
   type ReportForm,
 } from './stored/outbox';
 import { NotSaved } from './stored/stored-record';
-import type { JobView } from './workday/job-view';
 import { findJob, stockOf, type Stock } from './workday/overlay';
 
 type Entries = Partial<FormEntries>;
 
-/** A job while the outbox is being changed. The view is from before the change. */
-interface Held {
-  outbox: Outbox;
-  local: LocalJob;
-  view: JobView;
-}
-
-/** A form that is still being filled in can be sent, even if another device completed the job. */
-function takesForm({ job, forms, completion }: JobView, kind: FormKind): boolean {
-  if (kind === 'addition') return !!completion?.canAdd;
-  return job.status !== 'completed' || kind in forms;
+/** The form that a photo is for, and where the photo came from. */
+export interface PhotoOrigin extends Pick<DeclaredPhoto, 'source' | 'file_taken_at'> {
+  kind?: FormKind;
 }
 
 /**
@@ -65,7 +55,7 @@ export class JobActions {
 
   /** Also starts a job again that could not be done. */
   async start(orderId: string): Promise<void> {
-    await this.changeJob(orderId, ({ outbox, local, view: { job, toDo } }) => {
+    await changeJob(this.records, orderId, ({ outbox, local, view: { job, toDo } }) => {
       const isDue = job.status === 'assigned' || (toDo && job.failed_attempt !== null);
       if (isDue) enqueueStart(outbox, this.tap(local));
     });
@@ -76,7 +66,7 @@ export class JobActions {
 
   /** Saves typed entries. With none it begins the form, which records the work that the driver saw. */
   saveForm(orderId: string, entries: Entries = {}, kind: FormKind = 'completion'): Promise<void> {
-    return this.changeForm(orderId, kind, (form, { local }) => {
+    return changeForm(this.records, orderId, kind, (form, { local }) => {
       if (!isEmpty(entries)) local.last_edited = kind;
       else if (kind === 'attempt' && !isFilledIn(form)) form.basis = basisOf(local.job);
       Object.assign(form, entries);
@@ -84,7 +74,7 @@ export class JobActions {
   }
 
   discardForm(orderId: string, kind?: FormKind): Promise<void> {
-    return this.changeLocalJob(orderId, (local) => {
+    return changeLocalJob(this.records, orderId, (local) => {
       if (kind) delete local.forms[kind];
       else local.forms = {};
     });
@@ -93,7 +83,7 @@ export class JobActions {
   /** Notes which form the camera or gallery is open for, and with null that it has closed. */
   expectPhotos(orderId: string | null, kind: FormKind = 'completion'): Promise<void> {
     if (!orderId) return this.records.changeOutbox((outbox) => (outbox.camera = null));
-    return this.changeForm(orderId, kind, (form, { outbox }) => {
+    return changeForm(this.records, orderId, kind, (form, { outbox }) => {
       outbox.camera = { order_id: orderId, form: kind };
       form.photo_missed = false;
     });
@@ -122,7 +112,7 @@ export class JobActions {
       await this.device.photos.keep(name, temporaryUri).catch((cause: unknown) => {
         throw new NotSaved(cause);
       });
-      await this.changeJob(orderId, ({ local, view }) => {
+      await changeJob(this.records, orderId, ({ local, view }) => {
         if (!takesForm(view, kind)) throw new Error('This job is already completed');
         if (photoRoom(view, kind) <= 0) throw new Error(messages.tooManyPhotos);
         const form = holdForm(local, kind);
@@ -137,7 +127,7 @@ export class JobActions {
   }
 
   removePhoto(orderId: string, photoId: string): Promise<void> {
-    return this.changeLocalJob(orderId, (local) => removeFromForms(local, photoId));
+    return changeLocalJob(this.records, orderId, (local) => removeFromForms(local, photoId));
   }
 
   complete(orderId: string, entries: Entries = {}): Promise<FieldErrors | null> {
@@ -169,14 +159,16 @@ export class JobActions {
 
   /** "Do it as now ordered", or "I've seen the change". */
   async acceptChange(orderId: string): Promise<void> {
-    await this.changeForm(orderId, 'completion', (_form, { local }) => takeOnChange(local));
+    await changeForm(this.records, orderId, 'completion', (_form, { local }) =>
+      takeOnChange(local),
+    );
     await this.markSeen(orderId);
   }
 
   /** "I did it as first ordered". The office gets the report, unless it has it, and decides. */
   async keepAsFirstOrdered(orderId: string, entries: Entries = {}): Promise<FieldErrors | null> {
     let errors: FieldErrors = {};
-    await this.changeForm(orderId, 'completion', (form, { outbox, local }) => {
+    await changeForm(this.records, orderId, 'completion', (form, { outbox, local }) => {
       const tap = this.tap(local);
       const { basis, returned } = Object.assign(form, entries);
       if (returned?.id) {
@@ -201,7 +193,7 @@ export class JobActions {
   async dismissNotice(orderId: string): Promise<void> {
     // The notice has said that the job is no longer to do.
     if (!findJob(this.records, orderId)?.view.toDo) await this.markSeen(orderId);
-    await this.changeLocalJob(orderId, (local) => (local.notice = null));
+    await changeLocalJob(this.records, orderId, (local) => (local.notice = null));
   }
 
   /** Gives the job's "Not uploaded" photos a fresh round of attempts. */
@@ -224,7 +216,7 @@ export class JobActions {
     enqueue: (form: ReportForm, held: Held) => void,
   ): Promise<FieldErrors | null> {
     let errors: FieldErrors = {};
-    await this.changeForm(orderId, kind, (stored, held) => {
+    await changeForm(this.records, orderId, kind, (stored, held) => {
       const { local, view } = held;
       Object.assign(stored, entries);
       // A new day or note that the driver has seen is part of the plan that they report on.
@@ -249,35 +241,4 @@ export class JobActions {
   private tap({ job }: LocalJob): Tap {
     return { id: this.device.newId(), job, time: this.connection.now() };
   }
-
-  private changeJob(orderId: string, recipe: (held: Held) => void): Promise<void> {
-    return this.records.changeOutbox((outbox) => {
-      const found = findJob(this.records, orderId);
-      if (!found) throw new Error(messages.orderReassigned);
-      recipe({ outbox, local: holdJob(outbox, found.job), view: found.view });
-    });
-  }
-
-  /** Does nothing once the job is completed, which makes a second tap or a late keystroke harmless. */
-  private changeForm(
-    orderId: string,
-    kind: FormKind,
-    recipe: (form: ReportForm, held: Held) => void,
-  ): Promise<void> {
-    return this.changeJob(orderId, (held) => {
-      if (takesForm(held.view, kind)) recipe(holdForm(held.local, kind), held);
-    });
-  }
-
-  private changeLocalJob(orderId: string, recipe: (local: LocalJob) => void): Promise<void> {
-    return this.records.changeOutbox((outbox) => {
-      const local = outbox.jobs[orderId];
-      if (local) recipe(local);
-    });
-  }
-}
-
-/** The form that a photo is for, and where the photo came from. */
-export interface PhotoOrigin extends Pick<DeclaredPhoto, 'source' | 'file_taken_at'> {
-  kind?: FormKind;
 }

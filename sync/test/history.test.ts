@@ -32,6 +32,8 @@ test('a job that is reopened, changed and given to another keeps the facts of it
   const [order] = orders;
   await doJob(phone.app, phone, order, { photos: 2 });
   await pass(SECOND);
+  await phone.app.actions.addToJob(order.id, { weight_note: '2 t' });
+  await pass(SECOND);
   await yard.editOrder(order, { status: 'scheduled' });
   await yard.editOrder(order, { type: 'pickup', driver_id: (await yard.addDriver()).id });
   await yard.admin.patch(`/sites/${order.site_id}`, { address: '7 New Street' });
@@ -39,7 +41,11 @@ test('a job that is reopened, changed and given to another keeps the facts of it
   await refresh();
 
   expect(history()).toMatchObject([
-    { work: { type: 'delivery', site_address: order.site_address }, photoCount: 2 },
+    {
+      work: { type: 'delivery', site_address: order.site_address },
+      weight_note: '2 t',
+      photoCount: 2,
+    },
   ]);
   expect(phone.app.job(order.id)).toMatchObject({ job: { status: 'completed' }, toDo: false });
 });

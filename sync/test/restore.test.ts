@@ -78,6 +78,37 @@ test('killed at each write and request of the resend: the report arrives once', 
   expect(deaths).toBeGreaterThan(10);
 });
 
+test('a job stays done whose refused report the office had accepted', async () => {
+  const { phone, yard, order, restore, pass, refresh } = await backedUp();
+  await yard.moveOrder(order, yard.sites[1]);
+  phone.goOffline();
+  await doJob(phone.app, phone, order);
+  phone.goOnline();
+  await pass(2 * SECOND);
+  await yard.record(order, { report_id: (await yard.readOrder(order)).reports[0].id });
+  await refresh();
+  const returns = timesToDo(phone, order);
+  await restore();
+  await refresh();
+  expect((await yard.readOrder(order)).reports).toMatchObject([{ resent: true }]);
+  expect(returns).toEqual([]);
+});
+
+test('a photo that the backup lacks goes again if a form still holds its file', async () => {
+  const { phone, yard, orders, pass, refresh } = await begin();
+  const [order] = orders;
+  phone.link.weather = ({ photoId }) => (photoId ? fates.swallowed : fates.normal);
+  const photos = await doJob(phone.app, phone, order, { submit: false });
+  await phone.app.actions.reportAttempt(order.id, 'Overloaded');
+  await pass(SECOND);
+  const restore = await backUp(yard.server.db);
+  phone.goOnline();
+  await pass(SECOND);
+  await restore();
+  await refresh();
+  expect(await yard.photosOf(order)).toEqual(photos);
+});
+
 test('a second restore is noticed too', async () => {
   const { phone, yard, order, restore, pass, refresh } = await backedUp();
   await doJob(phone.app, phone, order);

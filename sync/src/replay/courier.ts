@@ -16,7 +16,8 @@ import {
   refuseStep,
   stopPhoto,
 } from '../outbox/outcomes';
-import { enqueueAgain, isKeptForOffice } from '../sent/catch-up';
+import { enqueueAgain } from '../sent/catch-up';
+import { isKeptForOffice } from '../sent/kept-refusals';
 import type { Connection } from '../session/connection';
 import { photoUploadCall } from '../session/photo-upload';
 import { Refusal, type Call, type RefusalReply } from '../session/transport';

@@ -2,30 +2,23 @@ import { enqueueLostPhoto, type Tap } from '../outbox/enqueue';
 import { holdJob } from '../outbox/forms';
 import { withdrawPhotoNotice } from '../outbox/outcomes';
 import {
-  declaredPhotoIds,
   givenUpPhotoIds,
   isPhoto,
   isResent,
+  type DeclaredPhoto,
   type ReportStep,
 } from '../stored/actions';
 import type { Job } from '../stored/job';
-import { photosInUse, type Outbox } from '../stored/outbox';
+import { photosInUse, type LocalJob, type Outbox } from '../stored/outbox';
 import type { SentJob } from '../stored/sent';
 import type { ReportStatus } from '../stored/workday';
-
-/** The refusals after which the server keeps the report for the office. */
-const KEPT_FOR_OFFICE = ['cancelled', 'reassigned', 'stale', 'wrong_status'];
-
-export function isKeptForOffice(refusal: { code: string } | null): boolean {
-  return refusal === null || KEPT_FOR_OFFICE.includes(refusal.code);
-}
+import { isKeptForOffice } from './kept-refusals';
 
 /** What the server lacks of one job, though the phone has sent it. */
 export interface Gap {
   job: Job;
   reports: ReportStep[];
-  /** The server waits for these, and their files are deleted. */
-  photoIds: string[];
+  photos: DeclaredPhoto[];
 }
 
 /**
@@ -39,8 +32,9 @@ export function findGaps(
   since: string,
 ): Gap[] {
   const known = new Set(status.known_ids);
-  const onPhone = photosInUse(outbox);
-  const gone = new Set(status.awaited_photo_ids.filter((id) => !onPhone.has(id)));
+  const awaited = new Set(status.awaited_photo_ids);
+  for (const { id } of outbox.actions) awaited.delete(id);
+  for (const id of givenUpPhotoIds(outbox.actions)) awaited.delete(id);
   return sent
     .map(({ job, reports }) => ({
       job,
@@ -48,18 +42,24 @@ export function findGaps(
         .filter(({ step }) => step.payload.at >= since && !known.has(step.id))
         .filter(({ refusal }) => isKeptForOffice(refusal))
         .map(({ step }) => step),
-      photoIds: declaredPhotoIds(reports.map(({ step }) => step)).filter((id) => gone.has(id)),
+      photos: reports
+        .flatMap(({ step }) => step.payload.photos)
+        .filter(({ id }) => awaited.has(id)),
     }))
-    .filter(({ reports, photoIds }) => reports.length + photoIds.length > 0);
+    .filter(({ reports, photos }) => reports.length + photos.length > 0);
 }
 
+/** Queues what is missing. Of a photo whose file is deleted, it tells the office. */
 export function fillGaps(outbox: Outbox, gaps: Gap[], newTap: (job: Job) => Tap): void {
-  for (const { job: copy, reports, photoIds } of gaps) {
-    const { job } = outbox.jobs[copy.id] ?? holdJob(outbox, copy);
+  const onPhone = photosInUse(outbox);
+  for (const { job, reports, photos } of gaps) {
+    const local = outbox.jobs[job.id] ?? holdJob(outbox, job);
     for (const report of reports) enqueueAgain(outbox, report);
-    for (const photoId of photoIds) {
-      const isTold = givenUpPhotoIds(outbox.actions).includes(photoId);
-      if (!isTold) enqueueLostPhoto(outbox, newTap(job), photoId, 'gone');
+    for (const photo of photos) {
+      if (onPhone.has(photo.id)) uploadAgain(outbox, local, photo);
+      else if (!givenUpPhotoIds(outbox.actions).includes(photo.id)) {
+        enqueueLostPhoto(outbox, newTap(local.job), photo.id, 'gone');
+      }
     }
   }
 }
@@ -67,28 +67,26 @@ export function fillGaps(outbox: Outbox, gaps: Gap[], newTap: (job: Job) => Tap)
 /** Queues a report as resent, ahead of its job's newer work, with the photos that are still here. */
 export function enqueueAgain(outbox: Outbox, report: ReportStep): void {
   const { actions, jobs } = outbox;
-  const { id, order_id, created_at, payload } = report;
-  const local = jobs[order_id];
-  if (!local || actions.some((action) => action.id === id)) return;
-  const newer = actions.findIndex((action) => action.order_id === order_id && !isResent(action));
+  const local = jobs[report.order_id];
+  if (!local || actions.some(({ id }) => id === report.id)) return;
+  const newer = actions.findIndex((each) => each.order_id === report.order_id && !isResent(each));
   actions.splice(newer < 0 ? actions.length : newer, 0, { ...report, attempts: 0, resent: true });
 
   const onPhone = photosInUse(outbox);
-  for (const photo of payload.photos.filter((each) => onPhone.has(each.id))) {
-    const afresh = { attempts: 0, failure: null };
-    const queued = actions.find((action) => action.id === photo.id);
-    if (queued) Object.assign(queued, afresh);
-    else
-      actions.push({
-        ...afresh,
-        id: photo.id,
-        order_id,
-        created_at,
-        kind: 'photo',
-        payload: photo,
-      });
+  for (const photo of report.payload.photos) {
+    if (onPhone.has(photo.id)) uploadAgain(outbox, local, photo);
   }
-  const photos = actions.filter(isPhoto).filter((photo) => photo.order_id === order_id);
-  local.photo_count = Math.max(local.photo_count, photos.length);
+}
+
+/** A photo may be stuck only because the server did not know its report. */
+function uploadAgain(outbox: Outbox, local: LocalJob, payload: DeclaredPhoto): void {
+  const { id, taken_at: created_at } = payload;
+  const order_id = local.job.id;
+  const afresh = { attempts: 0, failure: null };
+  const queued = outbox.actions.find((action) => action.id === id);
+  if (queued) Object.assign(queued, afresh);
+  else outbox.actions.push({ ...afresh, id, order_id, created_at, kind: 'photo', payload });
+  const waiting = outbox.actions.filter(isPhoto).filter((photo) => photo.order_id === order_id);
+  local.photo_count = Math.max(local.photo_count, waiting.length);
   withdrawPhotoNotice(outbox, order_id);
 }

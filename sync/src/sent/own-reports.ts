@@ -3,6 +3,7 @@ import { isAdditionTo, isReport, type PendingAction, type ReportStep } from '../
 import { basisOf, type Basis, type Job } from '../stored/job';
 import type { SentReport } from '../stored/sent';
 import type { ReportStatus } from '../stored/workday';
+import { isKeptForOffice } from './kept-refusals';
 
 export interface Findings {
   placed_number: string | null;
@@ -68,21 +69,12 @@ function filedReports(sent: SentReport[], unsent: readonly PendingAction[]): Fil
 
 function fateOf({ step, refusal, isQueued }: FiledReport, isAccepted: boolean): OwnReport['fate'] {
   if (isAccepted) return 'applied';
+  if (step.resent && isKeptForOffice(refusal)) return 'resent';
   if (refusal) return refusal.code === 'not_found' ? 'unknown_order' : 'refused';
-  if (isQueued) return 'pending';
-  return step.resent ? 'resent' : 'applied';
+  return isQueued ? 'pending' : 'applied';
 }
 
-/** The completion that stands, as the server has it: the office may have corrected it. */
-function standingPart(job: Job, at: string, unsent: ReportStep[]) {
-  return {
-    ...mergeFindings(job, ...unsent.map(({ payload }) => payload)),
-    at,
-    photoCount: job.photo_count + countPhotos(unsent),
-  };
-}
-
-/** All that the driver reported on a job, oldest first, whatever became of it. */
+/** All that the driver sent or queued for a job, oldest first, whatever became of it. */
 export function ownReports(
   job: Job,
   sent: SentReport[],
@@ -93,7 +85,7 @@ export function ownReports(
   const isFolded = ({ step, refusal }: FiledReport): boolean =>
     step.kind === 'amend' && (!refusal || refusal.code === 'not_found');
   const folded = filed.filter(isFolded).map(({ step }) => step);
-  const reports = filed
+  return filed
     .filter((report) => !isFolded(report))
     .map((report): OwnReport => {
       const { step, refusal } = report;
@@ -114,18 +106,15 @@ export function ownReports(
         canAdd: step.kind === 'complete' && fate !== 'unknown_order',
       };
     });
-  return job.completed_at
-    ? withStandingCompletion(job, job.completed_at, reports, unsent)
-    : reports;
 }
 
-/** The job's completion may also have come from another phone, or from the office. */
-function withStandingCompletion(
+/** Takes in the server's word on a completed job, which another phone or the office may have completed. */
+export function withStandingCompletion(
   job: Job,
-  completedAt: string,
   reports: OwnReport[],
   unsent: readonly PendingAction[],
 ): OwnReport[] {
+  if (!job.completed_at) return reports;
   const own = reports.findLast(({ key, kind, fate, work }) =>
     job.completion_id
       ? key === job.completion_id
@@ -133,7 +122,11 @@ function withStandingCompletion(
   );
   const key = own?.key ?? job.completion_id ?? job.id;
   const additions = unsent.filter((action) => isAdditionTo(key, action));
-  const standing = standingPart(job, completedAt, additions);
+  const standing = {
+    ...mergeFindings(job, ...additions.map(({ payload }) => payload)),
+    at: job.completed_at,
+    photoCount: job.photo_count + countPhotos(additions),
+  };
   if (own) return reports.map((report) => (report === own ? { ...own, ...standing } : report));
   const adopted: OwnReport = {
     ...standing,

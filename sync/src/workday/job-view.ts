@@ -2,7 +2,12 @@ import { isWithDriver } from '@dispatch/domain';
 import { weakMapMemoize } from 'reselect';
 import { draftOf, isOutdated, needsChoice } from '../outbox/forms';
 import { stuckPhotos } from '../outbox/outcomes';
-import { mergeFindings, ownReports, type OwnReport } from '../sent/own-reports';
+import {
+  mergeFindings,
+  ownReports,
+  withStandingCompletion,
+  type OwnReport,
+} from '../sent/own-reports';
 import { isPhoto, isStep, type PendingAction, type PendingPhoto } from '../stored/actions';
 import type { Basis, Job } from '../stored/job';
 import type { FormKind, Forms, LocalJob, Notice, ReportForm } from '../stored/outbox';
@@ -77,7 +82,7 @@ function finishesJob(
   { key, fate, work }: OwnReport,
   job: Job,
   listing: Listing,
-  { first_ordered }: Partial<LocalJob>,
+  { first_ordered, forms }: Partial<LocalJob>,
   decisions: ReportStatus['decisions'],
 ): boolean {
   const isUndecided = !decisions.some(({ action_id }) => action_id === key);
@@ -87,6 +92,7 @@ function finishesJob(
     case 'applied':
       return listing === 'listed' ? job.status === 'completed' : work.version >= job.work_version;
     case 'resent':
+      if (forms?.completion) return false;
       return listing !== 'listed' || (isUndecided && isWithDriver(job.status));
     case 'unknown_order':
       return listing !== 'listed';
@@ -142,7 +148,10 @@ export const viewOf = weakMapMemoize(
     decisions: ReportStatus['decisions'],
     ...unsent: PendingAction[]
   ): JobView => {
-    const reports = ownReports(stored, sent?.reports ?? [], unsent, decisions);
+    const own = ownReports(stored, sent?.reports ?? [], unsent, decisions);
+    // A copy is older than the reports that were sent with it.
+    const isCurrent = listing === 'listed' || own.length === 0;
+    const reports = isCurrent ? withStandingCompletion(stored, own, unsent) : own;
     const completion = mainCompletion(stored, reports);
     const stepped = unsent.reduce(layStepOver, stored);
     const job =
