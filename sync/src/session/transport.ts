@@ -20,6 +20,8 @@ export interface Call<Reply = unknown> {
   body?: unknown;
   /** What our server's reply looks like. Left out, any JSON object will do. */
   expect?: z.ZodType<Reply>;
+  /** The reply is a file of this media type, and the call resolves with its bytes. */
+  download?: string;
   timeout?: number;
   signal?: AbortSignal;
 }
@@ -62,8 +64,24 @@ function errorOf({ status, data, headers }: AxiosResponse<unknown>): Refusal | N
   return isOurs ? new Refusal(reply, status) : new NoAnswer();
 }
 
+/** An error is JSON, even where bytes were asked for. */
+function readDownload(response: AxiosResponse<unknown>, mediaType: string): Uint8Array {
+  const bytes = new Uint8Array(response.data as ArrayBuffer);
+  if (response.status === 200 && String(response.headers['content-type']).startsWith(mediaType)) {
+    return bytes;
+  }
+  let data: unknown;
+  try {
+    data = JSON.parse(new TextDecoder().decode(bytes));
+  } catch (cause) {
+    throw new NoAnswer(cause);
+  }
+  throw errorOf({ ...response, data });
+}
+
 function readReply<Reply>(response: AxiosResponse<unknown>, call: Call<Reply>): Reply {
   const { status, data } = response;
+  if (call.download) return readDownload(response, call.download) as Reply;
   if (status >= 300) throw errorOf(response);
   if (call.expect) {
     const reply = parseKnownParts(call.expect, data);
@@ -96,6 +114,7 @@ export class Transport {
         method: call.method,
         params: call.params,
         data: call.body,
+        responseType: call.download ? 'arraybuffer' : undefined,
         signal: request.signal,
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
