@@ -3,6 +3,7 @@ import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'other-browsers/**',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   // These only catch a hang: speed is measured in the benchmarks.

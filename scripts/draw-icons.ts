@@ -33,6 +33,7 @@ const drawings: Drawing[] = [
   { file: 'assets/icon.png', pixels: 1024, scale: 0.95 },
   { file: 'assets/adaptive-icon.png', pixels: 1024, scale: 0.7, ground: 'none' },
   { file: 'assets/logo.png', pixels: 168, scale: 1, cornerRadius: 22 },
+  { file: 'assets/splash.png', pixels: 512, scale: 1, cornerRadius: 22 },
   { file: 'public/favicon.png', pixels: 64, scale: 1.1, cornerRadius: 22 },
   { file: 'public/icon-192.png', pixels: 192, scale: 0.9 },
   { file: 'public/icon-512.png', pixels: 512, scale: 0.9 },
