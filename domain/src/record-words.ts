@@ -22,6 +22,7 @@ export const photoAbsenceLabels: Record<PhotoAbsence, string> = {
   discarded: 'Discarded by the driver',
   gone: 'No longer on the phone',
   overdue: 'Missing for over a day',
+  lost: 'Missing from the server',
 };
 
 export const correctableFieldLabels: Record<CorrectableField, string> = {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { blankable, containerNumber, day, decimal, id, line, ownId, searchText } from './fields';
-import { pageQuerySchema } from './lists';
+import { blankable, containerNumber, day, decimal, id, line, ownId } from './fields';
 import { orderTypeSchema } from './orders';
 import { photoSchema } from './photos';
 
@@ -88,10 +87,3 @@ export const containerChangesSchema = newContainerSchema
   .omit({ id: true, on_site_since: true })
   .partial();
 export type ContainerChanges = z.infer<typeof containerChangesSchema>;
-
-export const containerQuerySchema = pageQuerySchema.extend({
-  q: searchText.optional(),
-  type_id: id.optional(),
-  state: containerStateSchema.optional(),
-});
-export type ContainerQuery = z.infer<typeof containerQuerySchema>;

@@ -4,8 +4,8 @@ import { id, instant } from './fields';
 export const photoSourceSchema = z.enum(['camera', 'gallery']);
 export type PhotoSource = z.infer<typeof photoSourceSchema>;
 
-/** The driver discarded it, its file is gone from the phone, or it has been awaited for a day. */
-export const photoAbsenceSchema = z.enum(['discarded', 'gone', 'overdue']);
+/** Discarded by the driver, gone from the phone, awaited for a day, or lost from the server's disk. */
+export const photoAbsenceSchema = z.enum(['discarded', 'gone', 'overdue', 'lost']);
 export type PhotoAbsence = z.infer<typeof photoAbsenceSchema>;
 
 export const photoSchema = z.object({

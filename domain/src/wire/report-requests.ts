@@ -84,7 +84,7 @@ export type AdditionRequest = z.infer<typeof additionRequestSchema>;
 
 export const discardRequestSchema = startRequestSchema.extend({
   photo_id: id,
-  why: photoAbsenceSchema.exclude(['overdue']).default('discarded'),
+  why: photoAbsenceSchema.extract(['discarded', 'gone']).default('discarded'),
 });
 export type DiscardRequest = z.infer<typeof discardRequestSchema>;
 

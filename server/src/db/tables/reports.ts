@@ -91,7 +91,7 @@ export interface ReportTables {
     /** Null until the bytes are safely on disk. */
     storage_path: string | null;
     /** Why the bytes are no longer awaited. */
-    missing: PhotoAbsence | null;
+    missing: Exclude<PhotoAbsence, 'lost'> | null;
   };
   report_photos: { report_id: string; photo_id: string; position: number };
 }

@@ -106,7 +106,7 @@ export async function settleContainer(
   const [latest] = stepsOf(history);
   if (!latest) return savePlace(write, container, whereaboutsOf(container), null, null);
   const movedAt = history.moves.length > 0 ? latest.at : null;
-  const since = stayOf(history.moves, history.entry)?.since ?? null;
+  const since = stayOf(history)?.since ?? null;
   return savePlace(write, container, latest, movedAt, since);
 }
 
@@ -130,14 +130,18 @@ export function whereaboutsOf({ state, current_site_id }: ContainerRow): Whereab
   return { state, site_id: current_site_id };
 }
 
-/** Where the records have the container at a time, so that late news is judged by its own day. */
+/**
+ * Where the records have the container at a time, so that late news is judged by its own day. A
+ * step in the future counts, since the next move will put it in the past.
+ */
 export async function whereaboutsAt(
   scope: Scope,
   container: ContainerRow,
   time: string,
 ): Promise<Whereabouts | undefined> {
   if (time >= lastStepAt(container)) return whereaboutsOf(container);
-  return stepsOf(await readHistory(scope, container.id)).find(({ at }) => at <= time);
+  const steps = stepsOf(await readHistory(scope, container.id));
+  return steps.find(({ at }) => at <= time || at > isoTime(scope.now));
 }
 
 /** The last place that staff gave the container after a time. */

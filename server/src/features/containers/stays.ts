@@ -19,25 +19,45 @@ export interface History {
 
 /** A container's time at one customer, and the report that began it, if one did. */
 export interface Stay {
+  site_id: string | null;
   since: string;
   report_id: string | null;
 }
 
-export async function readHistory({ db }: Scope, containerId: string): Promise<History> {
+const NO_HISTORY: History = { moves: [], entry: undefined };
+
+export async function readHistories(
+  { db }: Pick<Scope, 'db'>,
+  containerIds: string[],
+): Promise<Map<string, History>> {
+  const histories = new Map(
+    containerIds.map((id): [string, History] => [id, { moves: [], entry: undefined }]),
+  );
+  if (containerIds.length === 0) return histories;
   const moves = await db
     .selectFrom('container_moves as moves')
     .leftJoin('reports', 'reports.id', 'moves.report_id')
-    .select(['moves.at', 'moves.state', 'moves.site_id', 'report_id', 'type'])
-    .where('container_id', '=', containerId)
+    .select(['container_id', 'moves.at', 'moves.state', 'moves.site_id', 'report_id', 'type'])
+    .where('container_id', 'in', containerIds)
+    .orderBy('container_id', 'desc')
     .orderBy('moves.at', 'desc')
     .orderBy('moves.arrival', 'desc')
     .execute();
-  const entry = await db
+  for (const move of moves) histories.get(move.container_id)?.moves.push(move);
+  const entries = await db
     .selectFrom('first_entries')
     .selectAll()
-    .where('container_id', '=', containerId)
-    .executeTakeFirst();
-  return { moves, entry };
+    .where('container_id', 'in', containerIds)
+    .execute();
+  for (const entry of entries) {
+    const history = histories.get(entry.container_id);
+    if (history) history.entry = entry;
+  }
+  return histories;
+}
+
+export async function readHistory(scope: Pick<Scope, 'db'>, containerId: string): Promise<History> {
+  return (await readHistories(scope, [containerId])).get(containerId) ?? NO_HISTORY;
 }
 
 /** Newest first. An entry with a date takes its turn among the moves; one without yields to all. */
@@ -53,25 +73,22 @@ export function placesContainer(type: OrderType | null): boolean {
   return type === 'delivery' || type === 'exchange';
 }
 
-/** The stay that these moves, newest first, end in. Only being placed begins one anew. */
-export function stayOf(moves: HistoryStep[], entry: FirstEntry | undefined): Stay | undefined {
-  const steps = stepsOf({ moves, entry });
+/** The stay that a history ends in. Only being placed begins one anew. */
+export function stayOf(history: History): Stay | undefined {
+  const steps = stepsOf(history);
   let stay: Stay | undefined;
   for (const { state, site_id, at, type, report_id } of steps) {
     if (state !== 'at_customer' || site_id !== steps[0]?.site_id) break;
-    if (placesContainer(type)) return { since: at, report_id };
-    if (!stay || at < stay.since) stay = { since: at, report_id: null };
+    if (placesContainer(type)) return { site_id, since: at, report_id };
+    if (!stay || at < stay.since) stay = { site_id, since: at, report_id: null };
   }
   return stay;
 }
 
 /** The stay that a container was in just before a time, as when it was collected. */
-export async function stayBefore(
-  scope: Scope,
-  containerId: string,
-  time: string,
-): Promise<Stay | undefined> {
-  const { moves, entry } = await readHistory(scope, containerId);
-  const earlier = moves.filter(({ at }) => at < time);
-  return stayOf(earlier, entry && (entry.since ?? entry.entered_at) <= time ? entry : undefined);
+export function stayBefore({ moves, entry }: History, time: string): Stay | undefined {
+  return stayOf({
+    moves: moves.filter(({ at }) => at < time),
+    entry: entry && (entry.since ?? entry.entered_at) <= time ? entry : undefined,
+  });
 }

@@ -1,4 +1,10 @@
-import { isoTime, type DeclaredPhoto, type Photo, type PhotoReference } from '@dispatch/domain';
+import {
+  isoTime,
+  limits,
+  type DeclaredPhoto,
+  type Photo,
+  type PhotoReference,
+} from '@dispatch/domain';
 import type { Insertable } from 'kysely';
 import { flag, type Row, type Tables } from '../../db/schema';
 import type { Scope, Write } from '../../services/scope';
@@ -6,16 +12,16 @@ import type { OrderRow } from '../orders/order-views';
 
 export const photoOfAnotherOrder = 'This photo belongs to another order';
 
-export function toPhoto({ photoLinks, now }: Scope, row: Row<'photos'>): Photo {
-  const uploaded = row.storage_path !== null;
-  const links = uploaded ? photoLinks.linksTo(row.id, now) : { url: null, thumbnail_url: null };
-  return {
-    ...row,
-    ...links,
-    uploaded,
-    missing: uploaded ? null : row.missing,
-    by_office: row.by_office === 1,
-  };
+/** A proof page shows photos too, and nobody is signed in there. */
+type PhotoReader = Pick<Scope, 'db' | 'photoFiles' | 'photoLinks' | 'now'>;
+
+export function toPhoto({ photoFiles, photoLinks, now }: PhotoReader, row: Row<'photos'>): Photo {
+  const photo = { ...row, by_office: row.by_office === 1 };
+  if (row.storage_path && photoFiles.holds(row.storage_path)) {
+    return { ...photo, ...photoLinks.linksTo(row.id, now), uploaded: true, missing: null };
+  }
+  const missing = row.storage_path ? 'lost' : row.missing;
+  return { ...photo, url: null, thumbnail_url: null, uploaded: false, missing };
 }
 
 /** With those of its reports that were first sent for another order. */
@@ -37,7 +43,7 @@ export async function photosOfOrder(
 }
 
 export async function photosOfReports(
-  scope: Scope,
+  scope: PhotoReader,
   reportIds: string[],
 ): Promise<(Photo & { report_id: string })[]> {
   if (reportIds.length === 0) return [];
@@ -86,11 +92,15 @@ export function newPhoto(
   };
 }
 
+export const tooManyOnOrder = `One person can add at most ${limits.photosPerOrder} photos to an order`;
+
 export interface Declaration {
-  /** In the order given. A photo that belongs to another order is left out. */
+  /** In the order given, without any that could not be taken. */
   photos: Row<'photos'>[];
   /** Those that were known before. */
   knownIds: string[];
+  /** Why one could not be taken. */
+  error?: string;
 }
 
 /** Makes photos known ahead of their bytes. Declaring one again changes nothing, unless it is gone. */
@@ -101,22 +111,37 @@ export async function declarePhotos(
   byOffice: boolean,
 ): Promise<Declaration> {
   if (declared.length === 0) return { photos: [], knownIds: [] };
-  const { db } = write;
-  const added = await db
-    .insertInto('photos')
-    .values(declared.map((photo) => newPhoto(write, order, photo, byOffice)))
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .execute();
-  for (const { id, gone } of declared) if (gone) await giveUpPhoto(write, order.id, id, 'gone');
-  const owned = await db
+  const { db, user } = write;
+  const known = await db
     .selectFrom('photos')
     .selectAll()
     .where('order_id', '=', order.id)
     .execute();
-  const photos = declared.flatMap(({ id }) => owned.filter((photo) => photo.id === id));
-  const ids = photos.map(({ id }) => id);
-  return { photos, knownIds: ids.filter((id) => !added.some((photo) => photo.id === id)) };
+  const unknown = declared.filter(({ id }) => !known.some((photo) => photo.id === id));
+  // Every refused report may declare photos, so the limit on one report bounds nothing.
+  const room = limits.photosPerOrder - known.filter(({ by_user }) => by_user === user.id).length;
+  const rows = unknown
+    .slice(0, Math.max(room, 0))
+    .map((photo) => newPhoto(write, order, photo, byOffice));
+  const inserting = db
+    .insertInto('photos')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll();
+  const owned = [...known, ...(rows.length > 0 ? await inserting.execute() : [])];
+
+  const photos: Row<'photos'>[] = [];
+  for (const { id, gone } of declared) {
+    const photo = owned.find((each) => each.id === id);
+    const isGivenUp = gone && (await giveUpPhoto(write, order.id, id, 'gone'));
+    if (photo) photos.push(isGivenUp ? { ...photo, missing: 'gone' } : photo);
+  }
+  const cause = rows.length < unknown.length ? tooManyOnOrder : photoOfAnotherOrder;
+  return {
+    photos,
+    knownIds: photos.filter(({ id }) => known.some((each) => each.id === id)).map(({ id }) => id),
+    error: photos.length < declared.length ? cause : undefined,
+  };
 }
 
 /** Stops waiting for the caller's own photo. False if nobody was waiting for it. */
@@ -124,7 +149,7 @@ export async function giveUpPhoto(
   { db, user }: Write,
   orderId: string,
   id: string,
-  missing: NonNullable<Photo['missing']>,
+  missing: NonNullable<Row<'photos'>['missing']>,
 ): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('photos')

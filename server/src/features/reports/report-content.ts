@@ -17,7 +17,7 @@ import { findRecord } from '../../services/records';
 import type { Scope, Write } from '../../services/scope';
 import { findByNumber } from '../containers/containers';
 import type { OrderRow } from '../orders/order-views';
-import { declarePhotos, photoOfAnotherOrder } from '../photos/photos';
+import { declarePhotos } from '../photos/photos';
 import type { ReportContent } from './report-log';
 
 // The parts from which every kind of report is put together.
@@ -114,7 +114,7 @@ export async function withPhotos(
   by: 'driver' | 'office',
 ): Promise<WithPhotos> {
   const added = declared.filter(({ id }) => !content.photo_ids.includes(id));
-  const { photos, knownIds } = await declarePhotos(write, order, added, by === 'office');
+  const { photos, knownIds, error } = await declarePhotos(write, order, added, by === 'office');
   const flags = await reuseFlags(write, content, knownIds);
   if (photos.some((photo) => isOldPhoto(photo, content.at))) flags.push({ reason: 'old_photo' });
   if (photos.some(({ missing, storage_path }) => missing && !storage_path)) {
@@ -123,7 +123,7 @@ export async function withPhotos(
   return {
     content: { ...content, photo_ids: [...content.photo_ids, ...photos.map(({ id }) => id)] },
     flags,
-    errors: photos.length < added.length ? { photos: photoOfAnotherOrder } : {},
+    errors: error ? { photos: error } : {},
   };
 }
 

@@ -75,11 +75,13 @@ export async function appendReport(
     .execute();
 }
 
+type LogReader = Pick<Scope, 'db' | 'company'>;
+
 export function reportsOfOrder(scope: Scope, orderId: string): Promise<LoggedReport[]> {
   return selectReports(scope, 'order_id', orderId);
 }
 
-export async function readReport(scope: Scope, id: string): Promise<LoggedReport> {
+export async function readReport(scope: LogReader, id: string): Promise<LoggedReport> {
   const [report] = await selectReports(scope, 'id', id);
   if (!report) throw notFound('report');
   return report;
@@ -92,7 +94,7 @@ export async function readLatestReport(scope: Scope, id: string): Promise<Logged
 }
 
 async function selectReports(
-  { db, company }: Scope,
+  { db, company }: LogReader,
   field: 'id' | 'order_id',
   id: string,
 ): Promise<LoggedReport[]> {

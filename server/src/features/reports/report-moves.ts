@@ -62,8 +62,10 @@ export async function planMoves(
     if (!wanted.some((move) => isSame(stored, move))) await takeBack(write, stored, touched);
   }
 
-  const now = isoTime(write.now);
-  const plan: MovePlan = { work, at: content.at < now ? content.at : now, moves: [], flags: [] };
+  // The report's own time may be that of a wrong clock, which its moves have been rid of since.
+  const earlierTimes = previous?.at === content.at ? old.map(({ at }) => at) : [];
+  const [at = content.at] = [content.at, isoTime(write.now), ...earlierTimes].sort();
+  const plan: MovePlan = { work, at, moves: [], flags: [] };
   if (!work) return plan;
   for (const move of wanted) {
     const id = content[`${move.slot}_container_id`];
@@ -138,8 +140,10 @@ async function warningsFor(
   at: string,
 ): Promise<ReportFlag[]> {
   const onRecord = container && (await whereaboutsAt(scope, container, at));
-  const asReported = { state: 'at_customer', site_id: work.site_id } as const;
-  const judged = container && { ...(onRecord ?? asReported), type_id: container.type_id };
+  // Before its history begins it was as reported, unless the office has it at another customer.
+  const enteredAt = container && !container.moved_at ? container.current_site_id : null;
+  const assumed = { state: 'at_customer', site_id: enteredAt ?? work.site_id } as const;
+  const judged = container && { ...(onRecord ?? assumed), type_id: container.type_id };
   const flags = containerWarnings(work, slot, judged).map((warning): ReportFlag => ({
     reason: 'container_warning',
     number,

@@ -1,7 +1,7 @@
 import { DAY, isoTime, type DiscardRequest } from '@dispatch/domain';
 import { findRecord } from '../../services/records';
 import { notFound, Refusal } from '../../services/refusal';
-import { inWrite, type Scope, type Write } from '../../services/scope';
+import { inWrite, scopeOf, type Scope, type Write } from '../../services/scope';
 import type { Services } from '../../services/services';
 import { requireOwnWork, type OrderRow } from '../orders/order-views';
 import { giveUpPhoto } from '../photos/photos';
@@ -65,21 +65,6 @@ export async function flagOverduePhotos(services: Services): Promise<void> {
       if (await giveUpPhoto(write, order_id, id, 'overdue')) await flagMissingPhoto(write, id);
     });
   }
-}
-
-async function scopeOf(services: Services, userId: string): Promise<Scope> {
-  const { db, clock } = services;
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const company = await db
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', user.company_id)
-    .executeTakeFirstOrThrow();
-  return { ...services, user, company, now: clock() };
 }
 
 /** A driver's photo is evidence, and stays. So does the last photo of a completion. */
