@@ -78,6 +78,7 @@ test('a magic link survives being opened, sets a password and works once', async
   const link = linkIn(server.mails[0]);
   await page.goto(link);
   await expect(button(page, 'Open in the installed app')).toBeVisible();
+  await expect(shown(page, /home screen.*Set a password/)).toBeVisible();
   await page.reload();
   await field(page, 'New password (optional)').fill('a brand new password');
   await button(page, 'Sign in').click();
@@ -85,8 +86,8 @@ test('a magic link survives being opened, sets a password and works once', async
 
   const other = await openDevice(tablet);
   await other.goto(link);
-  await button(other, 'Sign in').click();
   await expect(other.getByRole('alert')).toContainText('no longer valid');
+  await expect(other.getByRole('textbox')).toHaveCount(0);
   await button(other, 'Go to sign-in').click();
   await signIn(other, email, 'a brand new password');
 });

@@ -108,7 +108,7 @@ test('accepting an invitation a second time leads to the sign-in', async () => {
   await post('/auth/accept-invite', acceptance);
   expectRefusal(await post('/auth/accept-invite', acceptance), 'expired', {
     message: messages.invitationExpired,
-    fields: { token: expect.stringContaining('Sign in') },
+    fields: { token: expect.stringContaining('sign in') },
   });
   expect((await signIn(email)).status).toBe(200);
 });

@@ -1,5 +1,5 @@
 import { fields } from '@dispatch/domain';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
 import appConfig from '../../../app.json';
@@ -9,15 +9,12 @@ import { Fact } from '../../components/card';
 import { webApp } from '../../services/web-app';
 import { serverAddress } from '../../utils/server-address';
 import { useAccount } from '../account/use-account';
+import type { MailLink } from './access-api';
 import { AccessFrame } from './access-frame';
+import { useLeaveLink } from './use-leave-link';
 
 /** The path of each screen that a link in a mail can open. */
 export const linkPaths = { Setup: 'setup', Invitation: 'invite', MagicLink: 'magic' } as const;
-
-export interface MailLink {
-  serverUrl: string;
-  token: string;
-}
 
 /** A page talks only to the server that served it, whatever its address bar says. */
 function readLink(params: { token?: unknown; server?: unknown } = {}): MailLink | null {
@@ -34,7 +31,7 @@ interface Props {
 /** What every link's screen has: the server that it is for, and the ways out. */
 export function LinkFrame({ title, children }: Props): ReactElement {
   const route = useRoute();
-  const navigation = useNavigation();
+  const leave = useLeaveLink();
   const user = useAccount().signedIn?.user;
   const link = readLink(route.params);
 
@@ -43,13 +40,6 @@ export function LinkFrame({ title, children }: Props): ReactElement {
     const query = new URLSearchParams({ server: serverUrl, token }).toString();
     return openURL(`${appConfig.expo.scheme}://${path}?${query}`);
   }
-
-  // The first route is always the home of whoever is signed in, or the sign-in.
-  const leave = (): void =>
-    navigation.dispatch({
-      type: 'RESET',
-      payload: { routes: [{ name: navigation.getState()?.routeNames[0] }] },
-    });
 
   return (
     <AccessFrame title={title}>

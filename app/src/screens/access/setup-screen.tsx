@@ -4,16 +4,22 @@ import { MainButton } from '../../components/buttons';
 import { FormFailure, useCheckedForm } from '../../components/form';
 import { inputKinds } from '../../components/input-kinds';
 import { FormText } from '../../components/text-field';
-import { LinkFrame, type MailLink } from '../../features/access/link-frame';
+import {
+  signInByLink,
+  useSetupLinkPreviewQuery,
+  type MailLink,
+} from '../../features/access/access-api';
+import { LinkFrame } from '../../features/access/link-frame';
 import { NewPasswordField } from '../../features/access/new-password-field';
+import { UnreadyLink } from '../../features/access/unready-link';
 import { TimeZoneField } from '../../features/account/time-zone-field';
-import { account } from '../../services/account';
 
 export function SetupScreen(): ReactElement {
   return <LinkFrame title="Set up your company">{(link) => <SetupForm {...link} />}</LinkFrame>;
 }
 
-function SetupForm({ serverUrl, token }: MailLink): ReactElement {
+function SetupForm(link: MailLink): ReactElement {
+  const preview = useSetupLinkPreviewQuery(link);
   const { control, formState, save } = useCheckedForm(setupRequestSchema.omit({ token: true }), {
     company_name: '',
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -21,9 +27,10 @@ function SetupForm({ serverUrl, token }: MailLink): ReactElement {
     email: '',
     password: '',
   });
-  const submit = (): Promise<void> =>
-    save((values) => account.signIn(serverUrl, '/auth/setup', { ...values, token }));
+  if (!preview.isSuccess) return <UnreadyLink {...preview} />;
 
+  const submit = (): Promise<void> =>
+    save((values) => signInByLink(link, '/auth/setup', values.email, values));
   const field = { control, onSubmitEditing: () => void submit() };
   return (
     <>

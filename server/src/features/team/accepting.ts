@@ -12,7 +12,8 @@ import type { Services } from '../../services/services';
 import { requireFreeAddress } from '../accounts/accounts';
 import { openSession } from '../accounts/sessions';
 
-const ACCEPTED = 'This invitation has been accepted. Sign in with the password that you chose.';
+const ACCEPTED =
+  'This invitation has been accepted. If that was you, sign in with the password that you chose.';
 
 export async function requireOpenInvitation(
   { db, clock }: Services,

@@ -4,19 +4,19 @@ import {
   type CompanyChanges,
   type ContainerType,
   type ContainerTypeChanges,
-  type Page,
 } from '@dispatch/domain';
 import { api } from '../../../services/api';
-import { deleteCall, paged, saveCall, type Cursor, type Saving } from '../common/calls';
-import { useLiveList, type LiveList } from '../common/use-live';
+import { deleteCall, saveCall, type Saving } from '../common/calls';
+import { pagedList, usePagedList } from '../common/paged-list';
+import type { LiveList } from '../common/use-live';
 
 const companyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    changeCompany: build.mutation<Company, CompanyChanges>({
-      query: (body) => ({ method: 'PATCH', url: '/company', body }),
+    changeCompany: build.mutation<Company, Saving<CompanyChanges>>({
+      query: ({ body }) => ({ method: 'PATCH', url: '/company', body }),
     }),
-    containerTypes: build.infiniteQuery<Page<ContainerType>, void, Cursor>(
-      paged(containerTypeSchema, () => ({ url: '/container-types' })),
+    containerTypes: build.query(
+      pagedList(containerTypeSchema, (_: void) => ({ url: '/container-types' })),
     ),
     saveContainerType: build.mutation<ContainerType, Saving<ContainerTypeChanges>>({
       query: saveCall('container-types'),
@@ -32,5 +32,5 @@ export const {
 } = companyApi;
 
 export function useContainerTypes(): LiveList<ContainerType> {
-  return useLiveList(companyApi.useContainerTypesInfiniteQuery());
+  return usePagedList(companyApi.endpoints.containerTypes, undefined);
 }

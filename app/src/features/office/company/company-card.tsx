@@ -9,6 +9,7 @@ import { toast } from '../../../components/toasts';
 import { currentConnection } from '../../../services/account';
 import { TimeZoneField } from '../../account/time-zone-field';
 import { useDialogs } from '../common/use-dialogs';
+import { useSaveOnce } from '../common/use-save-once';
 import { useChangeCompanyMutation } from './company-api';
 
 export function CompanyCard({ company }: { company: Omit<Company, 'created_at'> }): ReactElement {
@@ -35,10 +36,10 @@ function CompanyDialog(props: {
 }): ReactElement {
   const { name, time_zone } = props.company;
   const form = useCheckedForm(companyChangesSchema, { name, time_zone });
-  const [changeCompany] = useChangeCompanyMutation();
+  const saveCompany = useSaveOnce(props.company, useChangeCompanyMutation()[0]);
 
   async function save(changes: CompanyChanges): Promise<void> {
-    await changeCompany(changes).unwrap();
+    await saveCompany(changes);
     await currentConnection().checkIn();
     toast.done('Company saved');
   }

@@ -3,12 +3,13 @@ import {
   mayManage,
   roleLabels,
   userChangesSchema,
-  userStatusLabels,
+  type Invitation,
   type SentInvitation,
   type User,
   type UserChanges,
 } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { Banner } from '../../../components/banner';
 import { ActionButton, ButtonRow } from '../../../components/buttons';
 import { Fact, QuietText } from '../../../components/card';
 import { FormChips } from '../../../components/chips';
@@ -20,33 +21,50 @@ import { useWrite } from '../../../components/use-write';
 import { WriteDialog } from '../../../components/write-dialog';
 import { useSignedIn } from '../../account/use-account';
 import { useDialogs } from '../common/use-dialogs';
-import { useChangeUserMutation, useInviteMutation } from './team-api';
+import { statusOf } from './member-status';
+import { ReactivateButton } from './reactivate-button';
+import { useChangeUserMutation, useInviteMutation, useRemoveInvitationMutation } from './team-api';
 import { useLastInTouch } from './use-last-in-touch';
 
 interface Props {
   member: User;
+  /** Left out once it is accepted. */
+  invitation?: Invitation;
   onResent: (invitation: SentInvitation) => void;
   onClose: () => void;
 }
 
-export function MemberDialog({ member, onResent, onClose }: Props): ReactNode {
+export function MemberDialog({ member, invitation, onResent, onClose }: Props): ReactNode {
   const { id, email, role, status } = member;
   const name = member.name || email;
   const ownRole = useSignedIn().user.role;
   const lastInTouch = useLastInTouch()(member);
   const [changeUser] = useChangeUserMutation();
   const [invite] = useInviteMutation();
-  const { run, busy, complaint } = useWrite();
+  const [removeInvitation] = useRemoveInvitationMutation();
+  const write = useWrite();
+  const { label, tone, reason, advice } = statusOf(member, invitation);
 
   const { open, dialog } = useDialogs(() => ({
     role: <RoleDialog member={member} onClose={onClose} />,
+    remove: invitation && (
+      <WriteDialog
+        title={`Remove the invitation of ${email}?`}
+        message="Its link stops working, and the address leaves the list. You can invite it again."
+        confirmLabel="Remove"
+        destructive
+        write={() => removeInvitation(invitation.id).unwrap()}
+        doneMessage="Invitation removed"
+        onClose={onClose}
+      />
+    ),
     deactivate: (
       <WriteDialog
         title={`Deactivate ${name}?`}
         message={
-          role === 'driver' && status === 'active'
-            ? `They are signed out, and their open orders go back to Scheduled. ${lastInTouch}: work that their phone has not sent waits there until you reactivate them.`
-            : 'They can no longer sign in. You can undo this.'
+          role === 'driver'
+            ? `They are signed out on every device, and their open orders go back to Scheduled. ${lastInTouch}: work that their phone has not sent waits there until you reactivate them and they sign in again.`
+            : 'They are signed out on every device, and can no longer sign in. You can undo this.'
         }
         confirmLabel="Deactivate"
         destructive
@@ -59,32 +77,36 @@ export function MemberDialog({ member, onResent, onClose }: Props): ReactNode {
   if (dialog) return dialog;
 
   const resend = (): Promise<void> =>
-    run(() => invite({ email, role }).unwrap().then(onResent).then(onClose));
-  const reactivate = (): Promise<void> =>
-    run(async () => {
-      await changeUser({ id, body: { status: 'active' } }).unwrap();
-      toast.done(`${name} reactivated`);
-      onClose();
-    });
+    write.run(() => invite({ email, role }).unwrap().then(onResent).then(onClose));
 
   return (
-    <Dialog title={name} pinned={complaint} onClose={onClose}>
+    <Dialog title={name} pinned={write.complaint} onClose={onClose}>
       <Fact label="E-mail">{email}</Fact>
       <Fact label="Phone">{member.phone}</Fact>
       <Fact label="Role">{roleLabels[role]}</Fact>
-      <Fact label="Status">{userStatusLabels[status]}</Fact>
+      <Fact label="Status">{label}</Fact>
+      {advice && <Banner tone={tone} title={reason} message={advice} />}
       {mayManage(ownRole, role) ? (
         <ButtonRow>
           {status === 'invited' && (
-            <ActionButton label="Resend invitation" look="accent" busy={busy} onPress={resend} />
+            <ActionButton
+              label="Resend invitation"
+              look="accent"
+              busy={write.busy}
+              onPress={resend}
+            />
           )}
           {mayChangeRoles(ownRole) && (
             <ActionButton label="Change role" onPress={() => open('role')} />
           )}
-          {status === 'deactivated' ? (
-            <ActionButton label="Reactivate" look="accent" busy={busy} onPress={reactivate} />
-          ) : (
+          {status === 'deactivated' && (
+            <ReactivateButton member={member} write={write} onDone={onClose} />
+          )}
+          {status === 'active' && (
             <ActionButton label="Deactivate" look="danger" onPress={() => open('deactivate')} />
+          )}
+          {status !== 'active' && invitation && !member.last_seen_at && (
+            <ActionButton label="Remove invitation" look="danger" onPress={() => open('remove')} />
           )}
         </ButtonRow>
       ) : (
@@ -110,8 +132,9 @@ function RoleDialog({ member, onClose }: Omit<Props, 'onResent'>): ReactElement 
           <FormChips control={control} name="role" label="Role" labels={roleLabels} />
           <QuietText>
             Staff run orders and manage drivers. Admins also manage office accounts and settings. A
-            driver who moves to the office gives up their open orders
-            {member.status === 'invited' && ', and needs their invitation resent'}.
+            driver who moves to the office gives up their open orders. Whoever is promoted{' '}
+            {member.status === 'invited' ? 'needs their invitation resent' : 'has to sign in again'}
+            .
           </QuietText>
         </>
       )}

@@ -1,23 +1,29 @@
 import {
+  invitationSchema,
   sentInvitationSchema,
   userSchema,
+  type Invitation,
   type NewInvitation,
-  type Page,
   type Role,
   type SentInvitation,
   type User,
   type UserChanges,
 } from '@dispatch/domain';
 import { api } from '../../../services/api';
-import { paged, saveCall, type Cursor, type Saving } from '../common/calls';
-import { useLiveList, type LiveList } from '../common/use-live';
+import { deleteCall, saveCall, type Saving } from '../common/calls';
+import { pagedList, usePagedList } from '../common/paged-list';
+import type { LiveList } from '../common/use-live';
 
 const teamApi = api.injectEndpoints({
   endpoints: (build) => ({
-    users: build.infiniteQuery<Page<User>, Role | undefined, Cursor>(
-      paged(userSchema, (role) => ({ url: '/users', params: { role } })),
+    users: build.query(
+      pagedList(userSchema, (role: Role | undefined) => ({ url: '/users', params: { role } })),
     ),
-    changeUser: build.mutation<User, Required<Saving<UserChanges>>>({ query: saveCall('users') }),
+    changeUser: build.mutation<Pick<User, 'id' | 'name' | 'phone'>, Saving<UserChanges>>({
+      query: saveCall('users'),
+    }),
+    invitations: build.query(pagedList(invitationSchema, (_: void) => ({ url: '/invitations' }))),
+    removeInvitation: build.mutation<unknown, string>({ query: deleteCall('invitations') }),
     invite: build.mutation<SentInvitation, NewInvitation>({
       query: (body) => ({
         method: 'POST',
@@ -29,10 +35,16 @@ const teamApi = api.injectEndpoints({
   }),
 });
 
-export const { useChangeUserMutation, useInviteMutation } = teamApi;
+export const { useChangeUserMutation, useInviteMutation, useRemoveInvitationMutation } = teamApi;
 
 export function useTeam(role?: Role): LiveList<User> {
-  return useLiveList(teamApi.useUsersInfiniteQuery(role));
+  return usePagedList(teamApi.endpoints.users, role);
+}
+
+/** Finds a user's invitation, unless they have accepted it. */
+export function useInvitationOf(): (user: User) => Invitation | undefined {
+  const { data } = usePagedList(teamApi.endpoints.invitations, undefined);
+  return ({ id }) => data?.find(({ user_id, state }) => user_id === id && state !== 'accepted');
 }
 
 /** Deactivated drivers are left in where old orders are searched, and left out for new work. */
