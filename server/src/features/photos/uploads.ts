@@ -6,7 +6,7 @@ import { invalid } from '../../services/refusal';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { holdStamp } from '../../services/stamps';
 import { reassigned, requireOwnWork, type OrderRow } from '../orders/order-views';
-import { newPhoto, photoOfAnotherOrder, toPhoto } from './photos';
+import { newPhoto, photoOfAnotherOrder, tooManyOnOrder, toPhoto } from './photos';
 
 /** An order that the caller may upload to, and the earliest that they can have photographed it. */
 export interface UploadTarget {
@@ -100,8 +100,7 @@ async function requireRoom({ db, user }: Write, order: OrderRow): Promise<void> 
     .where('by_user', '=', user.id)
     .where('storage_path', 'is not', null)
     .execute();
-  if (stored.length < limits.photosPerOrder) return;
-  throw invalid({ file: `One person can add at most ${limits.photosPerOrder} photos to an order` });
+  if (stored.length >= limits.photosPerOrder) throw invalid({ file: tooManyOnOrder });
 }
 
 /** The order's driver may send one report's worth of photos ahead of the report. */
