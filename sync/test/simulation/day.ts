@@ -1,30 +1,34 @@
-import { isClosed, isWithDriver, MINUTE, SECOND } from '@dispatch/domain';
+import { HOUR, MINUTE, SECOND } from '@dispatch/domain';
 import assert from 'node:assert/strict';
-import { uniqueJpeg } from '../../../server/test/support/photos';
+import { backUp } from '../support/backup';
 import { Phone } from '../support/phone';
-import { CONTAINERS, DRIVERS } from './scenario';
+import { Crew } from './crew';
+import { Office } from './office';
+import { CONTAINERS, DRIVERS, numberOf } from './scenario';
+import { Truth } from './truth';
 import { weathers } from './weather';
 import { Witness } from './witness';
 
-const numberOf = (index) => `SIM-${index}`;
-
-/** Plays a scenario's events on real queues and the real server. Each event is a method. */
+/** Plays a scenario's events on real queues and the real server. Each event is a method here or of the crew. */
 export class Day {
   drivers = [];
   phones = [];
   orders = [];
   containers = [];
-  staffMoves = [];
-  /** Pairs of driver and order id that have ever belonged together. */
-  assignments = new Set();
   crashes = 0;
+  restores = 0;
+  serverClockStepped = false;
+  private backup;
 
   static async begin(world, scenario) {
     const { yard, timeline } = await world.newYard();
-    const day = new Day(yard, timeline, weathers(scenario.networkSeed), new Witness(timeline));
+    const day = new Day(yard, timeline, weathers(scenario.networkSeed));
     while (day.drivers.length < DRIVERS) day.drivers.push(await yard.addDriver());
-    while (day.containers.length < CONTAINERS)
-      day.containers.push(await yard.addContainer(numberOf(day.containers.length)));
+    while (day.containers.length < CONTAINERS) {
+      const container = await yard.addContainer(numberOf(day.containers.length));
+      day.containers.push(container);
+      day.truth.own(container.number);
+    }
     for (const [index, { type, site }] of scenario.orders.entries()) {
       day.orders.push(await yard.addOrder({ type, site: yard.sites[site] }));
       await day.assign({ order: index, driver: index % scenario.phones.length });
@@ -37,6 +41,7 @@ export class Day {
       await phone.signIn(day.drivers[index]);
     }
     scenario.phones.forEach(({ weather }, phone) => day.weather({ phone, weather }));
+    await day.backUp();
     return day;
   }
 
@@ -44,16 +49,20 @@ export class Day {
     public yard,
     public timeline,
     public weathers,
-    public witness,
+    public truth = new Truth(timeline),
+    public witness = new Witness(truth),
+    public office = new Office(yard, truth),
   ) {}
 
+  private crew = new Crew(this);
+
   async play(event) {
-    await this[event.kind](event);
+    await (event.kind in this.crew ? this.crew : this)[event.kind](event);
     await this.timeline.pass(0);
     for (const phone of this.phones) if (!phone.app) await phone.launch();
   }
 
-  /** The network heals, and every driver gets a turn on every phone that holds work of theirs. */
+  /** The network heals, and every driver gets a turn on every phone that they have worked on. */
   async heal() {
     for (const phone of this.phones) {
       phone.diesAt = () => false;
@@ -62,79 +71,19 @@ export class Day {
     await this.timeline.pass(15 * MINUTE);
     for (const phone of this.phones) {
       for (const driver of this.drivers) {
-        const outbox = phone.disk.get(`driver/${driver.id}/outbox`);
-        if (outbox && JSON.parse(outbox).actions.length > 0 && this.driverOn(phone) !== driver.id) {
-          await phone.signIn(driver);
-          await this.timeline.pass(MINUTE);
-        }
+        if (!phone.disk.has(`driver/${driver.id}/outbox`)) continue;
+        if (phone.app.account.connection.value?.user.id === driver.id)
+          void phone.app.sync.refresh();
+        else await phone.signIn(driver);
+        await this.timeline.pass(MINUTE);
       }
     }
   }
 
-  // Drivers
-
-  start(event) {
-    return this.onJob(event, ({ actions }, { job }) => actions.start(job.id));
-  }
-
-  async photograph(event) {
-    const bytes = await uniqueJpeg();
-    await this.onJob(event, async ({ actions }, { job, form }, phone) => {
-      if ((form?.photos.length ?? 0) < 3) await actions.addPhoto(job.id, phone.shoot(bytes));
-    });
-  }
-
-  async complete({ placed, collected, ...event }) {
-    await this.driveToNextStop();
-    const bytes = await uniqueJpeg();
-    const numbers = {
-      placed_number: numberOf(placed).toLowerCase(),
-      collected_number: numberOf(collected === placed ? (placed + 1) % CONTAINERS : collected),
-    };
-    await this.onJob(event, async ({ actions }, { job, form }, phone) => {
-      await actions.start(job.id);
-      await actions.acceptChange(job.id);
-      if (!form?.photos.length) await actions.addPhoto(job.id, phone.shoot(bytes));
-      const savedBefore = this.witness.reports.size;
-      assert.equal(await actions.complete(job.id, numbers), null);
-      assert.equal(
-        this.witness.reports.size,
-        savedBefore + 1,
-        'the phone said saved before it was',
-      );
-    });
-  }
-
-  attempt(event) {
-    return this.onJob(event, ({ actions }, { job }) =>
-      actions.reportAttempt(job.id, 'Drive blocked'),
-    );
-  }
-
-  tidyUp(event) {
-    return this.onJob(event, async ({ actions }, { job }) => {
-      await actions.dismissNotice(job.id);
-      await actions.discardForm(job.id);
-    });
-  }
-
-  refresh({ phone }) {
-    void this.phones[phone].app.sync?.refresh();
-  }
-
-  async handOver({ phone: index, driver }) {
-    const phone = this.phones[index];
-    void phone.app.account.signOut();
-    await this.timeline.pass(0);
-    // Signing in needs signal, which the yard has.
-    const { weather } = phone.link;
-    phone.link.weather = this.weathers.good;
-    if (phone.app) await phone.signIn(this.drivers[driver]);
-    phone.link.weather = weather;
-  }
-
-  async openTab({ phone }) {
-    if (this.phones[phone].apps.size < 2) await this.phones[phone].launch();
+  /** Moves of containers lie further apart than a phone can be wrong about the server's time. */
+  driveToNextStop() {
+    this.timeline.sleep(MINUTE);
+    return this.timeline.pass(0);
   }
 
   // The world
@@ -157,6 +106,37 @@ export class Day {
     });
   }
 
+  /** The server's clock is two hours ahead for one job, and is then corrected. */
+  async stepServerClock(job) {
+    const { clock } = this.yard.server;
+    this.serverClockStepped = true;
+    clock.advance(2 * HOUR);
+    for (const event of [
+      { ...job, kind: 'refresh' },
+      { kind: 'wait', seconds: 1 },
+      { ...job, kind: 'complete' },
+      { kind: 'wait', seconds: 1 },
+    ]) {
+      await this.play(event);
+    }
+    clock.advance(-2 * HOUR);
+  }
+
+  async backUp() {
+    this.backup = { time: this.timeline.now, restore: await backUp(this.yard.server.db) };
+  }
+
+  /** The yard's own moves since the backup are known to no phone, so staff look at those containers again. */
+  async restore() {
+    await this.backup.restore();
+    this.restores += 1;
+    for (const [container, { number }] of this.containers.entries()) {
+      const last = this.truth.moves.get(number).at(-1);
+      if (last && !last.deed && last.time >= this.backup.time)
+        await this.moveContainer({ container });
+    }
+  }
+
   wait({ seconds }) {
     return this.timeline.pass(seconds * SECOND);
   }
@@ -167,32 +147,43 @@ export class Day {
 
   // The dispatcher
 
-  async assign({ order, driver }) {
-    const driver_id = this.drivers[driver]?.id ?? null;
-    this.assignments.add(`${driver_id} ${this.orders[order].id}`);
-    await this.editIfOpen(order, { driver_id });
+  assign({ order, driver }) {
+    return this.edit(order, { driver_id: this.drivers[driver]?.id ?? null });
   }
 
   cancel({ order }) {
-    return this.editIfOpen(order, { status: 'cancelled', cancel_reason: 'No longer needed' });
+    return this.edit(order, { status: 'cancelled', cancel_reason: 'No longer needed' });
   }
 
   async reopen({ order, driver }) {
-    if (!isClosed((await this.yard.readOrder(this.orders[order])).status)) return;
-    await this.yard.editOrder(this.orders[order], { status: 'scheduled', date: this.yard.today() });
-    await this.assign({ order, driver });
+    if (await this.office.reopen(this.orders[order])) await this.assign({ order, driver });
   }
 
   changeWork({ order, type, site }) {
     const { id, customer_id } = this.yard.sites[site];
-    return this.editIfOpen(order, { type, site_id: id, customer_id });
+    return this.edit(order, { type, site_id: id, customer_id });
   }
 
   addNote({ order }) {
-    return this.editIfOpen(order, {
-      notes: `Ring first (${this.timeline.now})`,
-      price_note: 'Cash',
-    });
+    return this.edit(order, { notes: `Ring first (${this.timeline.now})`, price_note: 'Cash' });
+  }
+
+  async editSite({ site }) {
+    const address = `${site} Renamed Road (${this.timeline.now})`;
+    await this.yard.admin.patch(`/sites/${this.yard.sites[site].id}`, { address });
+  }
+
+  actOnFlags() {
+    return this.office.actOnFlags();
+  }
+
+  correct({ order }) {
+    return this.office.correct(this.orders[order]);
+  }
+
+  async ringIn({ order, numbers }) {
+    await this.driveToNextStop();
+    await this.office.ringIn(this.orders[order], numbers);
   }
 
   async moveContainer({ container }) {
@@ -200,37 +191,12 @@ export class Day {
     const { id, number } = this.containers[container];
     const current = await this.yard.admin.get(`/containers/${id}`);
     const state = current.state === 'maintenance' ? 'in_transit' : 'maintenance';
-    await this.yard.admin.patch(`/containers/${id}`, { state });
-    this.staffMoves.push({ number, state, site_id: null, time: this.timeline.now });
+    const moved = await this.yard.admin.patch(`/containers/${id}`, { state });
+    assert.equal(moved.state, state, 'a change by staff did not take effect');
+    this.truth.move(number, { state, site_id: null });
   }
 
-  private driverOn(phone) {
-    return phone.app.account.connection.value?.user.id;
-  }
-
-  /** Moves of containers lie further apart than a phone can be wrong about the server's time. */
-  private driveToNextStop() {
-    this.timeline.sleep(MINUTE);
-    return this.timeline.pass(0);
-  }
-
-  private async editIfOpen(index, changes) {
-    const { id, status, version } = await this.yard.readOrder(this.orders[index]);
-    if (!isClosed(status)) await this.yard.admin.patch(`/orders/${id}`, { version, ...changes });
-  }
-
-  /** Acts on one of the jobs that the phone shows as still to do. The app may die on the way. */
-  private async onJob({ phone: index, job: choice }, act) {
-    const phone = this.phones[index];
-    const app = [...phone.apps][choice % phone.apps.size];
-    if (!app?.sync) return;
-    for (const { job } of app.view.jobs) {
-      assert(
-        this.assignments.has(`${app.account.connection.value.user.id} ${job.id}`),
-        "a driver sees another's order",
-      );
-    }
-    const open = app.view.jobs.filter(({ job, hasDraft }) => isWithDriver(job.status) || hasDraft);
-    if (open.length > 0) await this.timeline.settle(act(app, open[choice % open.length], phone), 0);
+  private edit(order, changes) {
+    return this.office.editIfOpen(this.orders[order], changes);
   }
 }

@@ -5,8 +5,8 @@ const mutants = {
   'the server does not recognise a repeated action': {
     file: 'server/src/features/reports/actions.ts',
     edits: [
-      ['(await earlierOutcome(write, action)) ?? ', ''],
-      ["await write.db.insertInto('action_outcomes').values(outcome).execute();", ''],
+      ['if (earlier) {', 'if (false) {'],
+      ['    .execute();\n  return outcome;', '    .onConflict((row) => row.doNothing())$&'],
     ],
     caughtBy: 'every saved report reaches the office exactly once',
   },
@@ -14,8 +14,8 @@ const mutants = {
     file: 'sync/src/replay/courier.ts',
     edits: [
       [
-        'const { order } = reply;',
-        '$& await this.records.changeOutbox((outbox) => acceptAction(outbox, step));',
+        'const remarks = flags.map(describeFlag);',
+        '$& await this.records.changeOutbox((outbox) => acceptStep(outbox, step, []));',
       ],
     ],
     caughtBy: 'the stored list still shows its job as open',
@@ -24,16 +24,31 @@ const mutants = {
     file: 'sync/src/replay/courier.ts',
     edits: [
       [
-        'await this.records.changeOutbox((outbox) => acceptAction(outbox, photo));',
-        'await this.photos.remove(photoFileName(photo.id)); $&',
+        'await this.records.changeOutbox((outbox) => endAction(outbox, photo));',
+        'await this.device.photos.remove(photoFileName(photo.id)); $&',
       ],
     ],
     caughtBy: 'a photo that is still needed has no file',
   },
   'containers follow the time of the sync': {
     file: 'server/src/features/containers/moves.ts',
-    edits: [['if (!isLatest(move.at, container)) return;', '']],
-    caughtBy: 'a container is not where its latest work left it',
+    edits: [['if (at < lastStepAt(container) || (', 'if ((']],
+    caughtBy: 'a container is not where it physically stands',
+  },
+  'a move that was taken back still counts': {
+    file: 'server/src/features/reports/report-moves.ts',
+    edits: [
+      [
+        "await write.db.deleteFrom('container_moves').where('arrival', '=', move.arrival).execute();",
+        '',
+      ],
+    ],
+    caughtBy: 'a container is not where it physically stands',
+  },
+  'the phone sends nothing again after a restore': {
+    file: 'sync/src/sent/catch-up.ts',
+    edits: [['for (const report of reports) enqueueAgain(outbox, report);', '']],
+    caughtBy: 'every saved report reaches the office exactly once',
   },
 };
 

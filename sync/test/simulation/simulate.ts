@@ -1,37 +1,45 @@
 import fc from 'fast-check';
+import { backUp } from '../support/backup';
 import { startWorld } from '../support/yard';
 import { Day } from './day';
-import { checkPromises } from './promises';
+import { checkDelivery, checkRecord } from './promises';
 import { scenarios } from './scenario';
+
+/** Throws if a promise is broken, or resolves with counts of what happened. */
+export async function playDay(day, events) {
+  for (const event of events) await day.play(event);
+  await day.heal();
+  const reports = await checkDelivery(day);
+  await day.office.closeTheDay(day.restores > 0);
+  const containers = await checkRecord(day);
+
+  const requests = day.phones.flatMap(({ link }) => link.log);
+  const count = (items, test) => items.filter(test).length;
+  return {
+    runs: 1,
+    applied: count(reports, ({ refusal }) => !refusal),
+    refused: count(reports, ({ refusal, resent }) => refusal && !resent),
+    resent: count(reports, ({ resent }) => resent),
+    additions: count(reports, ({ origin }) => origin === 'addition'),
+    ...day.office.counts,
+    ...containers,
+    photos: day.witness.photos.size,
+    crashes: day.crashes,
+    restores: day.restores,
+    requests: requests.length,
+    renewals: count(requests, ({ kind, status }) => kind === 'refresh' && status === 200),
+  };
+}
 
 /** Plays random days from a seed. Throws with the failing day, or resolves with what happened. */
 export async function simulate({ seed, runs, shrink = true }) {
   const world = await startWorld();
-  const totals = {
-    runs: 0,
-    applied: 0,
-    refused: 0,
-    photos: 0,
-    crashes: 0,
-    requests: 0,
-    renewals: 0,
-  };
+  const startAfresh = await backUp((await world.newYard()).yard.server.db);
+  const totals = {};
   const property = fc.asyncProperty(scenarios, async (scenario) => {
-    const day = await Day.begin(world, scenario);
-    for (const event of scenario.events) await day.play(event);
-    await day.heal();
-    const reports = await checkPromises(day);
-
-    const requests = day.phones.flatMap(({ link }) => link.log);
-    totals.runs += 1;
-    totals.applied += reports.filter(({ refusal }) => !refusal).length;
-    totals.refused += reports.filter(({ refusal }) => refusal).length;
-    totals.photos += day.witness.photos.size;
-    totals.crashes += day.crashes;
-    totals.requests += requests.length;
-    totals.renewals += requests.filter(
-      ({ kind, status }) => kind === 'refresh' && status === 200,
-    ).length;
+    await startAfresh();
+    const counts = await playDay(await Day.begin(world, scenario), scenario.events);
+    for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
   });
   try {
     await fc.assert(property, {

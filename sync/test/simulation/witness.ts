@@ -1,19 +1,21 @@
 import assert from 'node:assert/strict';
 import { hashOf } from '../support/yard';
+import { numbersFor } from './truth';
 
 /**
  * Reads a phone's disk after every write. It notes what was saved and how it ended, and checks that
  * a crash at this very moment would lose nothing.
  */
 export class Witness {
-  /** Completions and attempts by action id. */
+  /** Completions, attempts and additions by action id. */
   reports = new Map();
   /** Photos that have been queued, by id. */
   photos = new Map();
   violations = [];
-  private firstTaps = new Map();
+  /** What the driver who is about to tap Complete has really done. */
+  workInHand;
 
-  constructor(private timeline) {}
+  constructor(private truth) {}
 
   watch(phone, drivers) {
     const queued = new Map(drivers.map(({ id }) => [id, []]));
@@ -33,7 +35,9 @@ export class Witness {
   }
 
   private inspect(phone, driverId, before, { actions, jobs }) {
-    const inForms = Object.values(jobs).flatMap(({ form }) => form?.photos ?? []);
+    const inForms = Object.values(jobs)
+      .flatMap(({ forms }) => Object.values(forms))
+      .flatMap(({ photos }) => photos);
     for (const { id } of [...actions.filter(({ kind }) => kind === 'photo'), ...inForms]) {
       assert(phone.files.has(`${id}.jpg`), 'a photo that is still needed has no file');
     }
@@ -45,26 +49,43 @@ export class Witness {
   }
 
   private noteSaved(phone, driverId, action) {
-    if (action.kind === 'start') return;
+    if (action.kind === 'start' || action.kind === 'discard-photo') return;
     if (action.kind === 'photo') {
       const hash = hashOf(phone.files.get(`${action.id}.jpg`));
       return void this.photos.set(action.id, { orderId: action.order_id, hash, phone, driverId });
     }
-    // A form that came back and is sent again stands for the work of its first tap.
-    const form = action.payload.photos[0]?.id ?? action.id;
-    const tap = this.firstTaps.get(form) ?? {
-      time: this.timeline.now,
-      clockJumped: phone.clockJumped,
+    const isNew = !this.reports.has(action.id);
+    if (isNew && action.kind === 'complete') {
+      this.truth.deedOfAction.set(action.id, this.deedOf(action, driverId, phone));
+    }
+    this.reports.set(action.id, { action, driverId, ended: false });
+  }
+
+  /** A form that came back and is sent again stands for the work of its first tap. */
+  private deedOf({ order_id, created_at, payload }, driver_id, { clockJumped }) {
+    const { at, type, site_id } = payload;
+    const isFirstTap = ({ action }) =>
+      action.order_id === order_id && action.kind === 'complete' && action.created_at === at;
+    const first = at !== created_at && [...this.reports.values()].find(isFirstTap);
+    if (first) return this.truth.deedOfAction.get(first.action.id);
+    const { numbers, happened } = this.workInHand;
+    const work = {
+      orderId: order_id,
+      driver_id,
+      type,
+      site_id,
+      numbers: numbersFor(type, numbers),
     };
-    this.firstTaps.set(form, tap);
-    this.reports.set(action.id, { action, driverId, tap, ended: false, notice: null });
+    return this.truth.doJob({ ...work, happened, clockJumped });
   }
 
   private noteEnded(phone, driverId, action, jobs) {
     const report = this.reports.get(action.id);
     if (!report) return;
-    Object.assign(report, { ended: true, notice: jobs[action.order_id].notice });
-    if (action.kind !== 'complete' || report.notice?.about === 'complete') return;
+    const { notice } = jobs[action.order_id];
+    const isRefusal = ['complete', 'attempt', 'amend'].includes(notice?.about);
+    Object.assign(report, { action, ended: true, wasRefused: isRefusal });
+    if (action.kind !== 'complete' || action.resent || notice?.about === 'complete') return;
     const cache = JSON.parse(phone.disk.get(`driver/${driverId}/workday`));
     const job = cache.jobs.find(({ id }) => id === action.order_id);
     assert(
