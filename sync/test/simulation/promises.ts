@@ -112,7 +112,9 @@ export async function checkRecord(day) {
   }
 
   const { items } = await yard.admin.get('/containers');
-  const knowable = items.filter(({ number }) => isKnowable(truth.moves.get(number), standing));
+  const knowable = items.filter(({ number }) =>
+    isKnowable(truth.moves.get(number) ?? [], standing),
+  );
   for (const { number, state, current_site_id: site_id } of knowable) {
     assert.deepEqual(
       { state, site_id },
