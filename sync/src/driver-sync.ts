@@ -28,6 +28,7 @@ export class DriverSync {
   private readonly refreshes = new Coalesced(() => this.read(() => this.reader.readAll()));
   private readonly stockRefreshes = new Coalesced(() => this.read(() => this.reader.readStock()));
   private readonly subscriptions: Cancel[];
+  private isOpen = false;
 
   constructor(
     private readonly device: Device,
@@ -42,7 +43,7 @@ export class DriverSync {
       storageFailed: (error) => this.reportTrouble(error),
     });
     this.actions = new JobActions(device, connection, this.records, () => this.replay.wake());
-    const show = (): void => this.view.set(overlay(this.records));
+    const show = (): void => this.show();
     this.subscriptions = [
       cache.state.onChange(show),
       outbox.state.onChange(show),
@@ -61,6 +62,8 @@ export class DriverSync {
       cache.load(),
       sent.load(),
     ]);
+    this.isOpen = true;
+    this.show();
     this.replay.wake();
   }
 
@@ -106,6 +109,11 @@ export class DriverSync {
   close(): void {
     this.replay.stop();
     this.subscriptions.forEach((cancel) => cancel());
+  }
+
+  /** The records load one by one, and the view is worked out only once all are in. */
+  private show(): void {
+    if (this.isOpen) this.view.set(overlay(this.records));
   }
 
   /** Reads until a reply is not overtaken on its way. */
