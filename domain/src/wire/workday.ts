@@ -15,6 +15,9 @@ export const assignedOrderSchema = orderSchema.extend({
 });
 export type AssignedOrder = z.infer<typeof assignedOrderSchema>;
 
+/** Besides the work itself, what a driver is told of when it changes. No price note or stop number. */
+export const JOB_DETAILS = ['material', 'date', 'window_start', 'window_end', 'notes'] as const;
+
 /** Containers that are alike but for their numbers. Grouping keeps thousands of them to a few kB. */
 export const stockGroupSchema = z.object({
   type_id: z.string(),

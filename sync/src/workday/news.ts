@@ -1,4 +1,4 @@
-import { isWithDriver } from '@dispatch/domain';
+import { isWithDriver, JOB_DETAILS } from '@dispatch/domain';
 import type { Job } from '../stored/job';
 import type { WorkdayCache } from '../stored/workday';
 
@@ -10,11 +10,7 @@ const NEWS_FIELDS = [
   'access_notes',
   'container_type_name',
   'expected_number',
-  'material',
-  'date',
-  'window_start',
-  'window_end',
-  'notes',
+  ...JOB_DETAILS,
 ] as const;
 export type NewsField = (typeof NEWS_FIELDS)[number];
 

@@ -1,18 +1,16 @@
-import { isClosed, isoTime, isWithDriver, WORK_FIELDS, type JobMessage } from '@dispatch/domain';
+import {
+  isClosed,
+  isoTime,
+  isWithDriver,
+  JOB_DETAILS,
+  WORK_FIELDS,
+  type JobMessage,
+} from '@dispatch/domain';
 import type { Write } from '../../services/scope';
 import { inStatuses } from './list-key';
 import type { OrderRow } from './order-views';
 
-/** What a job's driver reads. A price note is not among these, and a stop number is no news. */
-const NEWS_FIELDS = [
-  ...WORK_FIELDS,
-  'expected_container_id',
-  'material',
-  'date',
-  'window_start',
-  'window_end',
-  'notes',
-] as const;
+const NEWS_FIELDS = [...WORK_FIELDS, 'expected_container_id', ...JOB_DETAILS] as const;
 
 /** Makes the driver's phone read its workday again, without a message. Of their own work it knows. */
 export async function nudgeDriver({ db, user, revision }: Write, driverId: string): Promise<void> {
