@@ -1,0 +1,98 @@
+import {
+  IMPORT_FIELDS,
+  importFieldLabels,
+  importLimits,
+  limits,
+  type ImportColumn,
+  type ImportField,
+  type ImportKind,
+  type ImportQuery,
+} from '@dispatch/domain';
+import { invalid } from '../../../services/refusal';
+import type { Scope } from '../../../services/scope';
+import { readCsv } from './csv';
+import { findHeader, matchHeadings } from './headings';
+import { readRows, withDays, type Rows } from './rows';
+import { cellText, isFilled, tooManyColumns, unreadable, type Sheet } from './sheet';
+import { readXlsx } from './xlsx';
+
+export interface Table extends Rows {
+  sheets: string[];
+  sheet: string | null;
+  columns: ImportColumn[];
+}
+
+const ZIP = 'PK\x03\x04';
+const OLD_OFFICE_FILE = '\xd0\xcf\x11\xe0';
+
+export async function readTable(
+  scope: Scope,
+  kind: ImportKind,
+  bytes: Buffer,
+  query: ImportQuery,
+): Promise<Table> {
+  const candidates = (await readSheets(kind, bytes, query))
+    .filter(({ rows }) => rows.some((row) => row.some(isFilled)))
+    .map((sheet) => ({ ...sheet, header: findHeader(kind, sheet.rows) }));
+  if (candidates.length === 0) throw unreadable('This file is empty');
+
+  const [sheet, rival] = candidates
+    .filter(({ name }) => name === null || name === (query.sheet ?? name))
+    .sort((a, b) => b.header.rating - a.header.rating);
+  if (!sheet) throw invalid({ sheet: `The workbook has no sheet “${query.sheet}” with data` });
+
+  const { index, rating } = sheet.header;
+  const columns = describeColumns(kind, sheet, index, query.columns);
+  const sheets = candidates.flatMap(({ name }) => name ?? []);
+  const [field] = IMPORT_FIELDS[kind];
+  const stopWith = (message: string): Table => {
+    const errors = [{ row: index + 1, field, message }];
+    return { sheets, sheet: sheet.name, columns, rows: [], errors };
+  };
+  if (rival?.header.rating === rating) {
+    const message = `The sheets “${sheet.name}” and “${rival.name}” look alike. Choose one.`;
+    return { ...stopWith(message), sheet: null };
+  }
+  if (!columns.some((column) => column.field === field)) {
+    return stopWith(
+      `No column is headed “${importFieldLabels[field]}”. Choose the one that is it.`,
+    );
+  }
+  const rows = withDays(scope, readRows(sheet, index, columns, field), query.date_order);
+  return { sheets, sheet: sheet.name, columns, ...rows };
+}
+
+async function readSheets(kind: ImportKind, bytes: Buffer, query: ImportQuery): Promise<Sheet[]> {
+  const signature = bytes.toString('latin1', 0, 4);
+  if (signature === ZIP) return readXlsx(bytes);
+  if (signature === OLD_OFFICE_FILE) {
+    throw unreadable('This is an old xls file, or has a password. Save it as plain xlsx or CSV.');
+  }
+  return [readCsv(bytes, query.encoding, (rows) => findHeader(kind, rows).rating)];
+}
+
+function describeColumns(
+  kind: ImportKind,
+  { rows }: Sheet,
+  headerIndex: number,
+  chosen: ImportQuery['columns'],
+): ImportColumn[] {
+  const headings = rows[headerIndex] ?? [];
+  if (headings.length > importLimits.columns) throw tooManyColumns();
+  const fields = chosen ?? matchHeadings(kind, headings);
+  const allowed: readonly ImportField[] = IMPORT_FIELDS[kind];
+  const stray = fields.find((field) => field && !allowed.includes(field));
+  if (stray) throw invalid({ columns: `An import of ${kind} has no field “${stray}”` });
+
+  const firstRows = rows.slice(headerIndex + 1, headerIndex + 200);
+  return headings.map((heading, column) => {
+    const texts = firstRows.map((row) => cellText(row[column])).filter(Boolean);
+    // An accent shows whether the encoding is the right one.
+    const example = texts.find((text) => /\P{ASCII}/u.test(text)) ?? texts[0] ?? '';
+    return {
+      heading: cellText(heading).slice(0, limits.nameLength) || `Column ${column + 1}`,
+      field: fields[column] ?? null,
+      example: example.slice(0, limits.nameLength),
+    };
+  });
+}

@@ -1,0 +1,170 @@
+import { DAY, HOUR, isoTime, type NewOrder, type Site } from '@dispatch/domain';
+import excel from 'exceljs';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { newCompany } from './support/company';
+import { csvRows, exported } from './support/spreadsheets';
+import { expectInvalid, yardForEachTest } from './support/yard';
+
+const yard = yardForEachTest();
+
+const MARCH = 'from=2030-03-01&to=2030-03-31';
+const work = async (query = MARCH) => csvRows(await exported(yard.admin, `work.csv?${query}`));
+const now = () => isoTime(yard.server.now());
+
+async function complete(order: Partial<NewOrder> & { site?: Site } = {}, report = {}) {
+  const { company, driver } = yard;
+  const job = await company.addJob(driver, order);
+  await driver.post(`/orders/${job.id}/complete`, company.completionOf(job, report));
+  return job;
+}
+
+async function record(order: { id: string }, fields: object) {
+  const { version } = await yard.company.readOrder(order);
+  await yard.admin.post(`/orders/${order.id}/record`, {
+    action_id: randomUUID(),
+    version,
+    ...fields,
+  });
+}
+
+test('a job is one row, with the facts of its day and its days on site', async () => {
+  const site = await yard.company.addSite('Dummy Decks', '4 Mill Lane');
+  await complete({ site }, { placed_number: 'AB-1' });
+  yard.server.clock.advance(2 * DAY);
+  await complete({ site, type: 'empty_return' }, { collected_number: 'AB-1' });
+  yard.server.clock.advance(3 * DAY);
+  await complete(
+    { site, type: 'exchange', material: 'Rubble', price_note: '180 net' },
+    { placed_number: 'AB-2', collected_number: 'AB-1', weight_note: '2.4 t', problem: 'Overfull' },
+  );
+  await yard.admin.patch(`/sites/${site.id}`, { address: 'Renamed Road' });
+
+  const rows = await work();
+  expect(rows.map((row) => row['Days on site'])).toEqual(['', '', '5']);
+  expect(rows[2]).toEqual({
+    Order: '3',
+    Time: '2030-03-17 08:00',
+    Result: 'Completed',
+    Status: 'Done',
+    Customer: 'Dummy Decks',
+    Address: '4 Mill Lane',
+    Type: 'Exchange',
+    'Container type': 'Skip 5 m³',
+    Placed: 'AB-2',
+    Collected: 'AB-1',
+    Material: 'Rubble',
+    Weight: '2.4 t',
+    'Days on site': '5',
+    'Price note': '180 net',
+    Driver: 'Dana Driver',
+    Problem: 'Overfull',
+    Corrected: 'No',
+    'Entered by office': 'No',
+    'Needs attention': 'Yes',
+    'Job ID': expect.any(String),
+    'Last changed': now(),
+  });
+});
+
+test('days on site count from "standing since", and never from another site', async () => {
+  const site = await yard.company.addSite();
+  const place = { current_site_id: site.id, on_site_since: '2030-03-02' };
+  await yard.company.addContainer('HERE', place);
+  await yard.company.addContainer('AWAY', place);
+  await complete({ site, type: 'pickup' }, { collected_number: 'HERE' });
+  await complete({ type: 'pickup' }, { collected_number: 'AWAY' });
+  expect((await work()).map((row) => row['Days on site'])).toEqual(['10', '']);
+});
+
+test("a month ends at the company's midnight, and holds only the company's work", async () => {
+  yard.server.clock.set('2030-03-31T21:59:00Z');
+  await complete();
+  yard.server.clock.set('2030-03-31T22:00:00Z');
+  await complete();
+  expect(await work()).toMatchObject([{ Time: '2030-03-31 23:59' }]);
+  expect(await work('from=2030-04-01&to=2030-04-01')).toMatchObject([{ Time: '2030-04-01 00:00' }]);
+  const other = await newCompany(yard.server);
+  expect(csvRows(await exported(other.admin, `work.csv?${MARCH}`))).toEqual([]);
+});
+
+test('a wasted trip and a refused report are marked, and accepting one keeps its id', async () => {
+  const { company, driver } = yard;
+  const job = await company.addJob(driver);
+  await driver.post(`/orders/${job.id}/attempt`, { action_id: 'a', at: now(), problem: 'Blocked' });
+  await company.editOrder(job, { status: 'cancelled', cancel_reason: 'Too late' });
+  await driver.call('POST', `/orders/${job.id}/complete`, company.completionOf(job));
+  const before = await work();
+  expect(before).toMatchObject([
+    { Result: 'Wasted trip', Status: 'Done', Problem: 'Blocked' },
+    { Result: 'Completed', Status: 'Refused, not settled', 'Needs attention': 'Yes' },
+  ]);
+
+  await record(job, { report_id: (await company.readOrder(job)).reports.at(-1)!.id });
+  expect(await work()).toMatchObject([{}, { Status: 'Done', 'Job ID': before[1]!['Job ID'] }]);
+});
+
+test('"changed since" gives what was entered, corrected or voided after an export', async () => {
+  const [corrected, voided, repriced] = [await complete(), await complete(), await complete()];
+  await complete();
+  const late = await yard.company.addJob(yard.driver);
+  const lateReport = yard.company.completionOf(late);
+  const ids = (await work()).map((row) => row['Job ID']);
+  yard.server.clock.advance(HOUR);
+  const query = `changed_since=${now()}`;
+  expect(await work(query)).toEqual([]);
+
+  await record(corrected, { reason: 'Ticket came', weight_note: '3 t' });
+  await yard.company.editOrder(voided, { status: 'scheduled', work_happened: false });
+  await yard.company.editOrder(repriced, { price_note: '90' });
+  await yard.driver.post(`/orders/${late.id}/complete`, lateReport);
+  expect((await work(query)).sort((a, b) => Number(a.Order) - Number(b.Order))).toMatchObject([
+    { 'Job ID': ids[0], Status: 'Done', Corrected: 'Yes', Weight: '3 t' },
+    { 'Job ID': ids[1], Status: 'Void' },
+    { 'Job ID': ids[2], 'Price note': '90' },
+    { Order: '5', Time: '2030-03-12 08:00' },
+  ]);
+  expect((await work()).map((row) => row['Job ID'])).not.toContain(ids[1]);
+  expect(await work('changed_since=2030-03-13')).toEqual([]);
+});
+
+test("users' text stays text, while times and counts are what they are", async () => {
+  const site = await yard.company.addSite('=1+1', '@home');
+  await complete({ site, material: '+x', price_note: '-10%' }, { placed_number: '007' });
+  expect(await work()).toMatchObject([
+    {
+      Customer: "'=1+1",
+      Address: "'@home",
+      Material: "'+x",
+      'Price note': "'-10%",
+      Placed: "'007",
+    },
+  ]);
+
+  const file = await exported(yard.admin, `work.xlsx?${MARCH}`);
+  const workbook = await new excel.Workbook().xlsx.load(new Uint8Array(file).buffer);
+  expect(workbook.worksheets[0]!.getRow(2).values).toEqual(
+    expect.arrayContaining([
+      1,
+      new Date('2030-03-12T08:00Z'),
+      '=1+1',
+      '@home',
+      '+x',
+      '-10%',
+      '007',
+    ]),
+  );
+});
+
+test.each([
+  ['', ['from', 'to']],
+  ['from=2030-03-02&to=2030-03-01', ['to']],
+  ['changed_since=yesterday', ['changed_since']],
+])('the period "%s" is refused', async (query, fields) => {
+  expectInvalid(await yard.admin.call('GET', `/exports/work.csv?${query}`), ...fields);
+});
+
+test('the widest period is no trouble', async () => {
+  await complete();
+  expect(await work('from=0000-01-01&to=9999-12-31')).toHaveLength(1);
+});
