@@ -48,14 +48,11 @@ async function checkPhotos({ witness, yard, restores }, orders) {
       assert.equal(hashOf(bytes), hash, 'a photo arrived damaged');
       continue;
     }
-    // A restore loses the photos that the phone had already let go of. The office must see that.
-    const isOnPhone = phone.files.has(`${id}.jpg`);
-    if (restores > 0 && !isOnPhone && (missing || !photos.has(id))) continue;
     const { actions } = JSON.parse(phone.disk.get(`driver/${driverId}/outbox`));
-    assert(
-      actions.find((action) => action.id === id)?.failure,
-      'a photo neither arrived nor is marked',
-    );
+    const queued = actions.find((action) => action.id === id);
+    // A restore loses the photos that the phone had already let go of. The office must see that.
+    if (restores > 0 && !queued && (missing || !photos.has(id))) continue;
+    assert(queued?.failure, 'a photo neither arrived nor is marked');
     assert.equal(
       hashOf(phone.files.get(`${id}.jpg`)),
       hash,
