@@ -74,12 +74,14 @@ async function readStock(scope: Scope): Promise<StockGroup[]> {
     )
     .where('company_id', '=', company.id);
   // A number is one line of text, so a line break can separate them.
-  const groups = await db
+  const alike = db
     .selectFrom(containers.as('stock'))
-    .innerJoin('container_types', 'container_types.id', 'stock.type_id')
-    .select(['type_id', 'name as type_name', 'state', 'site_id'])
-    .select(sql<string>`string_agg(number, '\n')`.as('numbers'))
-    .groupBy(['type_id', 'name', 'state', 'site_id'])
+    .select(['type_id', 'state', 'site_id', sql<string>`string_agg(number, '\n')`.as('numbers')])
+    .groupBy(['type_id', 'state', 'site_id']);
+  const groups = await db
+    .selectFrom(alike.as('alike'))
+    .innerJoin('container_types', 'container_types.id', 'alike.type_id')
+    .select(['type_id', 'name as type_name', 'state', 'site_id', 'numbers'])
     .orderBy('type_id')
     .orderBy('state')
     .orderBy('site_id')
