@@ -76,6 +76,10 @@ export class Day {
           void phone.app.sync.refresh();
         else await phone.signIn(driver);
         await this.timeline.pass(MINUTE);
+        // The app reads its workday again every few minutes, which is how it learns of lost photos.
+        if (this.restores > 0)
+          await this.play({ kind: 'refresh', phone: this.phones.indexOf(phone) });
+        await this.timeline.pass(SECOND);
       }
     }
   }

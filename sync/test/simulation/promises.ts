@@ -133,7 +133,8 @@ function isOnTime(at, deed) {
 
 /**
  * A wrong clock that raised no flag can put two moves in the wrong order, and nobody could tell.
- * But a move that still lay in the future when the last one arrived must have given way.
+ * But a move that still lay in the future when the last one arrived must have given way, unless
+ * the last one's own time had to be corrected.
  */
 function isKnowable(moves, standing) {
   const stamped = moves.map(({ deed, time }) => {
@@ -143,11 +144,13 @@ function isKnowable(moves, standing) {
           isRight: isOnTime(report.at, deed),
           at: Date.parse(report.at),
           arrival: Date.parse(report.received_at),
+          isRetimed: report.corrected.includes('at'),
         }
       : { isRight: true, at: time, arrival: time };
   });
   const last = stamped.pop();
   if (!last) return true;
-  const gaveWay = ({ at, arrival }) => at > last.arrival && arrival - at < STAMP_TOLERANCE;
+  const gaveWay = ({ at, arrival }) =>
+    !last.isRetimed && at > last.arrival && arrival - at < STAMP_TOLERANCE;
   return last.isRight && stamped.every((move) => move.at < last.at || gaveWay(move));
 }
