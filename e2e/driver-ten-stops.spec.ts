@@ -32,15 +32,18 @@ async function planStop(company: TestCompany, driver: { id: string }, stop: numb
   return { stop, job, numbers: slots.map((slot) => [slot, numbers[slot]] as const) };
 }
 
+/** A short pause, which a busy machine can't stretch into a tap that was meant. */
+const tap = (target: Locator) => tapTwice(target, Number(process.env.TAP_PAUSE ?? 50));
+
 /** The button is where the thumb is, without any scrolling. */
 async function tapInView(target: Locator): Promise<void> {
   await expect(target).toBeInViewport({ ratio: 1 });
-  await tapTwice(target);
+  await tap(target);
 }
 
 async function takePhoto(cab: Page): Promise<void> {
   const opening = cab.waitForEvent('filechooser');
-  await tapTwice(button(cab, 'Camera'));
+  await tap(button(cab, 'Camera'));
   await expect(cab.locator('input[type=file]')).toHaveCount(1);
   const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg() };
   await (await opening).setFiles(file);
@@ -68,15 +71,15 @@ test('a day of ten stops, half of it without signal, with every tap made twice',
     await tapInView(button(jobCard(cab, job), 'Start'));
 
     if (stop === BLOCKED_STOP) {
-      await tapTwice(button(cab, "Can't do this job"));
-      await tapTwice(button(cab, 'Access blocked'));
+      await tap(button(cab, "Can't do this job"));
+      await tap(button(cab, 'Access blocked'));
       await picture(`stop-${stop}-form`);
       await tapInView(button(cab, 'Tell the office'));
       continue;
     }
     for (const [slot, number] of numbers) {
       await expect(field(cab, `Container ${slot}`)).toHaveValue('');
-      await tapTwice(button(cab.getByTestId(`${slot}-number`), number));
+      await tap(button(cab.getByTestId(`${slot}-number`), number));
     }
     await takePhoto(cab);
     await picture(`stop-${stop}-form`);
@@ -84,7 +87,7 @@ test('a day of ten stops, half of it without signal, with every tap made twice',
     await expect(cab.getByTestId('day-summary')).toBeVisible();
 
     if (stop === WEIGHED_STOP) {
-      await tapTwice(button(jobCard(cab, job), 'Add to this job'));
+      await tap(button(jobCard(cab, job), 'Add to this job'));
       await field(cab, 'Weight note').fill('2,8 t');
       await picture(`stop-${stop}-addition`);
       await tapInView(button(cab, 'Save'));
