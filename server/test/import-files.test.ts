@@ -34,7 +34,7 @@ describe('the same customers come from', () => {
     [
       'other headings in another order, with the address in parts',
       () =>
-        'TOWN;Zip;House no.;Street;Owes; tel. ;Client\nNowhere;01234;4;Mill Lane;9;0123 456;Bäcker’s Yard\nElsewhere;09876;;"The ""Shed""";;;Dummy Decks',
+        'TOWN;Zip;House no.;Street;Owes; tel. ;Client\nNowhere;01234;4;Mill Lane;9;0123 456;Bäcker’s Yard\nElsewhere;09876;;"The ""Shed""";;;Dummy Decks\n;;;;9',
     ],
     [
       'a workbook with a sheet of notes first',

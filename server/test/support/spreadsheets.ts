@@ -27,7 +27,7 @@ export async function importFile(
 
 export async function exported(client: Client, name: string): Promise<Buffer> {
   const reply = await client.call('GET', `/exports/${name}`);
-  succeeded(reply);
+  if (reply.status !== 200) throw new Error(`The export failed: ${reply.status} ${reply.bytes}`);
   return reply.bytes;
 }
 

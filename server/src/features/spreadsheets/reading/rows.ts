@@ -55,7 +55,8 @@ export function readRows(
       if (message) errors.push({ row: row.row, field, message });
       row[field] = row[field] ? `${row[field]} ${text}` : text;
     }
-    if (errors.length === errorsBefore) rows.push(row);
+    const saysSomething = columns.some(({ field }) => field && row[field]);
+    if (saysSomething && errors.length === errorsBefore) rows.push(row);
   }
   return { rows, errors };
 }
