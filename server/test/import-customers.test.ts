@@ -100,23 +100,23 @@ test('two imports at once double nothing', async () => {
 });
 
 test('an import that was cut short says so, and running it again finishes it', async () => {
-  // The 300th row cannot be stored, as when the disk is full.
+  // A late row cannot be stored, as when the disk is full.
   const { db } = yard.server;
   await yard.admin.post('/customers', { name: 'In the way', phone: 'taken' });
   await sql`create unique index in_the_way on customers (company_id, phone) where phone = 'taken'`.execute(
     db,
   );
-  const file = manyRows(600).replace('Firm 300,', 'Firm 300,taken');
+  const file = manyRows(600).replace('Firm 550,', 'Firm 550,taken');
   expect((await yard.admin.send(importCall('customers', file))).status).toBeGreaterThanOrEqual(500);
   yard.server.clock.advance(MINUTE);
   expect((await yard.admin.get('/imports/customers')).unfinished).toEqual({
     file_name: 'list.csv',
     total_rows: 600,
-    stored_rows: 250,
+    stored_rows: 500,
     cut_short: true,
   });
   await sql`drop index in_the_way`.execute(db);
-  expect(await run(file)).toMatchObject({ created: 350, unchanged: 250 });
+  expect(await run(file)).toMatchObject({ created: 100, unchanged: 500 });
   expect(await yard.admin.get('/imports/customers')).toEqual({ unfinished: null });
 });
 

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 500;
 
 /** Other requests get their turn between batches. */
 export async function* inBatches<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {

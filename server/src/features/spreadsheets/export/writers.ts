@@ -52,7 +52,12 @@ async function writeWorkbook<Item>(listing: Listing<Item>, stream: PassThrough):
   for await (const batch of batches) {
     if (stream.destroyed) return;
     for (const item of batch) {
-      sheet.addRow(columns.map(({ value, type }) => workbookCell(value(item), type))).commit();
+      const row = sheet.addRow(columns.map(({ value, type }) => workbookCell(value(item), type)));
+      // The writer knows a style by its identity, and would work out each cell's copy anew.
+      row.eachCell({ includeEmpty: true }, (cell, column) => {
+        cell.style = sheet.getColumn(column).style;
+      });
+      row.commit();
     }
   }
   await workbook.commit();

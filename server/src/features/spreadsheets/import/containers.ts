@@ -13,7 +13,6 @@ import {
   type ContainerType,
   type FieldErrors,
 } from '@dispatch/domain';
-import { randomUUID } from 'node:crypto';
 import { updateRecord } from '../../../services/records';
 import { today, type Scope } from '../../../services/scope';
 import { listContainerTypes } from '../../containers/container-types';
@@ -24,7 +23,7 @@ import type { TableRow } from '../reading/rows';
 import { containerRowReader, type ContainerRow } from './container-rows';
 import { knownContainers, type KnownContainer } from './known-containers';
 import { knownCustomers } from './known-customers';
-import { emptyPlan, notesOf, type ReadyPlan } from './plan';
+import { emptyPlan, neighbouringIds, notesOf, type ReadyPlan } from './plan';
 
 /** A row is a container, known by number. It sets the first entry, and never undoes a move. */
 export async function planContainers(scope: Scope, rows: TableRow[]): Promise<ReadyPlan> {
@@ -35,6 +34,7 @@ export async function planContainers(scope: Scope, rows: TableRow[]): Promise<Re
   const plan = emptyPlan();
   const added: EnteredContainer[] = [];
   const replaced: [KnownContainer, EnteredContainer][] = [];
+  const newId = neighbouringIds();
   const day = today(scope);
 
   for await (const batch of inBatches(rows)) {
@@ -47,7 +47,7 @@ export async function planContainers(scope: Scope, rows: TableRow[]): Promise<Re
 
       if (!isEmpty(errors)) plan.errors.push(...notesOf(row.row, errors));
       else if (!container) {
-        const id = randomUUID();
+        const id = newId();
         added.push({ ...entry, id });
         plan.outcomes.set(id, 'created');
       } else {

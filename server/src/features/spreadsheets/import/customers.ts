@@ -1,5 +1,4 @@
 import { isEmpty, type FieldErrors } from '@dispatch/domain';
-import { randomUUID } from 'node:crypto';
 import type { Scope, Write } from '../../../services/scope';
 import { insertCustomers, updateCustomer } from '../../customers/customers';
 import { insertSites, updateSite } from '../../customers/sites';
@@ -7,7 +6,7 @@ import { addTo, inBatches } from '../batches';
 import type { TableRow } from '../reading/rows';
 import { readCustomerRow, type CustomerRow } from './customer-rows';
 import { knownCustomers, type KnownCustomer, type KnownSite } from './known-customers';
-import { count, emptyPlan, notesOf, type Outcome, type ReadyPlan } from './plan';
+import { count, emptyPlan, neighbouringIds, notesOf, type Outcome, type ReadyPlan } from './plan';
 import { addressKey, nameKey, phoneKey } from './same-text';
 
 const DETAILS = ['phone', 'email', 'archived', 'access_notes'] as const;
@@ -32,6 +31,7 @@ export async function planCustomers(scope: Scope, rows: TableRow[]): Promise<Rea
 /** Works the rows into the customers in memory, so that each row sees what those above it did. */
 class CustomerPlanning {
   readonly plan = emptyPlan();
+  readonly #newId = neighbouringIds();
   readonly #customers = new Set<KnownCustomer>();
   readonly #sites = new Map<KnownSite, KnownCustomer>();
   /** The row that first gave each detail of each record. */
@@ -103,14 +103,14 @@ class CustomerPlanning {
 
   #addCustomer(name: string): KnownCustomer {
     const blank = { phone: null, email: null, archived: false, sites: new Map() };
-    const customer = { ...blank, id: randomUUID(), name };
+    const customer = { ...blank, id: this.#newId(), name };
     addTo(this.byName, nameKey(name), customer);
     count(this.plan.outcomes, customer.id, 'created');
     return customer;
   }
 
   #addSite(customer: KnownCustomer, address: string, { row }: CustomerRow): KnownSite {
-    const site = { id: randomUUID(), customer_id: customer.id, address, access_notes: null };
+    const site = { id: this.#newId(), customer_id: customer.id, address, access_notes: null };
     addTo(customer.sites, addressKey(address), site);
     count(this.plan.siteOutcomes, site.id, 'created');
     count(this.plan.outcomes, customer.id, 'updated');

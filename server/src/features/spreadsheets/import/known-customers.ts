@@ -1,4 +1,4 @@
-import type { Customer, Site } from '@dispatch/domain';
+import { limits, searchKey, type Customer, type Site } from '@dispatch/domain';
 import { customerKeys } from '../../../db/customer-keys';
 import type { Scope } from '../../../services/scope';
 import { addTo, inBatches } from '../batches';
@@ -43,7 +43,11 @@ function spellings(name: string): string[] {
 }
 
 function customersNamed({ db, company }: Scope, names: string[]) {
-  const keys = names.map((name) => customerKeys({ name }).search_key);
+  // Only a very long key is stored in another form, which is slow to work out.
+  const keys = names.map((name) => {
+    const key = searchKey(name);
+    return key.length > limits.nameLength ? customerKeys({ name }).search_key : key;
+  });
   return (
     db
       .selectFrom('customers')

@@ -1,4 +1,5 @@
 import type { FieldErrors, ImportField } from '@dispatch/domain';
+import { randomUUID } from 'node:crypto';
 import type { Scope, Write } from '../../../services/scope';
 import type { Note, TableRow } from '../reading/rows';
 
@@ -36,4 +37,10 @@ export function notesOf(row: number, messages: FieldErrors): Note[] {
     field: field as ImportField,
     message,
   }));
+}
+
+/** Ids that begin alike lie together in an index, so that a batch writes a few pages, not hundreds. */
+export function neighbouringIds(): () => string {
+  const start = randomUUID().slice(0, 8);
+  return () => start + randomUUID().slice(8);
 }

@@ -22,7 +22,7 @@ const PLANNERS: Record<ImportKind, Planner> = {
 };
 
 /** Long enough for a driver's request, in this process or another, to take the write lock. */
-const PAUSE_BETWEEN_BATCHES = 10;
+const PAUSE_BETWEEN_BATCHES = 20;
 
 export interface ImportFile {
   name: string;
