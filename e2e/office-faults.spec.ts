@@ -1,10 +1,10 @@
 import { HOUR, messages } from '@dispatch/domain';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { newCompany, uniqueJpeg } from '../server/test/support/company';
 import { button, choose, dialog, field, fill, openTab, shown, tapDay } from './support/controls';
 import { expect, phone, signIn, tablet, test } from './support/fixtures';
-import { describeDelivery, openOrder, orderRow } from './support/office';
+import { addPhotos, describeDelivery, loseNextReply, openOrder, orderRow } from './support/office';
 
 const OFFLINE = 'Offline – showing what was last loaded.';
 
@@ -20,10 +20,6 @@ test('a write that fails says so and keeps the form', async ({ office, company, 
   await expect(orderRow(office, 1)).toBeVisible();
   expect((await company.admin.get('/orders')).items).toMatchObject([{ material: 'Rubble' }]);
 });
-
-/** Cuts it off outside the browser's network stack, which would quietly resend a dropped request. */
-const loseNextReply = (page: Page, path: string) =>
-  page.context().route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('an order whose reply is lost is created once, with what was typed since', async ({
   office,
@@ -57,10 +53,10 @@ test("saving again after a lost reply does not overwrite a colleague's change", 
   const [{ id, version }] = (await company.admin.get('/orders')).items;
   await company.admin.patch(`/orders/${id}`, { version, notes: 'Gate code 1' });
 
+  await field(office, 'Material').fill('Timber');
   await button(office, 'Save draft').click();
   await expect(shown(office, messages.staleOrder)).toBeVisible();
   await expect(field(office, 'Notes for the driver')).toHaveValue('Gate code 1');
-  await field(office, 'Material').fill('Timber');
   await button(office, 'Save draft').click();
   await expect(orderRow(office, 1)).toBeVisible();
   expect((await company.admin.get('/orders')).items).toMatchObject([
@@ -136,11 +132,7 @@ test('a photo added by the office still opens after its link has expired', async
 }) => {
   await company.addOrder();
   await openOrder(office, 1);
-  const chooser = office.waitForEvent('filechooser');
-  await button(office, 'Add photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer: await uniqueJpeg() });
+  await addPhotos(office, office, { 'site.jpg': await uniqueJpeg() });
   await expect
     .poll(() => widthOf(button(office, 'Open photo 1').locator('img')))
     .toBeGreaterThan(0);
@@ -148,6 +140,27 @@ test('a photo added by the office still opens after its link has expired', async
   server.clock.advance(3 * HOUR);
   await button(office, 'Open photo 1').click();
   await expect.poll(() => widthOf(dialog(office).locator('img'))).toBe(64);
+});
+
+test('one unreadable file does not drop the others, and an office photo can be removed', async ({
+  office,
+  company,
+}) => {
+  const order = await company.addOrder();
+  await openOrder(office, 1);
+  await addPhotos(office, office, {
+    'first.jpg': await uniqueJpeg(),
+    'broken.jpg': Buffer.from('no picture'),
+    'last.jpg': await uniqueJpeg(),
+  });
+  await expect(shown(office, /^broken\.jpg can't be read/)).toBeVisible();
+
+  await button(office, 'Open photo 2').click();
+  await expect(dialog(office)).toContainText(/\d\d:\d\d · Gallery · 1 Sample Street/);
+  await button(dialog(office), 'Remove photo').click();
+  await button(dialog(office), 'Remove photo').last().click();
+  await expect(dialog(office)).toContainText('Photo 1 of 1');
+  expect((await company.readOrder(order)).photos).toHaveLength(1);
 });
 
 test('a photo zooms by a double tap and by a pinch', async ({ openDevice, company }) => {
@@ -203,7 +216,7 @@ for (const [zone, now, day, inWords] of [
     await expect(button(office, `Day: Today, ${inWords}`)).toBeVisible();
     await orderRow(office, 1).click();
     await button(dialog(office), /^Dana Driver/).click();
-    await expect(orderRow(office, 1)).toContainText('Assigned');
+    await expect(orderRow(office.getByRole('region', { name: 'Dana Driver' }), 1)).toBeVisible();
     expect((await company.admin.get('/orders')).items).toMatchObject([{ date: day }]);
 
     const cab = await openDevice({ ...phone, timezoneId: zone });
@@ -225,7 +238,7 @@ test('a window of 08:00–12:00 from the 24-hour clock is saved as picked', asyn
   ]) {
     await button(office, `Pick on a clock: ${label}`).click();
     await dialog(office).getByText(hour, { exact: true }).click({ force: true });
-    await button(dialog(office), 'Ok').click();
+    await button(dialog(office), 'OK').click();
   }
   await button(office, 'Save draft').click();
   await expect(orderRow(office, 1)).toBeVisible();

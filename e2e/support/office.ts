@@ -27,3 +27,25 @@ export async function describeDelivery(page: Page, containerType: string) {
 }
 
 export const linkIn = (mail: { text: string }) => mail.text.match(/http\S+/)![0];
+
+/** Cuts it off outside the browser's network stack, which would quietly resend a dropped request. */
+export async function loseNextReply(page: Page, path: string, method = 'POST') {
+  let isLost = false;
+  await page.context().route(path, (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback();
+    isLost = true;
+    return route.fetch().then(() => route.abort());
+  });
+}
+
+/** Taps "Add photo" and picks these files. */
+export async function addPhotos(page: Page, scope: Page | Locator, files: Record<string, Buffer>) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(scope, 'Add photo').click();
+  const picked = Object.entries(files).map(([name, buffer]) => ({
+    name,
+    buffer,
+    mimeType: 'image/jpeg',
+  }));
+  await (await chooser).setFiles(picked);
+}

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { OfficeRoutes, OfficeTabs } from '../features/office/common/routes';
 import { useChangeFeed } from '../features/office/common/use-change-feed';
+import { useAttentionCount, useFollowAttention } from '../features/office/orders/orders-api';
 import { useLeftoverWork } from '../features/driver/shift/use-leftover-work';
 import { ContainerDetailScreen } from '../screens/office/container-detail-screen';
 import { CustomerScreen } from '../screens/office/customer-screen';
@@ -42,13 +43,21 @@ export const officePaths: PathConfig<OfficeRoutes> = {
 const Tabs = createBottomTabNavigator<OfficeTabs>();
 const Stack = createNativeStackNavigator<OfficeRoutes>();
 
+const MOST_COUNTED = 99;
+
 function TabScreens(): ReactElement {
+  useFollowAttention();
+  const waiting = useAttentionCount();
+  const attention = waiting > 0 && {
+    tabBarBadge: waiting > MOST_COUNTED ? `${MOST_COUNTED}+` : waiting,
+    tabBarAccessibilityLabel: `Orders, ${waiting} needing attention`,
+  };
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
         name="Orders"
         component={OrdersScreen}
-        options={tabWith('clipboard-text-outline')}
+        options={{ ...tabWith('clipboard-text-outline'), ...attention }}
       />
       <Tabs.Screen
         name="Planning"

@@ -27,20 +27,22 @@ export function TabBar({
   };
   return (
     <View role="tablist" style={[styles.bar, skin]}>
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ key, name, params }, index) => {
         const focused = index === state.index;
         const color = focused ? tones.accent.text : colors.onSurface;
+        const options = descriptors[key]?.options;
         return (
           <TouchableRipple
             key={key}
             role="tab"
             aria-selected={focused}
+            aria-label={options?.tabBarAccessibilityLabel}
             borderless
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, params)}
             style={[styles.tab, focused && { backgroundColor: tones.accent.fill }]}
           >
             <>
-              {descriptors[key]?.options.tabBarIcon?.({ focused, color, size: 24 })}
+              {options?.tabBarIcon?.({ focused, color, size: 24 })}
               <Text
                 variant="labelMedium"
                 numberOfLines={1}
@@ -49,10 +51,26 @@ export function TabBar({
               >
                 {name}
               </Text>
+              {options?.tabBarBadge !== undefined && <Count count={options.tabBarBadge} />}
             </>
           </TouchableRipple>
         );
       })}
+    </View>
+  );
+}
+
+function Count({ count }: { count: number | string }): ReactElement {
+  const { fill, text } = useAppTheme().tones.warning;
+  return (
+    <View style={[styles.count, { backgroundColor: text }]}>
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.label, { color: fill }]}
+      >
+        {count}
+      </Text>
     </View>
   );
 }
@@ -67,6 +85,17 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     borderRadius: radius.control,
+  },
+  count: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    minWidth: 20,
+    marginLeft: space.s,
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    alignItems: 'center',
+    borderRadius: 10,
   },
   label: { fontWeight: '600', letterSpacing: 0 },
 });

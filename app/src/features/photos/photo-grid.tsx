@@ -1,19 +1,26 @@
-import type { Photo } from '@dispatch/domain';
-import { useState, type ReactElement } from 'react';
+import { photoAbsenceLabels, type Photo } from '@dispatch/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/icon';
-import { PhotoViewer } from '../../components/photo-viewer';
+import { photoCaption, PhotoViewer } from '../../components/photo-viewer';
 import { radius, space, thumbnail, useAppTheme } from '../../components/theme';
-import { useAccount } from '../account/use-account';
+import { formatInstant } from '../../utils/format';
+import { useAccount, useSignedIn } from '../account/use-account';
 
-interface Props {
+export interface PhotoGridProps {
   photos: Photo[];
+  /** Where they were taken. */
+  address?: string | null;
+  /** What the viewer offers for a photo. */
+  action?: (photo: Photo) => ReactNode;
   /** Called as the viewer opens: a tablet that has slept holds links that have expired. */
   renewLinks: () => unknown;
 }
 
-export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
+export function PhotoGrid(props: PhotoGridProps): ReactElement | null {
+  const { photos, address, action, renewLinks } = props;
+  const { time_zone } = useSignedIn().company;
   const { serverUrl } = useAccount();
   const { tones } = useAppTheme();
   const [viewing, setViewing] = useState<number>();
@@ -22,6 +29,13 @@ export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
   const arrived = photos.filter(({ uploaded }) => uploaded);
   const awaited = photos.filter(({ uploaded }) => !uploaded);
   const tile = [styles.tile, { backgroundColor: tones.neutral.fill }];
+  const captionOf = ({ taken_at, source, file_taken_at }: Photo): string =>
+    photoCaption({
+      time: formatInstant(taken_at, time_zone),
+      source,
+      takenAt: file_taken_at && formatInstant(file_taken_at, time_zone),
+      address,
+    });
   return (
     <View style={styles.grid}>
       {arrived.map(({ id, thumbnail_url }, index) => (
@@ -39,16 +53,20 @@ export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
           <Image source={{ uri: `${serverUrl}${thumbnail_url}` }} style={thumbnail} />
         </TouchableRipple>
       ))}
-      {awaited.map(({ id }) => (
+      {awaited.map(({ id, missing }) => (
         <View key={id} style={tile}>
-          <Icon name="progress-upload" size={24} />
-          <Text variant="labelMedium">On its way</Text>
+          <Icon name={missing ? 'image-off-outline' : 'progress-upload'} size={24} />
+          <Text variant="labelMedium" style={styles.label}>
+            {missing ? photoAbsenceLabels[missing] : 'On its way'}
+          </Text>
         </View>
       ))}
       {viewing !== undefined && (
         <PhotoViewer
           uris={arrived.map(({ url }) => `${serverUrl}${url}`)}
           start={viewing}
+          caption={(index) => arrived[index] && captionOf(arrived[index])}
+          action={(index) => arrived[index] && action?.(arrived[index])}
           onClose={() => setViewing(undefined)}
         />
       )}
@@ -58,6 +76,7 @@ export function PhotoGrid({ photos, renewLinks }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  label: { textAlign: 'center' },
   tile: {
     ...thumbnail,
     alignItems: 'center',

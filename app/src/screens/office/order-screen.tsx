@@ -4,8 +4,9 @@ import { Loaded } from '../../features/office/common/loaded';
 import { OfficeScreen } from '../../features/office/common/office-screen';
 import type { RecordScreenProps } from '../../features/office/common/routes';
 import { OrderCard } from '../../features/office/orders/order-card';
-import { OtherPhotos, Reports, StatusHistory } from '../../features/office/orders/order-records';
 import { useOrder } from '../../features/office/orders/orders-api';
+import { OtherPhotos, StatusHistory } from '../../features/office/orders/record/order-records';
+import { Reports } from '../../features/office/orders/record/reports';
 
 export function OrderScreen({ route }: RecordScreenProps): ReactElement {
   const source = useOrder(route.params.id);

@@ -39,7 +39,8 @@ export function useSaveFrom<Body extends object, Saved extends Stored>(
   async function send(seen: Saved | undefined, body: Body, earlier: Body[]): Promise<Saved> {
     const changes = changesSince(seen ? [seen, ...earlier] : earlier, body);
     const record = seen ?? (await save({ body: { ...body, id: newId } }).unwrap());
-    if (isEmpty(changes)) return record;
+    // With a version, even saving no change tells the user that the record has moved on.
+    if (isEmpty(changes) && !seen?.version) return record;
 
     const version = seen ? seen.version : record.version && VERSION_AS_CREATED;
     try {

@@ -1,5 +1,5 @@
-import type { Order, User } from '@dispatch/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { isClosed, type Order, type User } from '@dispatch/domain';
+import { useState, type ReactElement } from 'react';
 import { ActionButton } from '../../../components/buttons';
 import { QuietText } from '../../../components/card';
 import { toast } from '../../../components/toasts';
@@ -9,41 +9,36 @@ import { joinParts } from '../../../utils/format';
 import { RecordPicker } from '../common/pickers';
 import { useDrivers } from '../team/team-api';
 import { useLastInTouch } from '../team/use-last-in-touch';
-import { useChangeOrder } from './orders-api';
-
-interface Props {
-  order: Order;
-  actions?: ReactNode;
-  onClose: () => void;
-}
+import { useSeenOrder, type OrderDialogProps } from './use-seen-order';
 
 /** Gives an order to a driver, or takes it back. A started job asks first. */
-export function AssignDialog({ order, actions, onClose }: Props): ReactElement {
+export function AssignDialog(props: OrderDialogProps): ReactElement {
+  const { onClose } = props;
+  const { order, change, overtaken } = useSeenOrder(props, ({ status }) => !isClosed(status));
   const drivers = useDrivers('active');
   const lastInTouch = useLastInTouch();
-  const changeOrder = useChangeOrder(order);
   const { run, complaint } = useWrite();
   const [toConfirm, setToConfirm] = useState<User | null>();
 
-  const assign = (driver: User | null): Promise<Order> =>
-    changeOrder({ driver_id: driver?.id ?? null });
+  const assign = (driver: User | null): Promise<Order> => change({ driver_id: driver?.id ?? null });
   const doneMessage = (driver: User | null): string =>
     `Order #${order.number} ${driver ? `assigned to ${driver.name}` : 'unassigned'}`;
 
   function pick(driver: User | null): void {
-    if (driver?.id === order.driver_id) return onClose();
-    if (order.status === 'in_progress') return setToConfirm(driver);
+    const staysWithDriver = driver?.id === order.driver_id;
+    if (order.status === 'in_progress' && !staysWithDriver) return setToConfirm(driver);
     void run(async () => {
       await assign(driver);
-      toast.done(doneMessage(driver));
+      if (!staysWithDriver) toast.done(doneMessage(driver));
       onClose();
     });
   }
 
+  if (overtaken) return overtaken;
   if (toConfirm !== undefined) {
     return (
       <WriteDialog
-        title={`Take this job from ${order.driver_name}?`}
+        title={`Take this job from ${order.driver_name ?? 'its driver'}?`}
         message="They have already started it, and without signal they will not hear of this. If they complete it anyway, you get their report under Needs attention."
         confirmLabel={toConfirm ? `Reassign to ${toConfirm.name}` : 'Unassign'}
         destructive
@@ -67,12 +62,9 @@ export function AssignDialog({ order, actions, onClose }: Props): ReactElement {
         </>
       }
       actions={
-        <>
-          {actions}
-          {order.driver_id !== null && (
-            <ActionButton label="Unassign" look="danger" onPress={() => pick(null)} />
-          )}
-        </>
+        order.driver_id !== null && (
+          <ActionButton label="Unassign" look="danger" onPress={() => pick(null)} />
+        )
       }
       onPick={pick}
       onClose={onClose}

@@ -1,63 +1,65 @@
-import { orderStatusLabels, orderTypeLabels, type User } from '@dispatch/domain';
+import { orderQuerySchema, orderStatusLabels, orderTypeLabels } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import type { z } from 'zod';
 import { Chip, FilterChip } from '../../../components/chips';
 import { DayPicker } from '../../../components/date-pickers';
 import { formatDay } from '../../../utils/format';
 import { LabelFilter, RecordFilter } from '../common/pickers';
 import { useCompanyTime } from '../common/use-company-time';
 import { useDrivers } from '../team/team-api';
-import { useOrders, type OrderFilter } from './orders-api';
+import { useAttentionCount } from './orders-api';
 
-export interface ChosenFilters extends Pick<OrderFilter, 'attention' | 'date' | 'type' | 'status'> {
-  driver?: User;
-}
+export const orderFiltersSchema = orderQuerySchema.pick({
+  attention: true,
+  date: true,
+  driver_id: true,
+  type: true,
+  status: true,
+});
+type Filters = z.output<typeof orderFiltersSchema>;
 
 interface Props {
-  chosen: ChosenFilters;
-  onChange: (chosen: ChosenFilters) => void;
+  chosen: Filters;
+  onChange: (changes: Filters) => void;
 }
 
 export function OrderFilters({ chosen, onChange }: Props): ReactElement {
   const { today } = useCompanyTime();
   const drivers = useDrivers('past and present');
-  const waiting = useOrders({ attention: true });
-  const count = waiting.data?.length
-    ? ` (${waiting.data.length}${waiting.loadMore ? '+' : ''})`
-    : '';
-  const change = (changes: ChosenFilters): void => onChange({ ...chosen, ...changes });
+  const waiting = useAttentionCount();
   return (
     <>
       <Chip
         role="checkbox"
-        label={`Needs attention${count}`}
-        icon={count ? 'alert-outline' : undefined}
+        label={waiting > 0 ? `Needs attention (${waiting})` : 'Needs attention'}
+        icon={waiting > 0 ? 'alert-outline' : undefined}
         on={!!chosen.attention}
-        onPress={() => change({ attention: chosen.attention ? undefined : true })}
+        onPress={() => onChange({ attention: chosen.attention ? undefined : true })}
       />
       <FilterChip
         label="Date"
         shown={chosen.date && formatDay(chosen.date)}
-        onClear={() => change({ date: undefined })}
+        onClear={() => onChange({ date: undefined })}
       >
-        {(close) => <DayPicker day={today} onPick={(date) => change({ date })} onClose={close} />}
+        {(close) => <DayPicker day={today} onPick={(date) => onChange({ date })} onClose={close} />}
       </FilterChip>
       <RecordFilter
         label="Driver"
         source={drivers}
-        value={chosen.driver}
-        onChange={(driver) => change({ driver })}
+        value={chosen.driver_id}
+        onChange={(driver_id) => onChange({ driver_id })}
       />
       <LabelFilter
         label="Type"
         labels={orderTypeLabels}
         value={chosen.type}
-        onChange={(type) => change({ type })}
+        onChange={(type) => onChange({ type })}
       />
       <LabelFilter
         label="Status"
         labels={orderStatusLabels}
         value={chosen.status}
-        onChange={(status) => change({ status })}
+        onChange={(status) => onChange({ status })}
       />
     </>
   );

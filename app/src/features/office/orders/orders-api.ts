@@ -1,74 +1,63 @@
 import {
-  isoTime,
+  attentionSchema,
   orderDetailSchema,
   orderSchema,
+  type Attention,
   type NewOrder,
   type Order,
-  type OrderChanges,
+  type OrderEdit,
   type OrderDetail,
-  type OrderQuery,
-  type Page,
-  type Photo,
+  type OrderListQuery,
 } from '@dispatch/domain';
-import { photoUploadCall } from '@dispatch/sync';
-import { currentConnection } from '../../../services/account';
-import { api, outcomeOf } from '../../../services/api';
-import { camera } from '../../../services/camera';
-import { device } from '../../../services/device';
-import { deleteCall, paged, recordUrl, saveCall, type Cursor, type Saving } from '../common/calls';
-import { useLive, useLiveList, type Live, type LiveList } from '../common/use-live';
+import { api } from '../../../services/api';
+import { deleteCall, recordUrl, saveCall, type Saving } from '../common/calls';
+import { pagedList, usePagedList } from '../common/paged-list';
+import { useLive, type Live, type LiveList } from '../common/use-live';
+import { useSaveFrom } from '../common/use-save-once';
 
-export type OrderFilter = Omit<OrderQuery, 'cursor' | 'limit'>;
+export type OrderFilter = Partial<Omit<OrderListQuery, 'cursor' | 'limit'>>;
 
-function uploadPhoto(orderId: string, pickedUri: string): Promise<Photo> {
-  return camera.withJpeg(pickedUri, (jpeg) => {
-    const connection = currentConnection();
-    const photo = { id: device.newId(), taken_at: isoTime(connection.now()) };
-    return connection.call(photoUploadCall(orderId, photo, jpeg));
-  });
-}
+/** A new order, or the changes to one. The version is that of the order as it was seen. */
+type OrderBody = Partial<NewOrder> | Omit<OrderEdit, 'version'>;
 
 const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    orders: build.infiniteQuery<Page<Order>, OrderFilter, Cursor>(
-      paged(orderSchema, (params) => ({ url: '/orders', params })),
+    orders: build.query(
+      pagedList(orderSchema, (params: OrderFilter) => ({ url: '/orders', params })),
     ),
     order: build.query<OrderDetail, string>({
       query: (id) => ({ url: recordUrl('orders', id), expect: orderDetailSchema }),
     }),
-    saveOrder: build.mutation<Order, Saving<NewOrder | OrderChanges>>({
+    attention: build.query<Attention, void>({
+      query: () => ({ url: '/attention', expect: attentionSchema }),
+    }),
+    saveOrder: build.mutation<Order, Saving<OrderBody>>({
       query: (saving) => ({ ...saveCall('orders')(saving), expect: orderSchema }),
     }),
     deleteOrder: build.mutation<unknown, string>({ query: deleteCall('orders') }),
-    changeReport: build.mutation<unknown, Required<Saving<{ handled: boolean }>>>({
-      query: saveCall('reports'),
-    }),
-    addPhoto: build.mutation<Photo, { orderId: string; pickedUri: string }>({
-      queryFn: ({ orderId, pickedUri }) => outcomeOf(uploadPhoto(orderId, pickedUri)),
-    }),
   }),
 });
 
-export const {
-  useSaveOrderMutation,
-  useDeleteOrderMutation,
-  useChangeReportMutation,
-  useAddPhotoMutation,
-} = ordersApi;
+export const { useDeleteOrderMutation } = ordersApi;
 
 export function useOrders(filter: OrderFilter): LiveList<Order> {
-  return useLiveList(ordersApi.useOrdersInfiniteQuery(filter));
+  return usePagedList(ordersApi.endpoints.orders, filter);
 }
 
 export function useOrder(id: string): Live<OrderDetail> {
   return useLive(ordersApi.useOrderQuery(id));
 }
 
-/** Changes an order as it stands on screen. The server refuses if it has moved on since. */
-export function useChangeOrder(
-  order: Order,
-): (changes: Omit<OrderChanges, 'version'>) => Promise<Order> {
-  const [saveOrder] = useSaveOrderMutation();
-  return (changes) =>
-    saveOrder({ id: order.id, body: { ...changes, version: order.version } }).unwrap();
+export function useSaveOrder(): (seen: Order | undefined, body: OrderBody) => Promise<Order> {
+  return useSaveFrom<OrderBody, Order>(ordersApi.useSaveOrderMutation()[0]);
+}
+
+/** Keeps the count up to date. The tabs do this once, for all who show it. */
+export function useFollowAttention(): void {
+  useLive(ordersApi.useAttentionQuery());
+}
+
+/** How many orders need attention. */
+export function useAttentionCount(): number {
+  return ordersApi.endpoints.attention.useQueryState().data?.count ?? 0;
 }
