@@ -67,6 +67,16 @@ test('with time standing still, a finger is stopped near its last tap and nowher
   await expect.poll(presses).toEqual(['History', 'Today', 'Today']);
 });
 
+test('the second tap of Mark handled does not undo it', async ({ office, company, driver }) => {
+  const job = await company.addJob(driver);
+  await driver.post(`/orders/${job.id}/complete`, company.completionOf(job, { problem: 'Gate bent' }));
+  await office.goto(`/app/orders/${job.id}`);
+  const presses = await watchPresses(office);
+  await tapTwice(button(office, 'Mark handled'), PAUSE);
+  await expect(button(office, 'Mark as not handled')).toBeVisible();
+  expect(await presses()).toEqual(['Mark handled']);
+});
+
 test('a dialog that closes late is guarded from when it closes', async ({ office, company }) => {
   const order = await company.addOrder();
   await office.clock.install();

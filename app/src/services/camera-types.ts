@@ -1,8 +1,8 @@
-import { limits } from '@dispatch/domain';
+import { limits, type PhotoSource } from '@dispatch/domain';
 import type { PhotoUpload } from '@dispatch/sync';
 import type { ExifTimes } from '../utils/exif-time';
 
-export type PhotoSource = 'camera' | 'gallery';
+export type { PhotoSource };
 
 /** A temporary file, as the camera or the gallery left it. */
 export interface PickedPhoto {
