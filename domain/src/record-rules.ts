@@ -5,10 +5,6 @@ import type { Order } from './wire/orders';
 import type { PhotoReference } from './wire/photos';
 import type { Report } from './wire/reports';
 
-export * from './container-rules';
-export * from './record-words';
-export * from './wire/flags';
-
 /** The office can accept this report as done. */
 export function isAcceptable({ kind, state }: Pick<Report, 'kind' | 'state'>): boolean {
   return kind === 'completion' && state === 'refused';

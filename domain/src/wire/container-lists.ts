@@ -37,7 +37,3 @@ export const availabilitySchema = z.object({
   due_back: z.number(),
 });
 export type Availability = z.infer<typeof availabilitySchema>;
-export * from './order-lists';
-export * from '../look-alikes';
-export * from '../phone-numbers';
-export * from '../site-rules';
