@@ -1,4 +1,4 @@
-import { companyDay, DAY, orderTypeSchema, type Job } from '@dispatch/domain';
+import { companyDay, DAY, orderTypeSchema, type Order } from '@dispatch/domain';
 import Sqlite from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -115,14 +115,14 @@ test('an unknown or incomplete command shows the usage', async () => {
 });
 
 describe('demo', () => {
-  async function todaysJobs(server: Server): Promise<Job[]> {
+  async function todaysJobs(server: Server): Promise<Order[]> {
     const credentials = { email: 'driver@example.com', password: 'demo-password' };
     const driver = new Client(
       server,
       succeeded(await server.send(jsonCall('POST', '/auth/login', credentials))),
     );
     const { jobs, company } = await driver.get('/workday');
-    return jobs.filter(({ date }: Job) => date === companyDay(Date.now(), company.time_zone));
+    return jobs.filter(({ date }: Order) => date === companyDay(Date.now(), company.time_zone));
   }
 
   test('has a day with every type of job, on its first day and on a later one', async () => {

@@ -22,7 +22,7 @@ import type { Outcome } from './actions';
 import { applyReports, type Filing } from './apply-reports';
 import { forgiveIncompleteReports } from './attention';
 import { findingErrors } from './report-content';
-import { readReport, type LoggedReport, type ReportContent } from './report-log';
+import { readLatestReport, readReport, type LoggedReport, type ReportContent } from './report-log';
 import { readSentReport, type SentReport } from './sent-report';
 
 type Check = Refusal | null;
@@ -88,6 +88,7 @@ export async function completeJob(
     refuseIfWithdrawn(write, order) ??
     (entry ? null : refuseIfCompleted(order)) ??
     refuseIfStale(order, request) ??
+    (await refuseIfAccepted(write, order, sent.content)) ??
     refuseFor({ ...(order.type && findingErrors(order.type, sent.content)), ...sent.errors });
   if (refusal) return keepRefused(write, filing, refusal);
 
@@ -204,6 +205,27 @@ function refuseIfCompleted({ status }: OrderRow): Check {
 function refuseIfStale(order: OrderRow, request: CompletionRequest): Check {
   const isStale = workChangedSince(request.version, order) || workDiffers(request, order);
   return isStale ? new Refusal('stale', messages.staleOrder) : null;
+}
+
+/** A refused form keeps its time when it is sent again, and one trip must not stand twice. */
+async function refuseIfAccepted(
+  scope: Scope,
+  order: OrderRow,
+  sent: ReportContent,
+): Promise<Check> {
+  const refused = await scope.db
+    .selectFrom('reports')
+    .select(['id', 'by_user', 'at'])
+    .where('order_id', '=', order.id)
+    .where('refusal', 'is not', null)
+    .execute();
+  for (const { id, by_user, at } of refused) {
+    if (by_user !== sent.by_user || at !== sent.at) continue;
+    const latest = await readLatestReport(scope, id);
+    if (latest.state === 'standing' && !workDiffers(sent, latest))
+      return new Refusal('wrong_status', 'The office has accepted this report already');
+  }
+  return null;
 }
 
 function refuseFor(errors: FieldErrors): Check {
