@@ -103,6 +103,50 @@ describe('after a refusal for a changed site', () => {
   });
 });
 
+describe('after a refusal for an order that was reopened with the same work', () => {
+  async function deliveredBeforeReopening() {
+    const day = await begin();
+    const { phone, yard, driver } = day;
+    const [order] = day.orders;
+    phone.goOffline();
+    await doJob(phone.app, phone, order);
+    await yard.editOrder(order, { status: 'cancelled', cancel_reason: 'Rang off' });
+    await yard.editOrder(order, { status: 'scheduled' });
+    await yard.editOrder(order, { driver_id: driver.id });
+    day.timeline.sleep(HOUR);
+    phone.goOnline();
+    await day.pass(5 * SECOND);
+    const [refused] = (await yard.readOrder(order)).reports;
+    return { ...day, order, refused };
+  }
+
+  test('the first trip cannot be sent again as the second', async () => {
+    const { phone, order, refused, refresh } = await deliveredBeforeReopening();
+    expect(refused.refusal).toBe('stale');
+    expect(phone.app.job(order.id).mustChoose).toBe(true);
+    expect(await phone.app.actions.complete(order.id)).toHaveProperty('work');
+
+    await phone.app.actions.keepAsFirstOrdered(order.id);
+    await refresh();
+    expect(phone.app.job(order.id)).toMatchObject({ toDo: false, notice: null, form: null });
+    expect(phone.link.requests('complete')).toHaveLength(1);
+  });
+
+  test('"as now ordered" is a new trip, with its own time, number and photos', async () => {
+    const { phone, yard, order, refused, pass } = await deliveredBeforeReopening();
+    await phone.app.actions.acceptChange(order.id);
+    expect(phone.app.job(order.id).form).toMatchObject({ photos: [], placed_number: '' });
+
+    await doJob(phone.app, phone, order);
+    await pass(2 * SECOND);
+    const { status, completed_at, reports } = await yard.readOrder(order);
+    expect(status).toBe('completed');
+    expect(Date.parse(completed_at) - Date.parse(refused.at)).toBeGreaterThanOrEqual(HOUR);
+    expect(new Set(reports.flatMap(({ photo_ids }) => photo_ids)).size).toBe(2);
+    expect(reports.map(({ photo_ids }) => photo_ids.length)).toEqual([1, 1]);
+  });
+});
+
 test('a form whose site changes while it is open can be sent as first ordered', async () => {
   const { phone, yard, orders, refresh, pass } = await begin();
   const [order] = orders;

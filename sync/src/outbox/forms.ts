@@ -68,32 +68,40 @@ export function draftOf({ forms, last_edited }: LocalJob): FormKind | null {
   return kinds.find((kind) => isFilledIn(forms[kind])) ?? null;
 }
 
-/** The job is no longer what the driver saw, if only in the text of its address. */
-export function isOutdated(basis: Basis, job: Job): boolean {
-  return (
-    workChangedSince(basis.version, job) ||
-    workDiffers(basis, job) ||
-    basis.site_address !== job.site_address
-  );
+/** The order asks for other work than the driver saw, or was reopened and asks for it again. */
+function isOtherWork(basis: Basis, job: Job): boolean {
+  return workChangedSince(basis.version, job) || workDiffers(basis, job);
 }
 
-/** The form came back from a refusal, and the order now asks for other work. */
+/** The job is no longer what the driver saw, if only in the text of its address. */
+export function isOutdated(basis: Basis, job: Job): boolean {
+  return isOtherWork(basis, job) || basis.site_address !== job.site_address;
+}
+
+/** The form came back from a refusal, and is not about the work that is now ordered. */
 export function needsChoice(form: ReportForm | undefined, job: Job): boolean {
-  return !!form?.returned && workDiffers(form.basis, job);
+  return !!form?.returned && isOtherWork(form.basis, job);
+}
+
+/** What a refused completion leaves for the work as now ordered. Another trip needs its own proof. */
+function formAfterRefusal(form: ReportForm, job: Job): ReportForm {
+  const blank = blankForm(basisOf(job));
+  // The container that was put down at the wrong site is the one that goes to the right one.
+  if (form.basis.site_id !== job.site_id) return { ...blank, placed_number: form.placed_number };
+  const isSameVisit = workDiffers(form.basis, job);
+  return isSameVisit ? { ...form, basis: blank.basis, returned: null } : blank;
 }
 
 /** Makes the completion form one for the job as it is now ordered. */
 export function takeOnChange(local: LocalJob): void {
   const { job } = local;
   const form = holdForm(local, 'completion');
-  if (form.basis.site_id !== job.site_id) {
-    form.photos = form.photos.filter(({ queued }) => !queued);
-    if (form.returned) form.collected_number = '';
-  }
   if (needsChoice(form, job)) {
-    form.returned = null;
+    local.forms.completion = formAfterRefusal(form, job);
     withdrawRefusalNotice(local);
+    return;
   }
+  if (form.basis.site_id !== job.site_id) form.photos = form.photos.filter(({ queued }) => !queued);
   form.basis = basisOf(job);
 }
 

@@ -1,3 +1,4 @@
+import { workDiffers } from '@dispatch/domain';
 import type { JobView, Notice } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
@@ -87,8 +88,10 @@ export function JobNotice({ view, onForm }: JobNoticeProps): ReactElement | null
 function ChangedWorkChoice({ view }: { view: JobView }): ReactElement {
   const { actions } = useShift().sync;
   const openForm = useOpenForm();
-  const { job } = view;
-  const said = `The office changed this job meanwhile, and has your report.\n${describeChangedWork(view)}`;
+  const { job, changedFrom } = view;
+  const said = workDiffers(changedFrom ?? job, job)
+    ? `The office changed this job meanwhile, and has your report.\n${describeChangedWork(view)}`
+    : 'The office has ordered this job anew, with the same work, and has your report. Do it as now ordered only if it needs a second trip.';
 
   async function doAsNowOrdered(): Promise<void> {
     await actions.acceptChange(job.id);
