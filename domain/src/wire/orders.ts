@@ -7,11 +7,9 @@ import {
   optionalLine,
   optionalNote,
   ownId,
-  searchText,
   timeOfDay,
 } from './fields';
 import { flagReasonSchema } from './flags';
-import { pageQuerySchema } from './lists';
 
 export const orderTypeSchema = z.enum(
   ['delivery', 'exchange', 'pickup', 'empty_return'],
@@ -115,14 +113,3 @@ export const orderChangesSchema = orderFieldsSchema.extend({
   cancel_reason: optionalNote,
 });
 export type OrderChanges = z.infer<typeof orderChangesSchema>;
-
-export const orderQuerySchema = pageQuerySchema.extend({
-  status: orderStatusSchema.optional(),
-  date: day.optional(),
-  driver_id: id.optional(),
-  customer_id: id.optional(),
-  type: orderTypeSchema.optional(),
-  attention: z.stringbool().optional(),
-  q: searchText.optional(),
-});
-export type OrderQuery = z.infer<typeof orderQuerySchema>;

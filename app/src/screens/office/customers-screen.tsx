@@ -13,6 +13,7 @@ import {
   useWhyEmpty,
 } from '../../features/office/customers/customer-words';
 import { useCustomers } from '../../features/office/customers/customers-api';
+import { useSpreadsheets } from '../../features/office/spreadsheets/use-spreadsheets';
 
 const filtersSchema = customerQuerySchema.pick({ archived: true });
 
@@ -22,6 +23,7 @@ export function CustomersScreen(): ReactElement {
   const [adding, setAdding] = useState(false);
   const customers = useCustomers({ ...filters, count: true });
   const whyEmpty = useWhyEmpty(filters, customers.data);
+  const spreadsheets = useSpreadsheets('customers');
   const open = (id: string): void => navigation.push('Customer', { id });
   return (
     <>
@@ -38,7 +40,12 @@ export function CustomersScreen(): ReactElement {
             onPress={() => setFilters({ archived: filters.archived ? undefined : true })}
           />
         }
-        empty={{ icon: 'domain', message: whyEmpty }}
+        actions={spreadsheets.buttons}
+        empty={{
+          icon: 'domain',
+          message: whyEmpty,
+          children: !filters.q && !filters.archived && spreadsheets.importButton,
+        }}
         add={{ label: 'New customer', onPress: () => setAdding(true) }}
         row={(customer) => (
           <RecordRow
@@ -53,6 +60,7 @@ export function CustomersScreen(): ReactElement {
           />
         )}
       />
+      {spreadsheets.dialog}
       {adding && (
         <CustomerDialog
           searched={customers.data?.length === 0 ? search.typed : ''}

@@ -9,6 +9,7 @@ import { ContainerDialog } from '../../features/office/containers/container-dial
 import { ContainerRow } from '../../features/office/containers/container-row';
 import { useContainers } from '../../features/office/containers/containers-api';
 import { StockSummary } from '../../features/office/containers/stock-summary';
+import { useSpreadsheets } from '../../features/office/spreadsheets/use-spreadsheets';
 
 const filtersSchema = containerListQuerySchema.pick({ type_id: true, state: true, sort: true });
 
@@ -18,6 +19,8 @@ export function InventoryScreen(): ReactElement {
   const types = useContainerTypes();
   const [adding, setAdding] = useState(false);
   const containers = useContainers({ ...filters, count: true });
+  const spreadsheets = useSpreadsheets('containers');
+  const isNarrowed = !!(q || type_id || state);
   const isLongestFirst = sort === 'longest_on_site';
   const chooseType = (id: string | undefined): void => setFilters({ type_id: id });
   return (
@@ -47,16 +50,18 @@ export function InventoryScreen(): ReactElement {
         summary={
           !q && <StockSummary types={types.data ?? []} chosenId={type_id} onChoose={chooseType} />
         }
+        actions={spreadsheets.buttons}
         empty={{
           icon: 'package-variant-closed',
-          message:
-            q || type_id || state
-              ? 'No container matches. Change the search or clear a filter.'
-              : 'No containers yet – add your first container.',
+          message: isNarrowed
+            ? 'No container matches. Change the search or clear a filter.'
+            : 'No containers yet – add your first container, or import a spreadsheet.',
+          children: !isNarrowed && spreadsheets.importButton,
         }}
         add={{ label: 'Add container', onPress: () => setAdding(true) }}
         row={(container) => <ContainerRow container={container} />}
       />
+      {spreadsheets.dialog}
       {adding && <ContainerDialog onClose={() => setAdding(false)} />}
     </>
   );

@@ -7,6 +7,7 @@ import { useListFilters } from '../../features/office/common/use-list-filters';
 import { OrderFilters, orderFiltersSchema } from '../../features/office/orders/order-filters';
 import { OrderRow } from '../../features/office/orders/order-row';
 import { useOrders } from '../../features/office/orders/orders-api';
+import { ExportButton } from '../../features/office/spreadsheets/export-button';
 
 export function OrdersScreen(): ReactElement {
   const navigation = useOfficeNavigation();
@@ -21,6 +22,7 @@ export function OrdersScreen(): ReactElement {
       source={orders}
       search={{ search, placeholder: 'Name, street, phone or number' }}
       filters={<OrderFilters chosen={filters} onChange={setFilters} />}
+      actions={<ExportButton kind="work" />}
       empty={{
         icon: 'clipboard-text-outline',
         message: Object.values(filters).some(Boolean)

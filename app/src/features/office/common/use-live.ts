@@ -1,6 +1,6 @@
-import { MINUTE, SECOND, type ListTotal, type Page } from '@dispatch/domain';
+import { MINUTE, SECOND, type ListTotal } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { failureOf, type Failure } from '../../../services/failure';
 import type { ListView } from './list-pages';
@@ -58,18 +58,4 @@ export function useLive<Data>(query: Query<Data>): Live<Data> {
   const failure = failureOf(error);
   const gone = failure.code === 'not_found' || failure.code === 'forbidden';
   return { data: gone ? undefined : currentData, failure, refresh: refetch };
-}
-
-interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
-  hasNextPage: boolean;
-  fetchNextPage: () => unknown;
-}
-
-export function useLiveList<Item>(query: PagedQuery<Item>): LiveList<Item> {
-  const { data, ...live } = useLive(query);
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  const loadMore = query.hasNextPage ? () => void query.fetchNextPage() : undefined;
-  // The last filter's rows may stand in while the next loads, but its emptiness says nothing.
-  const known = query.currentData || items?.length;
-  return { ...live, data: known ? items : undefined, loadMore };
 }

@@ -52,7 +52,7 @@ function Move(props: { entry: TimelineEntry; renewLinks: () => unknown }): React
           detail={entry.customer_name}
         />
       )}
-      <PhotoGrid photos={entry.photos} renewLinks={props.renewLinks} />
+      <PhotoGrid photos={entry.photos} address={entry.site_address} renewLinks={props.renewLinks} />
     </Card>
   );
 }

@@ -16,5 +16,7 @@ export function useWhyEmpty({ q, archived }: CustomerFilter, found?: unknown[]):
     return `${cause} Find them in Customers, under Archived.`;
   }
   if (q) return 'No customer matches. Try another part of the name, street or number.';
-  return hasArchived === undefined ? '' : 'No customers yet – create your first customer.';
+  return hasArchived === undefined
+    ? ''
+    : 'No customers yet – create your first customer, or import a spreadsheet.';
 }

@@ -13,6 +13,7 @@ import { LinkedFact } from '../common/linked-fact';
 import { useOfficeNavigation } from '../common/routes';
 import { useCompanyTime } from '../common/use-company-time';
 import { useDialogs } from '../common/use-dialogs';
+import { ProofButton } from '../spreadsheets/proof-button';
 import { AssignDialog } from './assign-dialog';
 import { DriverFacts, PhoneFact } from './driver-facts';
 import { CancelDialog, DeleteDraftDialog, PriceNoteDialog } from './order-dialogs';
@@ -96,6 +97,7 @@ function OrderActions({ order }: Props): ReactElement {
           onPress={() => open('assign')}
         />
       )}
+      {!!order.proof_url && <ProofButton path={order.proof_url} />}
       {isClosed(status) ? (
         <>
           <ActionButton

@@ -1,4 +1,4 @@
-import { orderQuerySchema, orderStatusLabels, orderTypeLabels } from '@dispatch/domain';
+import { orderListQuerySchema, orderStatusLabels, orderTypeLabels } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 import { Chip, FilterChip } from '../../../components/chips';
@@ -9,7 +9,7 @@ import { useCompanyTime } from '../common/use-company-time';
 import { useDrivers } from '../team/team-api';
 import { useAttentionCount } from './orders-api';
 
-export const orderFiltersSchema = orderQuerySchema.pick({
+export const orderFiltersSchema = orderListQuerySchema.pick({
   attention: true,
   date: true,
   driver_id: true,
