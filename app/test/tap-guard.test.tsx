@@ -24,11 +24,31 @@ beforeEach(() => {
 
 test('a second tap near the first is swallowed for half a second, and one elsewhere is not', () => {
   expect(touch(100, 600)).toBe(true);
+  guardLastTap();
   jest.advanceTimersByTime(250);
-  expect(touch(110, 585)).toBe(false);
+  expect(touch(120, 585)).toBe(false);
   jest.advanceTimersByTime(250);
   expect(touch(100, 600)).toBe(true);
+  guardLastTap();
   expect(touch(100, 540)).toBe(true);
+});
+
+test('on a screen that stays, the same control waits and its neighbour does not', () => {
+  touch(100, 600);
+  expect(touch(105, 605)).toBe(false);
+  expect(touch(100, 622)).toBe(true);
+});
+
+test('a tap that slips is guarded too', () => {
+  touch(100, 600, { endY: 620 });
+  expect(touch(100, 600)).toBe(false);
+});
+
+test('a clock that is put back blocks nothing', () => {
+  touch(100, 600);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  jest.advanceTimersByTime(500);
+  expect(touch(100, 600)).toBe(true);
 });
 
 test('a screen that comes late is guarded from when it comes', () => {

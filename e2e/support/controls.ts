@@ -33,12 +33,40 @@ export async function tapDay(page: Page, date: string) {
   await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
 }
 
-/** Taps a control, and a moment later the same spot again, whatever stands there by then. */
-export async function tapTwice(target: Locator, pause = 250) {
+/** As in the app, whose timer is known by it. */
+const GUARD_TIME = 500;
+
+/** The tap guard does not run out during `work`, however long a busy machine takes over it. */
+export async function withinGuardTime(page: Page, work: () => Promise<unknown>) {
+  const release = await page.evaluateHandle((guardTime) => {
+    const { setTimeout } = window;
+    const { promise, resolve } = Promise.withResolvers<void>();
+    const holding = (run: () => void, delay?: number, ...rest: unknown[]) =>
+      setTimeout(delay === guardTime ? () => promise.then(run) : run, delay, ...rest);
+    Object.assign(window, { setTimeout: holding });
+    return () => {
+      Object.assign(window, { setTimeout });
+      resolve();
+    };
+  }, GUARD_TIME);
+  await work();
+  await release.evaluate((run) => run());
+}
+
+/** The middle of a control, once a tap there would reach it. */
+export async function spotOn(target: Locator): Promise<[x: number, y: number]> {
   await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
-  const tap = () => target.page().mouse.click(x + width / 2, y + height / 2);
-  await tap();
-  await target.page().waitForTimeout(pause);
-  await tap();
+  return [x + width / 2, y + height / 2];
+}
+
+/** Taps a control, and 250 ms later the same spot again, whatever stands there by then. */
+export async function tapTwice(target: Locator) {
+  const page = target.page();
+  const spot = await spotOn(target);
+  await withinGuardTime(page, async () => {
+    await page.mouse.click(...spot);
+    await page.waitForTimeout(250);
+    await page.mouse.click(...spot);
+  });
 }

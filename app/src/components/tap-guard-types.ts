@@ -7,17 +7,10 @@ export const GUARD_TIME = 500;
 /** How far from the first tap a gloved second one lands. */
 export const FINGER_REACH = 32;
 
-/** After this long, a finger no longer hovers where it last tapped. */
-const HOVER_TIME = 5000;
-
-export interface Tap {
+export interface Spot {
   x: number;
   y: number;
-  reach: number;
-  at: number;
 }
-
-export const isRecent = (tap: Tap | null): tap is Tap => !!tap && Date.now() - tap.at < HOVER_TIME;
 
 export interface RepeatableProps {
   style?: StyleProp<ViewStyle>;

@@ -1,45 +1,45 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import {
-  FINGER_REACH,
-  GUARD_TIME,
-  isRecent,
-  type RepeatableProps,
-  type Tap,
-} from './tap-guard-types';
+import { FINGER_REACH, GUARD_TIME, type RepeatableProps, type Spot } from './tap-guard-types';
 
-/** A finger that moves further than this is scrolling. */
-const TAP_SLOP = 10;
+/** Less than half of the smallest control, so that a tap aimed at its neighbour is never this near. */
+const SAME_CONTROL_REACH = 16;
 
-let touch: (Tap & { swallowed: boolean; repeatable?: boolean }) | null = null;
-let lastTap: Tap | null = null;
-let guardedUntil = 0;
+let touch: (Spot & { swallowed: boolean; repeatable?: boolean }) | null = null;
+let lastTap: Spot | null = null;
+let guard = { reach: 0, until: 0 };
 
-const isWithin = (reach: number, { x, y }: Tap, { nativeEvent }: GestureResponderEvent): boolean =>
+const isWithin = (reach: number, { x, y }: Spot, { nativeEvent }: GestureResponderEvent): boolean =>
   Math.hypot(nativeEvent.pageX - x, nativeEvent.pageY - y) <= reach;
+
+function raiseGuard(reach: number): void {
+  guard = { reach, until: performance.now() + GUARD_TIME };
+}
 
 /** To be called when what lies under the finger has just changed. */
 export function guardLastTap(): void {
-  if (isRecent(lastTap)) guardedUntil = Date.now() + GUARD_TIME;
+  raiseGuard(FINGER_REACH);
 }
 
 function swallows(event: GestureResponderEvent): boolean {
-  const { pageX: x, pageY: y } = event.nativeEvent;
-  const at = Date.now();
-  const swallowed = !!lastTap && at < guardedUntil && isWithin(lastTap.reach, lastTap, event);
-  touch = { x, y, reach: FINGER_REACH, at, swallowed };
+  const swallowed =
+    !!lastTap && performance.now() < guard.until && isWithin(guard.reach, lastTap, event);
+  if (!swallowed) lastTap = null;
+  touch = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, swallowed };
   return swallowed;
 }
 
 function noteTap(event: GestureResponderEvent): void {
-  if (!touch || touch.swallowed || !isWithin(TAP_SLOP, touch, event)) return;
+  // A glove that slips still presses its button. A finger that moves further is scrolling.
+  if (!touch || touch.swallowed || !isWithin(FINGER_REACH, touch, event)) return;
   lastTap = touch;
-  guardedUntil = touch.repeatable ? 0 : Date.now() + GUARD_TIME;
+  if (touch.repeatable) guard.until = 0;
+  else raiseGuard(SAME_CONTROL_REACH);
 }
 
 /**
  * A tap meant for one screen never acts on the next: the spot that was tapped takes no further tap
- * for a moment. Every other spot does.
+ * for a moment. The controls beside it do, unless they have only just appeared.
  */
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {
   return (

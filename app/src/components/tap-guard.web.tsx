@@ -1,12 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  FINGER_REACH,
-  GUARD_TIME,
-  isRecent,
-  type RepeatableProps,
-  type Tap,
-} from './tap-guard-types';
+import { FINGER_REACH, GUARD_TIME, type RepeatableProps, type Spot } from './tap-guard-types';
 
 // An element takes the second tap, so that it also reaches no text field, and so that whatever drives
 // a browser can see that the spot is covered and wait.
@@ -21,30 +15,47 @@ for (const type of ['mousedown', 'touchend', 'click']) {
 const MOUSE_REACH = 8;
 
 let reach = FINGER_REACH;
-let lastTap: Tap | null = null;
+let lastTap: Spot | null = null;
 let lowering: ReturnType<typeof setTimeout> | undefined;
 
-export function guardLastTap(): void {
-  if (!isRecent(lastTap)) return;
-  const { x, y, reach } = lastTap;
+function raiseShield({ x, y }: Spot, clip = 'none'): void {
   shield.style.cssText = `position: fixed; z-index: 10000; left: ${x - reach}px; top: ${y - reach}px;
-    padding: ${reach}px; border-radius: 50%; touch-action: none; user-select: none`;
+    padding: ${reach}px; border-radius: 50%; touch-action: none; user-select: none;
+    clip-path: ${clip}`;
   if (!shield.isConnected) document.documentElement.append(shield);
   clearTimeout(lowering);
   lowering = setTimeout(() => shield.remove(), GUARD_TIME);
 }
 
-function notePointer({ pointerType }: PointerEvent): void {
+/** Cuts off what would hang over the control's neighbours. */
+function clipTo(control: Element, { x, y }: Spot): string {
+  const { top, right, bottom, left } = control.getBoundingClientRect();
+  const overhang = [y - top, right - x, bottom - y, x - left].map((room) => `${reach - room}px`);
+  return `inset(${overhang.join(' ')})`;
+}
+
+export function guardLastTap(): void {
+  if (lastTap) raiseShield(lastTap);
+}
+
+/** The hand has moved on. */
+function forgetTap(): void {
+  lastTap = null;
+  shield.remove();
+}
+
+function notePointer({ target, pointerType }: PointerEvent): void {
+  if (target === shield) return;
+  forgetTap();
   reach = pointerType === 'mouse' ? MOUSE_REACH : FINGER_REACH;
 }
 
 function noteTap({ target, detail, clientX: x, clientY: y }: MouseEvent): void {
+  const control = target instanceof Element && target.closest('[tabindex], input, textarea');
   // A click from the keyboard or from a script has no detail, and text may be clicked twice to select it.
-  if (detail === 0 || !(target instanceof Element) || !target.closest('[tabindex]')) return;
-  if (target.matches('input, textarea')) return;
-  lastTap = { x, y, reach, at: Date.now() };
-  if (target.closest('[data-repeatable]')) shield.remove();
-  else guardLastTap();
+  if (detail === 0 || !control || control.matches('input, textarea')) return;
+  lastTap = { x, y };
+  if (!control.closest('[data-repeatable]')) raiseShield(lastTap, clipTo(control, lastTap));
 }
 
 export function TapGuard({ children }: { children: ReactNode }): ReactNode {
@@ -53,6 +64,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
     const options = { capture: true, signal: listening.signal };
     document.addEventListener('pointerdown', notePointer, options);
     document.addEventListener('click', noteTap, options);
+    document.addEventListener('keydown', forgetTap, options);
     return () => listening.abort();
   }, []);
   return children;
