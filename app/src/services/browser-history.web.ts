@@ -45,7 +45,9 @@ for (const input of ['click', 'keydown'])
 addEventListener('popstate', (event) => {
   const entry = currentEntry();
   const landed = entry?.isSpare ? -1 : ids.indexOf(entry?.id);
-  if (returning || (onBack && landed < position)) {
+  // Forward closes a dialog too, unless a screen is undoing a Back that it answered with a question.
+  const isLeaving = landed < position || (landed > position && !hasJustMoved);
+  if (returning || (onBack && isLeaving)) {
     event.stopImmediatePropagation();
     if (!returning) onBack?.();
     returning = landed !== position;
