@@ -5,9 +5,9 @@ import type { Order } from './wire/orders';
 import type { PhotoReference } from './wire/photos';
 import type { Report } from './wire/reports';
 
-/** The office can accept this report as done. */
+/** The office can accept this report as done. Taking one back may have been a mistake too. */
 export function isAcceptable({ kind, state }: Pick<Report, 'kind' | 'state'>): boolean {
-  return kind === 'completion' && state === 'refused';
+  return kind === 'completion' && (state === 'refused' || state === 'retracted');
 }
 
 export type AcceptanceDoubt = 'completed' | 'work_changed' | 'driver_changed';
@@ -21,6 +21,17 @@ export function acceptanceDoubts(order: Order, report: Report): AcceptanceDoubt[
   if (workDiffers(report, order) || (wasStale && lacksWork)) doubts.push('work_changed');
   if (order.driver_id !== report.by_user) doubts.push('driver_changed');
   return doubts;
+}
+
+/** A completion of the same order that counts, and may tell of the very same trip. */
+export function standingTwin(reports: Report[], report: Report): Report | undefined {
+  return reports.find(
+    (other) =>
+      other.state === 'standing' &&
+      other.kind === 'completion' &&
+      other.placed_number === report.placed_number &&
+      other.collected_number === report.collected_number,
+  );
 }
 
 const TOLD_TO_DRIVERS: readonly FlagReason[] = [

@@ -1,6 +1,7 @@
+import { formatDay } from './calendar';
 import { ALREADY_HERE, containerStateLabels, containerWarningLabels } from './labels';
 import type { CorrectableField, FlagReason, ReportFlag } from './wire/flags';
-import type { PhotoAbsence, PhotoSource } from './wire/photos';
+import type { PhotoAbsence } from './wire/photos';
 import type { ContainerChange, Place, ReportOrigin } from './wire/reports';
 
 export const reportOriginLabels: Record<ReportOrigin, string> = {
@@ -11,11 +12,6 @@ export const reportOriginLabels: Record<ReportOrigin, string> = {
   addition: 'Added to by the driver',
   confirmation: 'Confirmed by the phone',
   retraction: 'Did not happen',
-};
-
-export const photoSourceLabels: Record<PhotoSource, string> = {
-  camera: 'Camera',
-  gallery: 'Gallery',
 };
 
 export const photoAbsenceLabels: Record<PhotoAbsence, string> = {
@@ -69,10 +65,10 @@ const SENTENCES: Record<FlagReason, (flag: ReportFlag) => string> = {
   outranked: ({ number, from, to }) =>
     `${number}: this job left it ${from}, but the office later recorded it ${to}.`,
   container_warning: ({ number, warning = 'unknown' }) =>
-    `${number}: ${containerWarningLabels[warning]}.`,
+    warning === 'unknown' ? `${number} was not in the inventory, and has been added.` : `${number}: ${containerWarningLabels[warning]}.`,
   already_here: ({ number }) => `${number}: ${ALREADY_HERE}.`,
   plan_changed: () => 'The job had been planned anew meanwhile, and the new plan stands.',
-  day_changed: ({ from, to }) => `The job was done on ${from}, but had been moved to ${to}.`,
+  day_changed: ({ from, to }) => from && to ? `The job was done on ${formatDay(from)}, but had been moved to ${formatDay(to)}.` : 'The job had been moved to another day.',
   address_changed: ({ from, to }) =>
     from && to
       ? `The phone showed ${from}. The address is now ${to}.`

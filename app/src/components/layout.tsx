@@ -3,13 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space, useIsWide } from './theme';
 
+interface TwoColumnsProps {
+  left: ReactNode;
+  right: ReactNode;
+  /** Where they stand one after the other. */
+  rightFirst?: boolean;
+}
+
 /** Two columns where there is room, and one after the other where there is not. */
-export function TwoColumns({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+export function TwoColumns({ left, right, rightFirst }: TwoColumnsProps): ReactElement {
   const wide = useIsWide();
+  const columns = rightFirst && !wide ? { right, left } : { left, right };
   return (
     <View style={[styles.stack, wide && styles.beside]}>
-      <View style={[styles.stack, wide && styles.half]}>{left}</View>
-      <View style={[styles.stack, wide && styles.half]}>{right}</View>
+      {Object.entries(columns).map(([side, column]) => (
+        <View key={side} style={[styles.stack, wide && styles.half]}>{column}</View>
+      ))}
     </View>
   );
 }

@@ -1,17 +1,6 @@
 import { clockFormat, type Order } from '@dispatch/domain';
 
-const dayFormat = new Intl.DateTimeFormat('en-GB', {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
-
-/** "Wed 6 Jan 2027". A day has no time zone, so the device's own must not shift it. */
-export function formatDay(day: string): string {
-  return dayFormat.format(Date.parse(day)).replace(',', '');
-}
+export { formatDay } from '@dispatch/domain';
 
 const dateAndTime = clockFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
 

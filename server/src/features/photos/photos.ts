@@ -24,7 +24,7 @@ export function toPhoto({ photoFiles, photoLinks, now }: PhotoReader, row: Row<'
   return { ...photo, url: null, thumbnail_url: null, uploaded: false, missing };
 }
 
-/** With those of its reports that were first sent for another order. */
+/** A photo goes with its report, which may have become another order than it was sent for. */
 export async function photosOfOrder(
   scope: Scope,
   orderId: string,
@@ -34,8 +34,9 @@ export async function photosOfOrder(
     .selectFrom('photos')
     .selectAll()
     .where((eb) => {
-      const isOwn = eb('order_id', '=', orderId);
-      return reportedIds.length > 0 ? isOwn.or('id', 'in', reportedIds) : isOwn;
+      const links = eb.selectFrom('report_photos').select('report_id').whereRef('photo_id', '=', 'photos.id');
+      const isLoose = eb.and([eb('order_id', '=', orderId), eb.not(eb.exists(links))]);
+      return reportedIds.length > 0 ? isLoose.or('id', 'in', reportedIds) : isLoose;
     })
     .orderBy('arrival')
     .execute();

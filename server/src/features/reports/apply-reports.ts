@@ -1,12 +1,13 @@
-import type { PlaceAnswer, ReportFlag, ReportOrigin } from '@dispatch/domain';
+import { reportOriginLabels, type PlaceAnswer, type ReportFlag, type ReportOrigin } from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Write } from '../../services/scope';
 import { nudgeDriver } from '../orders/job-messages';
 import { saveEdit } from '../orders/order-edits';
 import type { OrderRow } from '../orders/order-views';
-import { refreshAttention, withoutRepeats } from './attention';
+import { refreshAttention } from './attention';
 import { completionUpdate } from './completed-order';
 import { placeUnmovedContainers, type TouchedContainers } from './container-changes';
+import { openFlags } from './open-flags';
 import { appendReport, type LoggedReport, type ReportContent } from './report-log';
 import { makeMoves, planMoves } from './report-moves';
 import { refreshReportedNumbers } from './reported-numbers';
@@ -66,13 +67,14 @@ async function applyReport(
 ): Promise<void> {
   const { order, previous, action_id, origin, reason = null } = filing;
   const id = randomUUID();
+  const isByOffice = BY_OFFICE.includes(origin);
   const plan = await planMoves(write, filing.content, previous, touched);
   const content = { ...filing.content };
   if (plan.work) {
     content.placed_container_id = content.collected_container_id = null;
     for (const { slot, container } of plan.moves) content[`${slot}_container_id`] = container.id;
   }
-  const flags = withoutRepeats([...stillOpen(filing), ...(filing.flags ?? []), ...plan.flags]);
+  const flags = openFlags(filing, plan);
 
   const entry = { id, order_id: order.id, action_id, origin, reason, flags };
   await appendReport(write, entry, content, previous);
@@ -82,24 +84,15 @@ async function applyReport(
   const isEarlierWork = previous?.state === 'standing' && previous.id !== order.report_id;
   const isShown = plan.work !== undefined && !isEarlierWork;
   if (isShown) {
-    await saveEdit(write, order, completionUpdate(write, order, id, content, filing.started_at));
+    const { changes, steps } = completionUpdate(write, order, id, content, filing.started_at);
+    // Without it, the history would say that a dispatcher drove the job.
+    const note = isByOffice ? reportOriginLabels[origin] : null;
+    await saveEdit(write, order, { changes, steps: steps.map((step) => ({ ...step, note })) });
   }
   for (const orderId of new Set([order.id, previous?.order_id ?? order.id])) {
     if (flags.length > 0 || previous || order.needs_attention)
       await refreshAttention(write, orderId);
     if (previous || !isShown) await refreshReportedNumbers(write, orderId);
   }
-  if (BY_OFFICE.includes(origin)) await nudgeDriver(write, content.by_user);
-}
-
-/**
- * The flags that pass from the superseded report to the new one. When the office puts a report
- * right, that answers all of them but the driver's problem.
- */
-function stillOpen({ previous, origin, content }: Filing): ReportFlag[] {
-  if (!previous?.needs_attention) return [];
-  if (BY_OFFICE.includes(origin))
-    return previous.flags.filter(({ reason }) => reason === 'problem');
-  const numbers = [content.placed_number, content.collected_number];
-  return previous.flags.filter(({ number }) => !number || numbers.includes(number));
+  if (isByOffice) await nudgeDriver(write, content.by_user);
 }

@@ -2,6 +2,7 @@ import {
   flagReasonSchema,
   isoTime,
   type Attention,
+  type FlagReason,
   type Report,
   type ReportFlag,
 } from '@dispatch/domain';
@@ -10,6 +11,7 @@ import { flag } from '../../db/schema';
 import type { Scope, Write } from '../../services/scope';
 import { nudgeDriver } from '../orders/job-messages';
 import type { OrderRow } from '../orders/order-views';
+import { withoutRepeats } from './open-flags';
 import { readReport } from './report-log';
 
 export async function countAttention({ db, company }: Scope): Promise<Attention> {
@@ -22,18 +24,28 @@ export async function countAttention({ db, company }: Scope): Promise<Attention>
   return { count: Number(count) };
 }
 
-export function withoutRepeats(flags: ReportFlag[]): ReportFlag[] {
-  const keyOf = ({ reason, number, warning, field, from, to }: ReportFlag): string =>
-    JSON.stringify([reason, number, warning, field, from, to]);
-  return [...new Map(flags.map((each) => [keyOf(each), each])).values()];
-}
-
 /** Flags a report for something that came to light after it arrived. */
 export async function raiseFlag(write: Write, report: Report, raised: ReportFlag): Promise<void> {
   const flags = JSON.stringify(withoutRepeats([...report.flags, raised]));
   await write.db
     .updateTable('reports')
     .set({ flags, flagged: 1, handled_at: null, changed_at: isoTime(write.now) })
+    .where('id', '=', report.id)
+    .execute();
+  await refreshAttention(write, report.order_id);
+}
+
+/** Takes down a flag that has turned out to be untrue. */
+export async function lowerFlag(write: Write, report: Report, lowered: FlagReason): Promise<void> {
+  const left = report.flags.filter(({ reason }) => reason !== lowered);
+  if (left.length === report.flags.length) return;
+  await write.db
+    .updateTable('reports')
+    .set({
+      flags: JSON.stringify(left),
+      changed_at: isoTime(write.now),
+      ...(left.length === 0 && { flagged: 0, handled_at: null }),
+    })
     .where('id', '=', report.id)
     .execute();
   await refreshAttention(write, report.order_id);

@@ -11,7 +11,7 @@ export function completionUpdate(
   report_id: string,
   content: ReportContent,
   startedAt: string = content.at,
-): OrderUpdate {
+): Required<OrderUpdate> {
   const { at, by_user, customer_id, site_id, type, container_type_id, material } = content;
   const { placed_container_id, collected_container_id, weight_note, problem } = content;
   const isStopOfDriver = order.driver_id === by_user && order.status !== 'cancelled';

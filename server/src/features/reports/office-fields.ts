@@ -68,6 +68,11 @@ function workErrors(content: ReportContent, request: RecordRequest): FieldErrors
       errors[field] = "The site and the types of the work can't be changed here";
     }
   }
+  if (request.report_id && request.type) {
+    // The container would stay where it was, although the driver moved it.
+    const [dropped] = Object.values(spareNumberErrors(request.type, content));
+    if (dropped) errors.type ??= `${dropped}, but the driver reported one`;
+  }
   return errors;
 }
 

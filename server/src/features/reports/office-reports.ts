@@ -17,9 +17,9 @@ import { applyReports, retractionOf, type Filing } from './apply-reports';
 import type { TouchedContainers } from './container-changes';
 import { withOfficeFields } from './office-fields';
 import { blankContent, readFacts } from './report-content';
-import { readLatestReport, readReport, type ReportContent } from './report-log';
+import { columnOf, readLatestReport, readReport, type ReportContent } from './report-log';
 
-/** Accepts a refused completion, completes an order for its driver, or corrects a completed one. */
+/** Accepts a completion that does not count, completes an order for its driver, or corrects a completed one. */
 export async function recordOnce(
   write: Write,
   order_id: string,
@@ -61,12 +61,9 @@ async function acceptance(
     throw invalid({ report_id: "Choose one of this order's reports" });
   const previous = await readLatestReport(write, reportId);
   if (!isAcceptable(previous)) {
-    throw await conflict(
-      write,
-      order.id,
-      'wrong_status',
-      'Only a refused completion can be accepted',
-    );
+    const message =
+      previous.kind === 'attempt' ? 'This job was not done' : 'This report already counts as done';
+    throw await conflict(write, order.id, 'wrong_status', message);
   }
 
   const asDone: ReportContent = {
@@ -90,17 +87,16 @@ async function acceptance(
   ];
 }
 
-/** The office chooses the site and types that a report lacks, or that have been deleted since. */
+/** The office chooses the site and types that a report lacks. */
 async function withChosenWork(
   write: Write,
   report: ReportContent,
   request: RecordRequest,
 ): Promise<ReportContent> {
-  const left = await readFacts(write, report);
   const [site_id = null, container_type_id = null] = [request.site_id, request.container_type_id];
   const chosen = await readFacts(write, { site_id, container_type_id, type: request.type ?? null });
-  const site = left.site_id ? report : chosen;
-  const containerType = left.container_type_id ? report : chosen;
+  const site = report.site_id ? report : chosen;
+  const containerType = report.container_type_id ? report : chosen;
   return {
     ...report,
     type: report.type ?? chosen.type,
@@ -171,10 +167,9 @@ function changedIn(
   before: ReportContent,
   request: RecordRequest,
 ): CorrectableField[] {
-  return correctableFieldSchema.options.filter((field) => {
-    const column = field === 'driver_id' ? 'by_user' : field;
-    return request[field] !== undefined && after[column] !== before[column];
-  });
+  return correctableFieldSchema.options.filter(
+    (field) => request[field] !== undefined && after[columnOf(field)] !== before[columnOf(field)],
+  );
 }
 
 function correctedIn(

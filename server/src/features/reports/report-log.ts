@@ -34,6 +34,10 @@ type PlainContent = Pick<LoggedReport, (typeof PLAIN_CONTENT)[number]>;
 export type ReportContent = PlainContent &
   Pick<Report, 'resent' | 'by_office' | 'corrected' | 'photo_ids'>;
 
+export function columnOf(field: CorrectableField): keyof ReportContent {
+  return field === 'driver_id' ? 'by_user' : field;
+}
+
 type Entry = Pick<Report, 'id' | 'order_id' | 'action_id' | 'origin' | 'reason' | 'flags'>;
 
 /** Adds a report to the log, in place of `previous`. */

@@ -22,6 +22,7 @@ import {
   whereaboutsOf,
   type ContainerRow,
 } from '../containers/moves';
+import { readHistory } from '../containers/stays';
 import { attachToContainer } from '../photos/photos';
 import type { TouchedContainers } from './container-changes';
 import { workOf } from './report-content';
@@ -79,10 +80,10 @@ export async function planMoves(
     if (!touched.has(container.id)) {
       touched.set(container.id, { number, from: known ? whereaboutsOf(known) : null });
     }
-    if (!old.some(({ container_id }) => container_id === id)) {
-      plan.flags.push(...(await warningsFor(write, work, move, known, plan.at)));
-    }
-    plan.flags.push(...(await outrankedFlags(write, move, container, plan.at)));
+    plan.flags.push(
+      ...(await warningsFor(write, work, move, known, at)),
+      ...(await outrankedFlags(write, move, container, at)),
+    );
   }
   return plan;
 }
@@ -139,9 +140,10 @@ async function warningsFor(
   container: ContainerRow | undefined,
   at: string,
 ): Promise<ReportFlag[]> {
-  const onRecord = container && (await whereaboutsAt(scope, container, at));
+  const traced = container && (await hasHistory(scope, container)) ? container : undefined;
+  const onRecord = traced && (await whereaboutsAt(scope, traced, at));
   // Before its history begins it was as reported, unless the office has it at another customer.
-  const enteredAt = container && !container.moved_at ? container.current_site_id : null;
+  const enteredAt = traced && !traced.moved_at ? traced.current_site_id : null;
   const assumed = { state: 'at_customer', site_id: enteredAt ?? work.site_id } as const;
   const judged = container && { ...(onRecord ?? assumed), type_id: container.type_id };
   const flags = containerWarnings(work, slot, judged).map((warning): ReportFlag => ({
@@ -151,6 +153,11 @@ async function warningsFor(
   }));
   if (standsHereAlready(work, slot, onRecord)) flags.push({ reason: 'already_here', number });
   return flags;
+}
+
+/** Without one, a container's stored place is only that of a move that was just taken back. */
+async function hasHistory(scope: Scope, { id, moved_at }: ContainerRow): Promise<boolean> {
+  return moved_at !== null || (await readHistory(scope, id)).entry !== undefined;
 }
 
 async function outrankedFlags(

@@ -4,9 +4,9 @@ import { notFound, Refusal } from '../../services/refusal';
 import { inWrite, scopeOf, type Scope, type Write } from '../../services/scope';
 import type { Services } from '../../services/services';
 import { requireOwnWork, type OrderRow } from '../orders/order-views';
-import { giveUpPhoto } from '../photos/photos';
+import { giveUpPhoto, photosOfReports } from '../photos/photos';
 import type { Outcome } from './actions';
-import { raiseFlag } from './attention';
+import { lowerFlag, raiseFlag } from './attention';
 import { readReport, type LoggedReport } from './report-log';
 
 /** The reports that show a photo and are not superseded, newest first. */
@@ -27,6 +27,14 @@ async function reportsShowing(scope: Scope, photoId: string): Promise<LoggedRepo
 async function flagMissingPhoto(write: Write, photoId: string): Promise<void> {
   const [report] = await reportsShowing(write, photoId);
   if (report) await raiseFlag(write, report, { reason: 'photo_missing' });
+}
+
+/** For a photo that had been given up, and has come after all. */
+export async function noteLatePhoto(write: Write, photoId: string): Promise<void> {
+  for (const report of await reportsShowing(write, photoId)) {
+    const photos = await photosOfReports(write, [report.id]);
+    if (!photos.some(({ missing }) => missing)) await lowerFlag(write, report, 'photo_missing');
+  }
 }
 
 /** A photo that has arrived, or was never declared, needs no discarding. */

@@ -1,46 +1,22 @@
-import {
-  acceptanceDoubts,
-  changedFields,
-  completionErrors,
-  orderFieldsSchema,
-  orderTypeLabels,
-  type Order,
-  type OrderDetail,
-  type Report,
-} from '@dispatch/domain';
+import { acceptanceDoubts, changedFields, isAcceptable, standingTwin, type Order, type OrderDetail, type Report } from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { z } from 'zod';
 import { Banner } from '../../../../components/banner';
 import { ActionButton } from '../../../../components/buttons';
-import { FormChips } from '../../../../components/chips';
+import { Card, Fact } from '../../../../components/card';
 import { Dialog } from '../../../../components/dialog';
 import { FormFailure, useCheckedForm } from '../../../../components/form';
+import { TwoColumns } from '../../../../components/layout';
 import { toast } from '../../../../components/toasts';
-import { countOf, joinParts } from '../../../../utils/format';
 import { useCompanyTime } from '../../common/use-company-time';
-import { ContainerTypeField } from '../../company/container-type-field';
-import { PlaceFields } from '../../customers/place-fields';
 import { workOf } from '../order-words';
 import { useSeenOrder, type OrderDialogProps } from '../use-seen-order';
 import { useContainerChanges } from './container-changes';
-import { ProofField, proofSchema } from './proof-field';
+import { GapFields, gapsSchema, type Gaps } from './gap-fields';
 import type { Entry } from './record-api';
 import { useRecord } from './use-record';
-import { NumberFields, numbersSchema } from './work-fields';
-
-/** What the office may have to supply, where a report lacks it. */
-const gapsSchema = numbersSchema.extend({
-  ...orderFieldsSchema.pick({
-    customer_id: true,
-    site_id: true,
-    type: true,
-    container_type_id: true,
-  }).shape,
-  photos: proofSchema,
-});
-type Gaps = z.output<typeof gapsSchema>;
 
 const doubtWords = {
   completed: 'This order has been completed since.',
@@ -52,10 +28,13 @@ interface Props extends OrderDialogProps<OrderDetail> {
   report: Report;
 }
 
-/** Applies a refused completion as the driver did it. */
+/** Applies a completion that was refused or taken back, as the driver did it. */
 export function AcceptDialog({ report, ...props }: Props): ReactElement {
   const { onClose } = props;
-  const { order, explainConflict } = useSeenOrder(props, () => true);
+  const { reports } = props.order;
+  const { order, explainConflict, overtaken } = useSeenOrder(props, () =>
+    reports.some((each) => each.id === report.id && isAcceptable(each)),
+  );
   const { showInstant } = useCompanyTime();
   const { customer_id, site_id, type, container_type_id, placed_number, collected_number } = report;
   const reported = { site_id, type, container_type_id, placed_number, collected_number };
@@ -71,9 +50,9 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
     return { ...changedFields(reported, facts), photos, report_id: report.id, as_well };
   }
 
-  const doubts = acceptanceDoubts(order, report);
-  const isInDoubt = doubts.length > 0;
   const typed = gapsSchema.safeParse(useWatch({ control: form.control })).data;
+  const doubts = acceptanceDoubts(order, { ...report, ...typed });
+  const isInDoubt = doubts.length > 0;
   const instead = useContainerChanges(order, typed && entryOf(typed, false));
   const asWell = useContainerChanges(order, typed && isInDoubt ? entryOf(typed, true) : undefined);
 
@@ -88,18 +67,26 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
     });
   }
 
+  if (overtaken) return overtaken;
+  const warnings = doubts.map((doubt) => doubtWords[doubt]);
+  const twin = standingTwin(reports, report);
+  if (twin) {
+    const advice = twin.id === order.report_id ? '' : ' If this is that job, only mark it handled.';
+    warnings.push(`${twin.by_name}'s completion has the same numbers, and counts already.${advice}`);
+  }
   const button = (isSecondJob: boolean) => ({
     busy: form.formState.isSubmitting && tried === isSecondJob,
     onPress: () => accept(isSecondJob),
   });
-  const summary = joinParts(
-    workOf(report),
-    report.site_address,
-    showInstant(report.at),
-    countOf(report.photo_ids.length, 'photo'),
+  const onThisOrder = (
+    <>
+      <Text variant="bodyMedium">{consequenceFor(order, report)}</Text>
+      {instead.view}
+    </>
   );
   return (
     <Dialog
+ wide={isInDoubt}
       title={`Accept ${report.by_name}'s report as done?`}
       onClose={onClose}
       pinned={<FormFailure control={form.control} />}
@@ -115,29 +102,28 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
         </>
       }
     >
-      <Text variant="bodyLarge">{summary}</Text>
+      <View>
+        <Fact label="Work">{workOf(report)}</Fact>
+        <Fact label="Site">{report.site_address}</Fact>
+        <Fact label="Time">{showInstant(report.at)}</Fact>
+        <Fact label="Placed">{placed_number}</Fact>
+        <Fact label="Collected">{collected_number}</Fact>
+      </View>
       <GapFields control={form.control} report={report} order={props.order} />
-      {isInDoubt && (
-        <>
-          <Banner
-            tone="warning"
-            title="Was it one job, or two?"
-            message={doubts.map((doubt) => doubtWords[doubt]).join(' ')}
-          />
-          <Text variant="titleMedium">Instead</Text>
-        </>
-      )}
-      <Text variant="bodyMedium">{consequenceFor(order, report)}</Text>
-      {instead.view}
-      {isInDoubt && (
-        <>
-          <Text variant="titleMedium">As well</Text>
-          <Text variant="bodyMedium">
-            {`The report becomes a new, completed order. Order #${order.number} stays as it is.`}
-          </Text>
-          {asWell.view}
-        </>
-      )}
+      {warnings.length > 0 && <Banner tone="warning" title="Was it one job, or two?" message={warnings.join(' ')} />}
+      {isInDoubt ? (
+        <TwoColumns
+          left={
+            <Card title="As well: two jobs">
+              <Text variant="bodyMedium">
+                {`The report becomes a new, completed order. Order #${order.number} stays as it is.`}
+              </Text>
+              {asWell.view}
+            </Card>
+          }
+          right={<Card title="Instead: one job">{onThisOrder}</Card>}
+        />
+      ) : onThisOrder}
     </Dialog>
   );
 }
@@ -150,33 +136,3 @@ function consequenceFor(order: Order, report: Report): string {
   return isWithAnother ? `${outcome} The job is withdrawn from ${order.driver_name}.` : outcome;
 }
 
-interface GapFieldsProps {
-  control: Control<z.input<typeof gapsSchema>, unknown, Gaps>;
-  report: Report;
-  order: OrderDetail;
-}
-
-/** An old report may lack its site or types, and one refused as incomplete a number or its photo. */
-function GapFields({ control, report, order }: GapFieldsProps): ReactElement {
-  const type = useWatch({ control, name: 'type' });
-  const lacks = type ? completionErrors(type, { ...report, photos: report.photo_ids }) : {};
-  return (
-    <>
-      {!report.site_id && (
-        <PlaceFields control={control} customerField="customer_id" siteField="site_id" />
-      )}
-      {!report.type && (
-        <FormChips control={control} name="type" label="Order type" labels={orderTypeLabels} />
-      )}
-      {!report.container_type_id && (
-        <ContainerTypeField control={control} name="container_type_id" />
-      )}
-      {!!(lacks.placed_number ?? lacks.collected_number) && (
-        <NumberFields control={control} type={type} />
-      )}
-      {report.photo_ids.length === 0 && (
-        <ProofField control={control} name="photos" order={order} />
-      )}
-    </>
-  );
-}

@@ -14,11 +14,12 @@ import { ButtonRow } from '../../../../components/buttons';
 import { Chip } from '../../../../components/chips';
 import { FieldFrame } from '../../../../components/text-field';
 import { useAfterTyping } from '../../../../components/use-after-typing';
+import { failureOf } from '../../../../services/failure';
 import { recordApi, type Proposal } from './record-api';
 
 interface ContainerChanges {
   /** What will become of each container, and a question for each whose place is left unknown. */
-  view: ReactElement | null;
+  view: ReactElement;
   /** The answers to send with this entry. It rejects if a question has yet to be seen. */
   placesFor: (entry: Proposal['entry']) => Promise<PlaceAnswer[]>;
 }
@@ -33,7 +34,9 @@ export function useContainerChanges(
   const live = recordApi.usePreviewQuery(entry ? { order, entry } : skipToken);
   const [tryOut] = recordApi.useLazyPreviewQuery();
   const [answers, setAnswers] = useState<Record<string, Place>>({});
-  const changes = (entry && !live.error && live.data?.containers) || [];
+  // After a lost reply the order has moved on, but the repeat must still carry the same answers.
+  const isFaulty = !!live.error && failureOf(live.error).code === 'invalid';
+  const changes = (entry && !isFaulty && live.data?.containers) || [];
 
   async function placesFor(entry: Proposal['entry']): Promise<PlaceAnswer[]> {
     // Without a preview, the write itself says what is wrong, or finds that it has already arrived.
@@ -52,24 +55,23 @@ export function useContainerChanges(
     });
   }
 
-  const view =
-    changes.length === 0 ? null : (
-      <FieldFrame label="What changes">
-        {changes.map((change) =>
-          isQuestion(change) ? (
-            <WhereQuestion
-              key={change.number}
-              change={change}
-              answer={answers[change.container_id] ?? change.to}
-              onAnswer={(place) => setAnswers({ ...answers, [change.container_id]: place })}
-            />
-          ) : (
-            <Text key={change.number} variant="bodyMedium">
-              {describeContainerChange(change)}
-            </Text>
-          ),
+  const certain = changes.filter((change) => !isQuestion(change));
+  const view = (
+      <>
+        {certain.length > 0 && (
+          <FieldFrame label="What changes">
+            <Text variant="bodyMedium">{certain.map(describeContainerChange).join('\n')}</Text>
+          </FieldFrame>
         )}
-      </FieldFrame>
+        {changes.filter(isQuestion).map((change) => (
+          <WhereQuestion
+            key={change.number}
+            change={change}
+            answer={answers[change.container_id] ?? change.to}
+            onAnswer={(place) => setAnswers({ ...answers, [change.container_id]: place })}
+          />
+        ))}
+      </>
     );
   return { view, placesFor };
 }
@@ -97,8 +99,7 @@ function WhereQuestion({ change, answer, onAnswer }: WhereQuestionProps): ReactE
   const known = change.from ? [change.to, change.from] : [change.to];
   const places = new Map([...known, ...AWAY_FROM_CUSTOMERS].map((place) => [keyOf(place), place]));
   return (
-    <>
-      <Text variant="bodyMedium">{`No other job says where it is. ${question}`}</Text>
+    <FieldFrame label={question} hint="No other job says where it is.">
       <View role="radiogroup" aria-label={question}>
         <ButtonRow>
           {[...places].map(([key, place]) => (
@@ -112,6 +113,6 @@ function WhereQuestion({ change, answer, onAnswer }: WhereQuestionProps): ReactE
           ))}
         </ButtonRow>
       </View>
-    </>
+    </FieldFrame>
   );
 }

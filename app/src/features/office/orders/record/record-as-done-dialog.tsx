@@ -1,18 +1,16 @@
 import { fields, isClosed, messages, type OrderDetail } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { QuietText } from '../../../../components/card';
-import { PickerField } from '../../../../components/choices';
 import { useCheckedForm } from '../../../../components/form';
 import { FormDialog } from '../../../../components/form-dialog';
 import { TwoColumns } from '../../../../components/layout';
 import { FormText } from '../../../../components/text-field';
 import { toast } from '../../../../components/toasts';
-import { RecordPicker } from '../../common/pickers';
-import { useDrivers } from '../../team/team-api';
 import { useSeenOrder, type OrderDialogProps } from '../use-seen-order';
 import { useContainerChanges } from './container-changes';
+import { DriverField } from './driver-field';
 import { ProofField, proofSchema } from './proof-field';
 import type { Entry } from './record-api';
 import { useRecord } from './use-record';
@@ -72,7 +70,7 @@ export function RecordAsDoneDialog(props: OrderDialogProps<OrderDetail>): ReactE
           <TwoColumns
             left={
               <>
-                <DriverField control={control} />
+                <DriverField control={control} name="driver_id" />
                 <TimeFields control={control} />
               </>
             }
@@ -92,37 +90,5 @@ export function RecordAsDoneDialog(props: OrderDialogProps<OrderDetail>): ReactE
         </>
       )}
     </FormDialog>
-  );
-}
-
-type EntryControl = Control<z.input<typeof officeEntry>, unknown, z.output<typeof officeEntry>>;
-
-function DriverField({ control }: { control: EntryControl }): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'driver_id' });
-  const drivers = useDrivers('past and present');
-  return (
-    <PickerField
-      label="Driver"
-      shown={drivers.data?.find(({ id }) => id === field.value)?.name}
-      error={fieldState.error?.message}
-    >
-      {(close) => (
-        <RecordPicker
-          title="Who did the job?"
-          source={drivers}
-          empty="No drivers yet. Invite one in Team."
-          selectedId={field.value}
-          describe={({ name, status }) => ({
-            label: name,
-            detail: status === 'deactivated' ? 'Deactivated' : null,
-          })}
-          onPick={({ id }) => {
-            field.onChange(id);
-            close();
-          }}
-          onClose={close}
-        />
-      )}
-    </PickerField>
   );
 }

@@ -1,9 +1,7 @@
 import {
-  describeFlag,
   isAcceptable,
   isClosed,
   reportOriginLabels,
-  type ErrorCode,
   type OrderDetail,
   type Report,
 } from '@dispatch/domain';
@@ -19,14 +17,7 @@ import { useCompanyTime } from '../../common/use-company-time';
 import { OrderPhotos } from './order-photos';
 import { useChangeReportMutation } from './record-api';
 import { ReportFacts } from './report-facts';
-
-const refusals: Partial<Record<ErrorCode, string>> = {
-  cancelled: 'The order had been cancelled',
-  reassigned: 'The order had been taken from this driver',
-  stale: 'The order had been changed',
-  wrong_status: 'The order was no longer open',
-  invalid: 'The report lacked something that the order needs',
-};
+import { doubtsOf, refusalOf } from './report-words';
 
 interface Props {
   report: Report;
@@ -39,14 +30,11 @@ interface Props {
 /** The present word on one trip: standing, refused or taken back. */
 export function ReportCard(props: Props): ReactElement {
   const { report, order, renewLinks } = props;
-  const { kind, state, refusal, origin } = report;
+  const { kind, state, origin } = report;
   const { showInstant } = useCompanyTime();
   const photos = order.photos.filter(({ id }) => report.photo_ids.includes(id));
   const received = photos.filter(({ uploaded }) => uploaded).length;
-  // The refusal and the problem each have a banner of their own.
-  const doubts = report.flags
-    .filter(({ reason }) => !['refused', 'problem', 'not_done'].includes(reason))
-    .map(describeFlag);
+  const [refusal, doubts] = [refusalOf(report), doubtsOf(report)];
   const title =
     report.id === order.report_id || state !== 'standing' ? 'Completion' : 'Earlier completion';
 
@@ -58,10 +46,10 @@ export function ReportCard(props: Props): ReactElement {
       corner={<StatePill report={report} />}
       actions={<ReportActions {...props} />}
     >
-      {state === 'refused' && (
+      {refusal !== null && (
         <Banner
           tone="danger"
-          title={(refusal && refusals[refusal]) ?? 'The report could not be applied'}
+          title={refusal}
           message="Neither the order nor the inventory was changed."
         />
       )}
@@ -85,7 +73,7 @@ export function ReportCard(props: Props): ReactElement {
 }
 
 function StatePill({ report }: { report: Report }): ReactElement | null {
-  if (report.state === 'refused') return <Pill label="Refused" tone="danger" />;
+  if (report.state === 'refused') return <Pill label={report.resent ? 'Sent again' : 'Refused'} tone="danger" />;
   if (report.state === 'retracted') return <Pill label="Does not count" tone="neutral" />;
   if (report.kind === 'attempt') return null;
   if (report.corrected.length > 0) return <Pill label="Corrected" tone="success" />;
@@ -104,7 +92,8 @@ function ReportActions({ report, order, onAccept, onCorrect }: Props): ReactElem
     if (isAcceptable(report)) return { label: 'Accept as done', icon: 'check', onPress: onAccept };
     if (id === order.report_id)
       return { label: 'Correct', icon: 'pencil-outline', onPress: onCorrect };
-    if (report.kind !== 'attempt' || !needs_attention || isClosed(order.status)) return undefined;
+    const isStuck = order.failed_attempt !== null && !isClosed(order.status);
+    if (report.kind !== 'attempt' || !needs_attention || !isStuck) return undefined;
     const edit = (): void => navigation.push('EditOrder', { id: order.id });
     return { label: 'Plan again', icon: 'calendar-blank-outline', onPress: edit };
   }

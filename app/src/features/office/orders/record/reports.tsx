@@ -1,4 +1,4 @@
-import { reportOriginLabels, type OrderDetail, type Report } from '@dispatch/domain';
+import { isAcceptable, reportOriginLabels, type OrderDetail, type Report } from '@dispatch/domain';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Card, Fact } from '../../../../components/card';
 import { Pill } from '../../../../components/pill';
@@ -8,6 +8,7 @@ import { AcceptDialog } from './accept-dialog';
 import { CorrectDialog } from './correct-dialog';
 import { ReportCard } from './report-card';
 import { ReportFacts } from './report-facts';
+import { doubtsOf, refusalOf } from './report-words';
 
 interface Props {
   order: OrderDetail;
@@ -24,6 +25,9 @@ export function Reports({ order, renewLinks }: Props): ReactElement {
   const present = order.reports
     .filter(({ state }) => state !== 'superseded')
     .sort((a, b) => rankOf(a) - rankOf(b) || b.received_at.localeCompare(a.received_at));
+  // The driver may add to a report while its dialog is open, and the latest word is what counts.
+  const latest = present.find(({ original_id }) => original_id === accepting?.original_id);
+  if (latest && latest.id !== accepting?.id && isAcceptable(latest)) setAccepting(latest);
 
   return (
     <>
@@ -44,7 +48,7 @@ export function Reports({ order, renewLinks }: Props): ReactElement {
           report.continued_in && <SupersededCard key={report.id} report={report} order={order} />,
       )}
       {accepting && (
-        <AcceptDialog order={order} report={accepting} onClose={() => setAccepting(undefined)} />
+        <AcceptDialog key={accepting.id} order={order} report={accepting} onClose={() => setAccepting(undefined)} />
       )}
       {correcting && <CorrectDialog order={order} onClose={() => setCorrecting(false)} />}
     </>
@@ -66,6 +70,8 @@ function SupersededCard({ report, order }: SupersededProps): ReactElement {
   const { showInstant } = useCompanyTime();
   // One that was accepted "as well" is superseded in another order, which its facts lead to.
   const by = order.reports.find(({ id }) => id === report.superseded_by);
+  const passedOn = by ? doubtsOf(by) : [];
+  const settled = doubtsOf(report).filter((doubt) => !passedOn.includes(doubt));
   return (
     <>
       <Card
@@ -76,6 +82,8 @@ function SupersededCard({ report, order }: SupersededProps): ReactElement {
       >
         <ReportFacts report={report} order={order} />
         <Fact label="Problem">{report.problem}</Fact>
+        <Fact label="Not applied">{refusalOf(report)}</Fact>
+        <Fact label="Flagged">{settled.join('\n')}</Fact>
         <Fact label="Superseded by">
           {by && joinParts(by.entered_by_name, showInstant(by.received_at))}
         </Fact>

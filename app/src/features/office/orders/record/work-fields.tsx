@@ -28,7 +28,7 @@ export const workSchema = numbersSchema.extend({
   at: z.string().trim().min(1, 'Enter the time of the work').pipe(fields.timeOfDay),
 });
 
-export const slotLabels: Record<Slot, string> = {
+const slotLabels: Record<Slot, string> = {
   placed: 'Container placed',
   collected: 'Container collected',
 };
