@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Client } from '../server/test/support/client';
 import { uniqueJpeg, type TestCompany } from '../server/test/support/company';
 import { button, choose, dialog, field, fill, openTab, shown } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, phone, signIn, test } from './support/fixtures';
 import { addPhotos, loseNextReply, openOrder, orderRow } from './support/office';
 import { countTaps } from './support/taps';
 
@@ -83,6 +83,60 @@ test('a report that is only marked handled changes nothing', async ({ office, co
   });
 });
 
+test.describe('while the accept dialog is open', () => {
+  let job: Order;
+  let driver: Client;
+
+  test.beforeEach(async ({ office, company }) => {
+    driver = await company.addDriver();
+    job = await company.addJob(driver);
+    for (const number of ['AB-1', 'AB-2']) await company.addContainer(number);
+    await company.editOrder(job, { status: 'cancelled', cancel_reason: 'Rained off' });
+    await report(company, driver, job, { action_id: 'done', placed_number: 'AB-1' });
+    await openOrder(office, 1);
+    await button(office, 'Accept as done').click();
+    await expect(dialog(office)).toContainText('AB-1 is now in yard');
+  });
+
+  test('the driver changes the number, and the dialog follows', async ({ office, company }) => {
+    const at = isoTime(company.server.now());
+    const addition = { action_id: 'more', at, completion_id: 'done', placed_number: 'AB-2' };
+    await driver.post(`/orders/${job.id}/amend`, addition);
+    await expect(dialog(office)).toContainText('AB-2 is now in yard');
+    await button(dialog(office), 'Accept as done').click();
+    await expect.poll(() => inventory(company)).toEqual({ 'AB-1': 'in_yard', 'AB-2': SITE });
+  });
+
+  test('a colleague accepts the report, and no second job is offered', async ({
+    office,
+    company,
+  }) => {
+    const {
+      version,
+      reports: [refused],
+    } = await company.readOrder(job);
+    const theirs = { action_id: 'theirs', version, report_id: refused.id };
+    await (await company.addStaff()).post(`/orders/${job.id}/record`, theirs);
+    await expect(reports(office)).toContainText('Sam Staff');
+    await button(dialog(office), 'Accept as done').click();
+    await expect(dialog(office)).toContainText(/Status is now: Completed.*was not made/s);
+    await expect(button(office, 'As well')).toHaveCount(0);
+  });
+});
+
+test('on a phone, a report that was sent again comes first and says why it waits', async ({
+  openDevice,
+  company,
+}) => {
+  const driver = await company.addDriver();
+  await report(company, driver, await company.addJob(driver), { resent: true });
+  const office = await openDevice(phone);
+  await signIn(office, company.admin.user.email);
+  await openOrder(office, 1);
+  await expect(reports(office)).toContainText(/Sent again.*The server had lost this report/);
+  await expect(button(office, 'Accept as done')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('when two drivers report one order', () => {
   let job: Order;
 
@@ -99,11 +153,18 @@ test.describe('when two drivers report one order', () => {
     await expect(dialog(office)).toContainText('Was it one job, or two?');
   });
 
-  test('"Instead" takes the place of the standing completion', async ({ office, company }) => {
+  test('"Instead" takes the place of the standing completion, which can be brought back', async ({
+    office,
+    company,
+  }) => {
     await expect(dialog(office)).toContainText('AB-2');
     await button(dialog(office), 'Instead').click();
     await expect(reports(office)).toHaveText([/Dana Driver.*Done/, /Marek Mover.*Does not count/]);
     expect(await inventory(company)).toEqual({ 'AB-1': SITE, 'AB-2': 'in_yard' });
+
+    await button(reports(office).last(), 'Accept as done').click();
+    await button(dialog(office), 'As well').click();
+    await expect.poll(() => inventory(company)).toEqual({ 'AB-1': SITE, 'AB-2': SITE });
   });
 
   test('"As well" makes a second order, and leaves the first alone', async ({
@@ -159,6 +220,36 @@ test('a job that was rung in is recorded with its driver, time and photo, once',
   });
 });
 
+test("an office entry's wrong driver and wrong photo are put right", async ({
+  office,
+  company,
+}) => {
+  const job = await company.addJob(await company.addDriver());
+  const marek = await company.addDriver('Marek Mover');
+  const entry = company.completionOf(job);
+  await company.admin.post(`/orders/${job.id}/record`, entry);
+  await company.admin.upload(job.id, entry.photos[0].id, await uniqueJpeg());
+  await openOrder(office, 1);
+
+  await button(office, 'Correct').click();
+  await choose(office, 'Driver', 'Marek Mover');
+  await addPhotos(office, dialog(office), { 'ticket.jpg': await uniqueJpeg() });
+  await expect(office.getByRole('checkbox', { name: 'Use photo 1' })).toBeChecked();
+  await fill(dialog(office), { Reason: 'The wrong ticket' });
+  await button(dialog(office), 'Save correction').click();
+  await expect(reports(office)).toHaveText([/Marek Mover.*2 of 2 photos/]);
+
+  await button(reports(office), 'Open photo 1').click();
+  await button(office, 'Remove photo').click();
+  await expect(dialog(office)).toContainText('Remove this photo?');
+  await button(dialog(office), 'Remove photo').click();
+  await expect(reports(office)).toContainText('1 of 1 photo');
+  await expect(shown(office, 'Remove this photo?')).toHaveCount(0);
+  const { driver_id, photos } = await company.readOrder(job);
+  expect(driver_id).toBe(marek.id);
+  expect(photos.map(({ id }) => id)).not.toContain(entry.photos[0].id);
+});
+
 test.describe('on a completed order', () => {
   let job: Order;
 
@@ -194,7 +285,7 @@ test.describe('on a completed order', () => {
     expect(await company.readOrder(job)).toMatchObject({ completed_at, needs_attention: false });
   });
 
-  test('Correct asks where a container stands that is left without a move', async ({
+  test('Correct asks where a container stands that is left without a move, and outlasts lost replies', async ({
     office,
     company,
   }) => {
@@ -204,7 +295,15 @@ test.describe('on a completed order', () => {
     const question = office.getByRole('radiogroup', { name: 'Where does S5-013 stand?' });
     await expect(question.getByRole('radio', { name: 'In yard' })).toBeChecked();
     await question.getByRole('radio', { name: 'Maintenance' }).click();
+    for (let lost = 0; lost < 2; lost++) {
+      await loseNextReply(office, `/orders/${job.id}/record`);
+      const failed = office.waitForEvent('requestfailed', (call) => call.url().endsWith('/record'));
+      await button(dialog(office), 'Save correction').click();
+      await failed;
+      await expect(dialog(office)).toContainText(messages.noAnswer);
+    }
     await button(dialog(office), 'Save correction').click();
+    await expect(shown(office, 'Order #1 corrected')).toBeVisible();
     await expect
       .poll(() => inventory(company))
       .toEqual({ 'S5-012': SITE, 'S5-013': 'maintenance' });

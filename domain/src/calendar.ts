@@ -52,7 +52,12 @@ export function companyInstant(day: string, timeOfDay: string, timeZone: string)
   return shownAt(before) !== wanted && shownAt(after) === wanted ? after : before;
 }
 
-const dayInWords = clockFormat('en-GB', { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
+const dayInWords = clockFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
 
 /** "Wed 6 Jan 2027". A day has no time zone, so the device's own must not shift it. */
 export function formatDay(day: string): string {

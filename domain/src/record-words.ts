@@ -65,10 +65,15 @@ const SENTENCES: Record<FlagReason, (flag: ReportFlag) => string> = {
   outranked: ({ number, from, to }) =>
     `${number}: this job left it ${from}, but the office later recorded it ${to}.`,
   container_warning: ({ number, warning = 'unknown' }) =>
-    warning === 'unknown' ? `${number} was not in the inventory, and has been added.` : `${number}: ${containerWarningLabels[warning]}.`,
+    warning === 'unknown'
+      ? `${number} was not in the inventory, and has been added.`
+      : `${number}: ${containerWarningLabels[warning]}.`,
   already_here: ({ number }) => `${number}: ${ALREADY_HERE}.`,
   plan_changed: () => 'The job had been planned anew meanwhile, and the new plan stands.',
-  day_changed: ({ from, to }) => from && to ? `The job was done on ${formatDay(from)}, but had been moved to ${formatDay(to)}.` : 'The job had been moved to another day.',
+  day_changed: ({ from, to }) =>
+    from && to
+      ? `The job was done on ${formatDay(from)}, but had been moved to ${formatDay(to)}.`
+      : 'The job had been moved to another day.',
   address_changed: ({ from, to }) =>
     from && to
       ? `The phone showed ${from}. The address is now ${to}.`

@@ -176,6 +176,17 @@ describe('a photo', () => {
       uploaded: true,
       missing: null,
     });
+    expect(await read(job)).toMatchObject({ needs_attention: false, reports: [{ flags: [] }] });
+  });
+
+  test('that comes late leaves the flag up for one that is still missing', async () => {
+    const { job } = await newJob();
+    const late = photo();
+    await deliver(job, { photos: [late, photo()] });
+    at(24);
+    await flagOverduePhotos(yard.server.services);
+    await yard.driver.upload(job.id, late.id, await uniqueJpeg());
+    expect(await reasonsOf(job)).toEqual(['photo_missing']);
   });
 
   test("of the office shows in the timeline and can be removed, unlike a driver's", async () => {

@@ -17,7 +17,9 @@ export function TwoColumns({ left, right, rightFirst }: TwoColumnsProps): ReactE
   return (
     <View style={[styles.stack, wide && styles.beside]}>
       {Object.entries(columns).map(([side, column]) => (
-        <View key={side} style={[styles.stack, wide && styles.half]}>{column}</View>
+        <View key={side} style={[styles.stack, wide && styles.half]}>
+          {column}
+        </View>
       ))}
     </View>
   );

@@ -36,8 +36,18 @@ function OrderPage(props: { order: OrderDetail; renewLinks: () => unknown }): Re
   return (
     <TwoColumns
       rightFirst={reportsLead}
-      left={<><OrderCard order={order} />{reportsStandAlone && rest}</>}
-      right={<><Reports {...props} />{!reportsStandAlone && rest}</>}
+      left={
+        <>
+          <OrderCard order={order} />
+          {reportsStandAlone && rest}
+        </>
+      }
+      right={
+        <>
+          <Reports {...props} />
+          {!reportsStandAlone && rest}
+        </>
+      }
     />
   );
 }

@@ -77,7 +77,7 @@ export async function deleteContainerType(write: Write, id: string): Promise<voi
   const inUse =
     (await exists(db.selectFrom('containers').select('id').where('type_id', '=', id))) ||
     (await exists(db.selectFrom('orders').select('id').where('container_type_id', '=', id))) ||
- (await exists(db.selectFrom('reports').select('id').where('container_type_id', '=', id)));
+    (await exists(db.selectFrom('reports').select('id').where('container_type_id', '=', id)));
   if (inUse) {
     throw new Refusal('invalid', "Containers or orders use this type, so it can't be deleted");
   }

@@ -34,7 +34,10 @@ export async function photosOfOrder(
     .selectFrom('photos')
     .selectAll()
     .where((eb) => {
-      const links = eb.selectFrom('report_photos').select('report_id').whereRef('photo_id', '=', 'photos.id');
+      const links = eb
+        .selectFrom('report_photos')
+        .select('report_id')
+        .whereRef('photo_id', '=', 'photos.id');
       const isLoose = eb.and([eb('order_id', '=', orderId), eb.not(eb.exists(links))]);
       return reportedIds.length > 0 ? isLoose.or('id', 'in', reportedIds) : isLoose;
     })

@@ -6,6 +6,7 @@ import { invalid } from '../../services/refusal';
 import { inWrite, type Scope, type Write } from '../../services/scope';
 import { holdStamp } from '../../services/stamps';
 import { reassigned, requireOwnWork, type OrderRow } from '../orders/order-views';
+import { noteLatePhoto } from '../reports/report-photos';
 import { newPhoto, photoOfAnotherOrder, tooManyOnOrder, toPhoto } from './photos';
 
 /** An order that the caller may upload to, and the earliest that they can have photographed it. */
@@ -66,6 +67,7 @@ async function recordUpload(
   if (!known?.storage_path) await requireRoom(write, target.order);
   if (known) {
     await db.updateTable('photos').set({ storage_path }).where('id', '=', id).execute();
+    if (known.missing) await noteLatePhoto(write, id);
     return { ...known, storage_path };
   }
 

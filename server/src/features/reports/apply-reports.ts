@@ -1,4 +1,9 @@
-import { reportOriginLabels, type PlaceAnswer, type ReportFlag, type ReportOrigin } from '@dispatch/domain';
+import {
+  reportOriginLabels,
+  type PlaceAnswer,
+  type ReportFlag,
+  type ReportOrigin,
+} from '@dispatch/domain';
 import { randomUUID } from 'node:crypto';
 import type { Write } from '../../services/scope';
 import { nudgeDriver } from '../orders/job-messages';

@@ -1,4 +1,12 @@
-import { acceptanceDoubts, changedFields, isAcceptable, standingTwin, type Order, type OrderDetail, type Report } from '@dispatch/domain';
+import {
+  acceptanceDoubts,
+  changedFields,
+  isAcceptable,
+  standingTwin,
+  type Order,
+  type OrderDetail,
+  type Report,
+} from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -72,7 +80,9 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
   const twin = standingTwin(reports, report);
   if (twin) {
     const advice = twin.id === order.report_id ? '' : ' If this is that job, only mark it handled.';
-    warnings.push(`${twin.by_name}'s completion has the same numbers, and counts already.${advice}`);
+    warnings.push(
+      `${twin.by_name}'s completion has the same numbers, and counts already.${advice}`,
+    );
   }
   const button = (isSecondJob: boolean) => ({
     busy: form.formState.isSubmitting && tried === isSecondJob,
@@ -86,7 +96,7 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
   );
   return (
     <Dialog
- wide={isInDoubt}
+      wide={isInDoubt}
       title={`Accept ${report.by_name}'s report as done?`}
       onClose={onClose}
       pinned={<FormFailure control={form.control} />}
@@ -110,7 +120,9 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
         <Fact label="Collected">{collected_number}</Fact>
       </View>
       <GapFields control={form.control} report={report} order={props.order} />
-      {warnings.length > 0 && <Banner tone="warning" title="Was it one job, or two?" message={warnings.join(' ')} />}
+      {warnings.length > 0 && (
+        <Banner tone="warning" title="Was it one job, or two?" message={warnings.join(' ')} />
+      )}
       {isInDoubt ? (
         <TwoColumns
           left={
@@ -123,7 +135,9 @@ export function AcceptDialog({ report, ...props }: Props): ReactElement {
           }
           right={<Card title="Instead: one job">{onThisOrder}</Card>}
         />
-      ) : onThisOrder}
+      ) : (
+        onThisOrder
+      )}
     </Dialog>
   );
 }
@@ -135,4 +149,3 @@ function consequenceFor(order: Order, report: Report): string {
     order.status !== 'cancelled' && order.driver_id && order.driver_id !== report.by_user;
   return isWithAnother ? `${outcome} The job is withdrawn from ${order.driver_name}.` : outcome;
 }
-

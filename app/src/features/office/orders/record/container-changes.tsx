@@ -30,7 +30,8 @@ export function useContainerChanges(
   draft: Proposal['entry'] | undefined,
 ): ContainerChanges {
   const order = { id, version };
-  const entry = JSON.parse(useAfterTyping(JSON.stringify(draft ?? null))) as Proposal['entry'] | null;
+  const entry = JSON.parse(useAfterTyping(JSON.stringify(draft ?? null))) as
+    Proposal['entry'] | null;
   const live = recordApi.usePreviewQuery(entry ? { order, entry } : skipToken);
   const [tryOut] = recordApi.useLazyPreviewQuery();
   const [answers, setAnswers] = useState<Record<string, Place>>({});
@@ -57,22 +58,22 @@ export function useContainerChanges(
 
   const certain = changes.filter((change) => !isQuestion(change));
   const view = (
-      <>
-        {certain.length > 0 && (
-          <FieldFrame label="What changes">
-            <Text variant="bodyMedium">{certain.map(describeContainerChange).join('\n')}</Text>
-          </FieldFrame>
-        )}
-        {changes.filter(isQuestion).map((change) => (
-          <WhereQuestion
-            key={change.number}
-            change={change}
-            answer={answers[change.container_id] ?? change.to}
-            onAnswer={(place) => setAnswers({ ...answers, [change.container_id]: place })}
-          />
-        ))}
-      </>
-    );
+    <>
+      {certain.length > 0 && (
+        <FieldFrame label="What changes">
+          <Text variant="bodyMedium">{certain.map(describeContainerChange).join('\n')}</Text>
+        </FieldFrame>
+      )}
+      {changes.filter(isQuestion).map((change) => (
+        <WhereQuestion
+          key={change.number}
+          change={change}
+          answer={answers[change.container_id] ?? change.to}
+          onAnswer={(place) => setAnswers({ ...answers, [change.container_id]: place })}
+        />
+      ))}
+    </>
+  );
   return { view, placesFor };
 }
 

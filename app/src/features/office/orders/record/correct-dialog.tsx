@@ -28,7 +28,10 @@ import { NumberFields, TimeFields, useInstantOf, workSchema } from './work-field
 const correctable = workSchema.extend({ driver_id: fields.id, photos: proofSchema });
 const correction = correctable.extend({ reason: fields.paragraph('Say why it is corrected') });
 
-function workAsRecorded(order: Order, timeZone: string): Omit<z.input<typeof correctable>, 'photos'> {
+function workAsRecorded(
+  order: Order,
+  timeZone: string,
+): Omit<z.input<typeof correctable>, 'photos'> {
   const at = Date.parse(order.completed_at ?? '');
   return {
     driver_id: order.driver_id ?? '',
@@ -54,7 +57,11 @@ export function CorrectDialog(props: OrderDialogProps<OrderDetail>): ReactElemen
 
   function editsIn({ photos, ...work }: z.output<typeof correctable>): Entry {
     const { day, at, ...others } = changedFields(recorded, work);
-    return { ...others, ...((day ?? at) && { at: instantOf(work.day, work.at) }), ...(photos.length > 0 && { photos }) };
+    return {
+      ...others,
+      ...((day ?? at) && { at: instantOf(work.day, work.at) }),
+      ...(photos.length > 0 && { photos }),
+    };
   }
 
   const typed = correctable.safeParse(useWatch({ control: form.control })).data;
@@ -88,7 +95,7 @@ export function CorrectDialog(props: OrderDialogProps<OrderDetail>): ReactElemen
             <>
               <NumberFields control={field.control} type={order.type} />
               <FormText {...field} name="weight_note" label="Weight note" />
-<FormText {...field} name="reason" label="Reason" />
+              <FormText {...field} name="reason" label="Reason" />
               {changes.view}
             </>
           }

@@ -1,4 +1,11 @@
-import { completionErrors, orderFieldsSchema, orderTypeLabels, WORK_FIELDS, type OrderDetail, type Report } from '@dispatch/domain';
+import {
+  completionErrors,
+  orderFieldsSchema,
+  orderTypeLabels,
+  WORK_FIELDS,
+  type OrderDetail,
+  type Report,
+} from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -34,7 +41,10 @@ export function GapFields({ control, report, order }: GapFieldsProps): ReactElem
   return (
     <>
       {WORK_FIELDS.some((field) => !report[field]) && (
-        <Banner tone="info" message="The report does not say all that the driver was sent to do. Choose the rest." />
+        <Banner
+          tone="info"
+          message="The report does not say all that the driver was sent to do. Choose the rest."
+        />
       )}
       {!report.site_id && (
         <PlaceFields control={control} customerField="customer_id" siteField="site_id" />

@@ -73,7 +73,8 @@ export function ReportCard(props: Props): ReactElement {
 }
 
 function StatePill({ report }: { report: Report }): ReactElement | null {
-  if (report.state === 'refused') return <Pill label={report.resent ? 'Sent again' : 'Refused'} tone="danger" />;
+  if (report.state === 'refused')
+    return <Pill label={report.resent ? 'Sent again' : 'Refused'} tone="danger" />;
   if (report.state === 'retracted') return <Pill label="Does not count" tone="neutral" />;
   if (report.kind === 'attempt') return null;
   if (report.corrected.length > 0) return <Pill label="Corrected" tone="success" />;

@@ -48,7 +48,12 @@ export function Reports({ order, renewLinks }: Props): ReactElement {
           report.continued_in && <SupersededCard key={report.id} report={report} order={order} />,
       )}
       {accepting && (
-        <AcceptDialog key={accepting.id} order={order} report={accepting} onClose={() => setAccepting(undefined)} />
+        <AcceptDialog
+          key={accepting.id}
+          order={order}
+          report={accepting}
+          onClose={() => setAccepting(undefined)}
+        />
       )}
       {correcting && <CorrectDialog order={order} onClose={() => setCorrecting(false)} />}
     </>
