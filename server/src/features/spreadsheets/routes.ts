@@ -11,15 +11,19 @@ import {
 } from '@dispatch/domain';
 import multipart from '@fastify/multipart';
 import type { FastifyReply } from 'fastify';
+import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { route, type Api, type Routes } from '../../http/api';
+import { writeCsv } from './export/csv';
 import { containerListing, customerListing } from './export/records';
 import type { Listing } from './export/listing';
 import { workListing } from './export/work';
-import { writeListing } from './export/writers';
+import { writeXlsx } from './export/xlsx';
 import { readProgress } from './import/progress';
 import { runImport } from './import/run-import';
 import { readImportFile } from './import/upload';
+
+const WRITERS = { csv: writeCsv, xlsx: writeXlsx };
 
 export const spreadsheetRoutes: Routes = async (api) => {
   await api.register(multipart, { limits: { fileSize: importLimits.bytes, files: 1, fields: 0 } });
@@ -59,7 +63,7 @@ function addExportRoutes(api: Api, format: ExportFormat): void {
     reply
       .type(format === 'csv' ? `${MEDIA_TYPES.csv}; charset=utf-8` : MEDIA_TYPES[format])
       .header('content-disposition', `attachment; filename="${name}"`)
-      .send(writeListing(listing, format));
+      .send(Readable.from(WRITERS[format](listing), { objectMode: false }));
 
   api.get(
     `/exports/work.${format}`,
