@@ -1,12 +1,14 @@
-import { DAY, HOUR, isoTime, type NewOrder, type Site } from '@dispatch/domain';
+import { DAY, HOUR, isoTime, MINUTE, type NewOrder, type Order, type Site } from '@dispatch/domain';
 import excel from 'exceljs';
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { newCompany } from './support/company';
+import { cancellation, hour, recordKeeping } from './support/record';
 import { csvRows, exported } from './support/spreadsheets';
 import { expectInvalid, yardForEachTest } from './support/yard';
 
 const yard = yardForEachTest();
+
+const { accept, at, attempt, correct, lastReport, record, reopen, send } = recordKeeping(yard);
 
 const MARCH = 'from=2030-03-01&to=2030-03-31';
 const work = async (query = MARCH) => csvRows(await exported(yard.admin, `work.csv?${query}`));
@@ -17,15 +19,6 @@ async function complete(order: Partial<NewOrder> & { site?: Site } = {}, report 
   const job = await company.addJob(driver, order);
   await driver.post(`/orders/${job.id}/complete`, company.completionOf(job, report));
   return job;
-}
-
-async function record(order: { id: string }, fields: object) {
-  const { version } = await yard.company.readOrder(order);
-  await yard.admin.post(`/orders/${order.id}/record`, {
-    action_id: randomUUID(),
-    version,
-    ...fields,
-  });
 }
 
 test('a job is one row, with the facts of its day and its days on site', async () => {
@@ -128,9 +121,107 @@ test('"changed since" gives what was entered, corrected or voided after an expor
   expect(await work('changed_since=2030-03-13')).toEqual([]);
 });
 
+/** Replaces rows by Job ID, as the manual says. What is billed must then be what a new export says. */
+async function openBooks(): Promise<() => Promise<Record<string, string>[]>> {
+  const byId = (rows: Record<string, string>[]) => rows.map((row) => [row['Job ID'], row] as const);
+  const isDone = (row: Record<string, string>) => row.Status === 'Done';
+  const books = new Map(byId(await work()));
+  yard.server.clock.advance(MINUTE);
+  return async () => {
+    for (const [id, row] of byId(await work(`changed_since=${now()}`))) books.set(id, row);
+    const billed = [...books.values()].filter(isDone);
+    expect(new Set(billed)).toEqual(new Set((await work()).filter(isDone)));
+    yard.server.clock.advance(MINUTE);
+    return billed;
+  };
+}
+
+test('books that follow "changed since" bill each job once', async () => {
+  const { company } = yard;
+  const [added, twice, undone] = [await complete(), await complete(), await complete()];
+  const cancelled = await company.addJob(yard.driver);
+  await company.editOrder(cancelled, cancellation);
+  const reportAgain = async (order: Order, placed_number: string) =>
+    send(
+      order,
+      'complete',
+      company.completionOf(await company.readOrder(order), { placed_number }),
+    );
+  await reportAgain(cancelled, 'LATE');
+  const catchUp = await openBooks();
+  const billed = async () => (await catchUp()).map((row) => row.Placed).sort();
+
+  const completion_id = (await lastReport(added)).action_id;
+  await send(added, 'amend', { completion_id, weight_note: '2 t' });
+  expect(await catchUp()).toMatchObject([{ Weight: '2 t' }, {}, {}]);
+  await accept(cancelled);
+  expect(await billed()).toEqual(['LATE', 'P-1', 'P-2', 'P-3']);
+  await reopen(undone, { work_happened: false });
+  await reopen(twice);
+  expect(await billed()).toEqual(['LATE', 'P-1', 'P-2']);
+  await company.editOrder(twice, { driver_id: yard.driver.id });
+  await reportAgain(twice, 'AGAIN');
+  expect(await billed()).toEqual(['AGAIN', 'LATE', 'P-1', 'P-2']);
+  await reportAgain(added, 'INSTEAD');
+  await accept(added);
+  expect(await billed()).toEqual(['AGAIN', 'INSTEAD', 'LATE', 'P-2']);
+  await reportAgain(added, 'TOO');
+  await accept(added, { as_well: true });
+  expect(await billed()).toEqual(['AGAIN', 'INSTEAD', 'LATE', 'P-2', 'TOO']);
+});
+
+test('a collection has changed when its days on site or its number have', async () => {
+  const delivery = await yard.company.addJob(yard.driver);
+  const unsent = yard.company.completionOf(delivery, { placed_number: 'AB-1' });
+  at(5 * 24);
+  await complete({ type: 'pickup' }, { collected_number: 'AB-1' });
+  const catchUp = await openBooks();
+  const pickup = async () => (await catchUp())[0];
+
+  await send(delivery, 'complete', unsent);
+  expect(await pickup()).toMatchObject({ 'Days on site': '5' });
+  const { placed_container_id } = await correct(delivery, { at: hour(2 * 24) });
+  expect(await pickup()).toMatchObject({ 'Days on site': '3' });
+  await yard.admin.patch(`/containers/${placed_container_id}`, { number: 'AB-2' });
+  expect(await pickup()).toMatchObject({ Collected: 'AB-2' });
+});
+
+test('a container that is delivered and collected in one minute stood for 0 days', async () => {
+  await complete({}, { placed_number: 'AB-1' });
+  await complete({ type: 'pickup' }, { collected_number: 'AB-1' });
+  expect((await work()).map((row) => row['Days on site'])).toEqual(['', '0']);
+});
+
+test("a month's changes include a job that was corrected into the next", async () => {
+  const job = await complete();
+  yard.server.clock.set('2030-04-02T10:00:00Z');
+  await complete();
+  await correct(job, { at: '2030-04-01T10:00:00Z' });
+  expect(await work(`${MARCH}&changed_since=2030-04-02`)).toMatchObject([
+    { Time: '2030-04-01 12:00', Corrected: 'Yes' },
+  ]);
+});
+
+test('work that is sent again after a restore keeps its id, and still counts', async () => {
+  const job = await yard.company.addJob(yard.driver);
+  await attempt(job, { action_id: 'trip' });
+  const [billed] = await work();
+  await yard.server.db.deleteFrom('reports').where('order_id', '=', job.id).execute();
+  await yard.server.db.deleteFrom('action_outcomes').where('order_id', '=', job.id).execute();
+
+  await attempt(job, { action_id: 'trip', resent: true });
+  expect(await work()).toMatchObject([{ Status: 'Refused, not settled' }]);
+  await yard.admin.patch(`/reports/${(await lastReport(job)).id}`, { handled: true });
+  expect(await work()).toMatchObject([{ 'Job ID': billed!['Job ID'], Status: 'Done' }]);
+});
+
 test("users' text stays text, while times and counts are what they are", async () => {
   const site = await yard.company.addSite('=1+1', '@home');
-  await complete({ site, material: '+x', price_note: '-10%' }, { placed_number: '007' });
+  await complete(
+    { site, material: '+x', price_note: '-10%' },
+    { placed_number: '007', problem: 'a;=1 & <b> 🚧' },
+  );
+  expect(String(await exported(yard.admin, `work.csv?${MARCH}`))).toContain('"a;=1 & <b> 🚧"');
   expect(await work()).toMatchObject([
     {
       Customer: "'=1+1",
@@ -152,6 +243,7 @@ test("users' text stays text, while times and counts are what they are", async (
       '+x',
       '-10%',
       '007',
+      'a;=1 & <b> 🚧',
     ]),
   );
 });

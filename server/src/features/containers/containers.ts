@@ -21,7 +21,7 @@ import { invalid, Refusal } from '../../services/refusal';
 import { today, type Scope, type Write } from '../../services/scope';
 import { readContainer } from './container-views';
 import { firstEntryRows, type EnteredPlace } from './first-entry';
-import { recordMove, type ContainerRow } from './moves';
+import { noteChangedNumber, recordMove, type ContainerRow } from './moves';
 
 type Identity = Pick<ContainerRow, 'number' | 'type_id'>;
 
@@ -114,6 +114,7 @@ export async function updateContainer(
     added_by_report: 0,
     updated_at: isoTime(write.now),
   });
+  if (number !== before.number) await noteChangedNumber(write, edited);
   await moveByHand(write, edited, place);
   return readContainer(write, id);
 }

@@ -45,6 +45,7 @@ export async function recordMove(
 ): Promise<ContainerRow> {
   const { db, user, now } = write;
   if (lastStepAt(container) > isoTime(now)) await retimeFutureSteps(write, container, move.at);
+  if (move.at < lastStepAt(container)) await noteChangedStay(write, container, move.at);
   const site = report ? {} : (await readSiteFacts(write, [move.site_id]))(move.site_id);
   await db
     .insertInto('container_moves')
@@ -65,6 +66,51 @@ export async function recordMove(
     return settleContainer(write, container);
   }
   return savePlace(write, container, { state, site_id }, at, isOnSite ? at : null);
+}
+
+export async function takeBackMove(
+  write: Write,
+  container: ContainerRow,
+  { arrival, at }: Row<'container_moves'>,
+): Promise<void> {
+  await write.db.deleteFrom('container_moves').where('arrival', '=', arrival).execute();
+  await noteChangedStay(write, container, at);
+  await settleContainer(write, container);
+}
+
+/** A change in the past alters the days on site of the next collection, which may be billed. */
+async function noteChangedStay(
+  { db, now }: Write,
+  { id }: ContainerRow,
+  at: string,
+): Promise<void> {
+  const collection = db
+    .selectFrom('container_moves')
+    .select('report_id')
+    .where('container_id', '=', id)
+    .where('at', '>=', at)
+    .where('state', '<>', 'at_customer')
+    .orderBy('at')
+    .orderBy('arrival')
+    .limit(1);
+  await db
+    .updateTable('reports')
+    .set({ changed_at: isoTime(now) })
+    .where('id', 'in', collection)
+    .execute();
+}
+
+/** Reports show a container's present number. */
+export async function noteChangedNumber({ db, now }: Write, { id }: ContainerRow): Promise<void> {
+  const reports = db
+    .selectFrom('container_moves')
+    .select('report_id')
+    .where('container_id', '=', id);
+  await db
+    .updateTable('reports')
+    .set({ changed_at: isoTime(now) })
+    .where('id', 'in', reports)
+    .execute();
 }
 
 /** After a wrong clock was corrected, a step in the future would outrank all real work. */

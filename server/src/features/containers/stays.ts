@@ -85,10 +85,12 @@ export function stayOf(history: History): Stay | undefined {
   return stay;
 }
 
-/** The stay that a container was in just before a time, as when it was collected. */
-export function stayBefore({ moves, entry }: History, time: string): Stay | undefined {
+/** The stay that a container was in when a report collected it. */
+export function stayBefore({ moves, entry }: History, reportId: string): Stay | undefined {
+  const own = moves.findLast(({ report_id }) => report_id === reportId);
+  if (!own) return undefined;
   return stayOf({
-    moves: moves.filter(({ at }) => at < time),
-    entry: entry && (entry.since ?? entry.entered_at) <= time ? entry : undefined,
+    moves: moves.slice(moves.indexOf(own) + 1),
+    entry: entry && (entry.since ?? entry.entered_at) <= own.at ? entry : undefined,
   });
 }

@@ -67,7 +67,7 @@ async function readStart({ db }: Reader, work: Completion): Promise<string | und
 
 async function readDelivery(reader: Reader, work: Completion): Promise<Completion | undefined> {
   if (!work.collected_container_id) return undefined;
-  const stay = stayBefore(await readHistory(reader, work.collected_container_id), work.at);
+  const stay = stayBefore(await readHistory(reader, work.collected_container_id), work.id);
   // A container that the records had elsewhere was last delivered to somebody else.
   if (!stay?.report_id || stay.site_id !== work.site_id) return undefined;
   return readCompletion(reader, stay.report_id);

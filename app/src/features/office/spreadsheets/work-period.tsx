@@ -15,7 +15,7 @@ export function lastMonth(today: string): WorkQuery {
   return { from: firstOfMonth(to), to };
 }
 
-const DAY_LABELS = { from: 'First day', to: 'Last day', changed_since: 'Changed on or after' };
+const DAY_LABELS = { from: 'First day', to: 'Last day', changed_since: 'Day of your last export' };
 
 interface Props {
   today: string;
@@ -28,9 +28,10 @@ export function WorkPeriod({ today, period, onChange }: Props): ReactElement {
   const presets: Record<string, WorkQuery> = {
     'Last month': lastMonth(today),
     'This month': { from: firstOfMonth(today), to: today },
-    'Changed since': { changed_since: firstOfMonth(today) },
+    // No day is offered, since one that is too late would hide changes.
+    'Changed since': { changed_since: undefined },
   };
-  const days = Object.entries(period) as [keyof WorkQuery, string][];
+  const days = Object.entries(period) as [keyof WorkQuery, string | undefined][];
   return (
     <>
       <View role="radiogroup" aria-label="Period">
@@ -47,10 +48,15 @@ export function WorkPeriod({ today, period, onChange }: Props): ReactElement {
         </ButtonRow>
       </View>
       {days.map(([name, day]) => (
-        <PickerField key={name} label={DAY_LABELS[name]} shown={formatDay(day)} icon="calendar">
+        <PickerField
+          key={name}
+          label={DAY_LABELS[name]}
+          shown={day && formatDay(day)}
+          icon="calendar"
+        >
           {(close) => (
             <DayPicker
-              day={day}
+              day={day ?? today}
               onPick={(picked) => onChange({ ...period, [name]: picked })}
               onClose={close}
             />
@@ -58,8 +64,8 @@ export function WorkPeriod({ today, period, onChange }: Props): ReactElement {
         </PickerField>
       ))}
       <QuietText>
-        {period.changed_since
-          ? 'Every job that was entered, corrected or voided since then, whenever it was done. Choose the day of your last export, and match the rows by their Job ID.'
+        {'changed_since' in period
+          ? 'Every job that was entered, corrected or voided on or after that day, whenever it was done. A row replaces any earlier one with the same Job ID.'
           : 'A row for each completed job and each wasted trip, by the day of the work. Refused reports that are not settled are marked.'}
       </QuietText>
     </>

@@ -1,15 +1,23 @@
 import { clockFormat, orderTypeLabels, type WorkQuery } from '@dispatch/domain';
+import { hash } from 'node:crypto';
 import type { Scope } from '../../../services/scope';
 import { yesOrNo, type Listing } from './listing';
-import { readWork, type WorkRow } from './work-rows';
+import { readWork, statusOf, type WorkRow, type WorkStatus } from './work-rows';
 
 // Swedish spells a time as YYYY-MM-DD HH:MM.
 const wallClock = clockFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short' });
 
 /** Only a row that says "Done" is to be billed. */
-function statusOf({ state, flagged, handled_at }: WorkRow): string {
-  if (state === 'standing') return 'Done';
-  return state === 'refused' && flagged && !handled_at ? 'Refused, not settled' : 'Void';
+const STATUS_LABELS: Record<WorkStatus, string> = {
+  done: 'Done',
+  unsettled: 'Refused, not settled',
+  void: 'Void',
+};
+
+/** Made of the id that the sender gave, so it is the same for a job sent again after a restore. */
+function jobId({ first_entered_by, first_action_id }: WorkRow): string {
+  const digits = hash('sha256', `${first_entered_by} ${first_action_id}`);
+  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
 }
 
 export async function workListing(scope: Scope, query: WorkQuery): Promise<Listing<WorkRow>> {
@@ -28,7 +36,7 @@ export async function workListing(scope: Scope, query: WorkQuery): Promise<Listi
         width: 12,
         value: ({ kind }) => (kind === 'attempt' ? 'Wasted trip' : 'Completed'),
       },
-      { heading: 'Status', width: 19, value: statusOf },
+      { heading: 'Status', width: 19, value: (job) => STATUS_LABELS[statusOf(job)] },
       { heading: 'Customer', width: 30, value: (job) => job.customer_name },
       { heading: 'Address', width: 38, value: (job) => job.site_address },
       { heading: 'Type', width: 16, value: ({ type }) => type && orderTypeLabels[type] },
@@ -48,7 +56,7 @@ export async function workListing(scope: Scope, query: WorkQuery): Promise<Listi
         width: 16,
         value: ({ flagged, handled_at }) => yesOrNo(flagged && !handled_at),
       },
-      { heading: 'Job ID', width: 38, value: (job) => job.original_id },
+      { heading: 'Job ID', width: 38, value: jobId },
       { heading: 'Last changed', width: 25, value: (job) => job.changed_at },
     ],
     batches: await readWork(scope, query),
