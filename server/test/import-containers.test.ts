@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import type { Site } from '@dispatch/domain';
 import {
+  csvRows,
   exported,
   importCall,
   importFile,
@@ -36,6 +37,16 @@ test('containers are stored with where they stand and since when, once', async (
   ]);
   expect((await yard.admin.get('/containers?q=ab10')).items).toMatchObject([
     { current_site_id: site.id, on_site_since: '2030-01-30T23:00:00.000Z' },
+  ]);
+});
+
+test('one column may hold both the addresses and "Yard"', async () => {
+  const rows = 'A,Skip 7 m³,,Yard\nB,Skip 7 m³,,workshop\nC,Skip 7 m³,Dummy Decks,4 Mill Lane';
+  await run(`Skip,Size,Client,Location\n${rows}`);
+  expect((await containers()).map((line) => line.split('|')[2])).toEqual([
+    'In yard',
+    'Maintenance',
+    'At customer',
   ]);
 });
 
@@ -120,6 +131,15 @@ test('for a container that has moved, the difference is listed and nothing is ap
     'A has “In yard” here, and “4 Mill Lane” in the file',
   ]);
   expect(await containers()).toEqual(['A|Skip 7 m³|In yard|||']);
+});
+
+test('a CSV export that was saved as a workbook is read without its marks', async () => {
+  const odd = await yard.company.addSite('=1+1', '12/3');
+  await yard.company.addContainer('DEC-12', { current_site_id: odd.id });
+  const [row = {}] = csvRows(await exported(yard.admin, 'containers.csv'));
+  expect(row.Number).toBe("'DEC-12");
+  const file = await workbookOf({ Saved: [Object.keys(row), Object.values(row)] });
+  expect(await run(file)).toMatchObject({ unchanged: 1, errors: [] });
 });
 
 test.each(['csv', 'xlsx'])('an export as %s is read back unchanged', async (format) => {

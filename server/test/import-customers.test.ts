@@ -124,7 +124,7 @@ test.each(['csv', 'xlsx'])(
   'an export as %s is read back unchanged, here or elsewhere',
   async (format) => {
     const { admin } = yard;
-    for (const name of ['=1+1', '@home', "'=quoted", '007', 'Comma, "Quote"; Co']) {
+    for (const name of ['=1+1', '@home_x0041_', "'=quoted", '007', 'Comma, "Quote"; Co']) {
       const { id } = await admin.post('/customers', { name, phone: '+49 30 1' });
       const site = { customer_id: id, address: '-1 Deep Road', access_notes: 'Two, "odd"\nlines' };
       await admin.post('/sites', site);

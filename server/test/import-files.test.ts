@@ -1,4 +1,4 @@
-import { importLimits } from '@dispatch/domain';
+import { importLimits, type Container } from '@dispatch/domain';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { importCall, importFile, placesOf, recordsOf, workbookOf } from './support/spreadsheets';
@@ -37,6 +37,10 @@ describe('the same customers come from', () => {
         'TOWN;Zip;House no.;Street;Owes; tel. ;Client\nNowhere;01234;4;Mill Lane;9;0123 456;Bäcker’s Yard\nElsewhere;09876;;"The ""Shed""";;;Dummy Decks\n;;;;9',
     ],
     [
+      'a workbook with an escaped line break',
+      () => workbookOf({ List: [HEADINGS, ROWS[0]!, ROWS[1]!.with(0, 'Dummy_x000D_\nDecks')] }),
+    ],
+    [
       'a workbook with a sheet of notes first',
       () => workbookOf({ Notes: [['Ask Jo']], List: [['Our customers'], [], HEADINGS, ...ROWS] }),
     ],
@@ -57,12 +61,20 @@ test.each([
 
 test('columns with unknown headings are shown, and taken as the user says', async () => {
   const file = csv(',', '\n', [['Who', 'Ring', 'Where'], ...ROWS]);
-  const preview = await importFile(yard.admin, 'customers', file, 'skip_errors=true');
+  expectInvalid(await send(file), 'heading_row');
+  const preview = await importFile(yard.admin, 'customers', file, 'heading_row=1&skip_errors=true');
   expect(preview).toMatchObject({ stored: false, errors: [{ row: 1, column: 'Customer' }] });
   expect(preview.columns[1]).toEqual({ heading: 'Ring', field: null, example: '0123 456' });
 
   expectInvalid(await send(file, 'columns=number'), 'columns');
-  await importFile(yard.admin, 'customers', file, 'columns=customer,phone,address');
+  await importFile(yard.admin, 'customers', file, 'heading_row=1&columns=customer,phone,address');
+  expect(await recordsOf(yard.admin, 'customers')).toEqual(STORED);
+});
+
+test('a file without headings does not lose its first row', async () => {
+  const [file, columns] = [csv(';', '\n', ROWS), 'columns=customer,phone,address'];
+  expectInvalid(await send(file, columns), 'heading_row');
+  await importFile(yard.admin, 'customers', file, `heading_row=0&${columns}`);
   expect(await recordsOf(yard.admin, 'customers')).toEqual(STORED);
 });
 
@@ -99,18 +111,31 @@ test('rows are numbered as a spreadsheet shows them, and what it has mangled is 
 });
 
 test("a workbook's cell is not taken for something else than it shows", async () => {
-  const rows = [['Number', 'Type'], [7], [new Date('2023-01-01')], [{ error: '#REF!' }], [101]];
-  const file = await workbookOf(
-    { Skips: rows.map(([number, type = 'Skip 7 m³']) => [number, type]) },
-    (workbook) => (workbook.worksheets[0]!.getCell('A2').numFmt = '000'),
-  );
+  const rows = [['Number', 'Type'], [new Date('2023-01-01')], [{ error: '#REF!' }], [101]];
+  const file = await workbookOf({
+    Skips: rows.map(([number, type = 'Skip 7 m³']) => [number, type]),
+  });
   const { errors, created } = await importFile(yard.admin, 'containers', file, 'dry_run=true');
   expect(errors.map(({ message }) => message)).toEqual([
-    expect.stringContaining('zeros in front'),
     expect.stringContaining('made a date'),
     expect.stringContaining('#REF!'),
   ]);
   expect(created).toBe(1);
+});
+
+test('a number is read with the zeros and the text that its format shows', async () => {
+  const formats = ['000', '"SK-"000', '00\\-00', '000', 'General', '#,##0', '000'];
+  const numbers = [7, 8, 109, 12345, 5, 6, { formula: 'A2+2', result: 9 }];
+  const file = await workbookOf(
+    { Skips: [['Number', 'Type'], ...numbers.map((number) => [number, 'Skip 7 m³'])] },
+    ({ worksheets: [sheet] }) =>
+      formats.forEach((format, index) => (sheet!.getCell(index + 2, 1).numFmt = format)),
+  );
+  await importFile(yard.admin, 'containers', file);
+  const { items } = await yard.admin.get('/containers');
+  expect(new Set(items.map(({ number }: Container) => number))).toEqual(
+    new Set(['007', 'SK-008', '01-09', '12345', '5', '6', '009']),
+  );
 });
 
 test.each([

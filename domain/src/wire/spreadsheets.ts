@@ -5,6 +5,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const importLimits = {
   rows: 50_000,
+  /** How far down the headings may be. */
+  headingRow: 30,
   columns: 100,
   bytes: 10 * MEGABYTE,
   unpackedBytes: 30 * MEGABYTE,
@@ -63,6 +65,8 @@ export const importQuerySchema = z.object({
   encoding: oneOf(encodingLabels).default('utf-8'),
   date_order: oneOf(dateOrderLabels).optional(),
   sheet: z.string().max(100).optional(),
+  /** 0 for a file without headings. */
+  heading_row: z.coerce.number<number>().int().min(0).max(importLimits.headingRow).optional(),
   /** A field for each column, from the left, and nothing for one to ignore: `customer,,phone`. */
   columns: z
     .string()
@@ -100,6 +104,8 @@ export const importResultSchema = countsSchema.extend({
   changes: z.array(rowNoteSchema),
   /** Where the file disagrees with a container that has moved. None of it is applied. */
   differences: z.array(rowNoteSchema),
+  /** Only the rows below it are read. */
+  heading_row: z.number(),
   columns: z.array(importColumnSchema),
   /** A workbook's sheets, and the one that was read. A CSV file has none. */
   sheets: z.array(z.string()),
@@ -139,7 +145,7 @@ export const workQuerySchema = z
   .check(({ value: { from, to, changed_since }, issues }) => {
     const complain = (field: string, message: string) =>
       issues.push({ code: 'custom', input: undefined, path: [field], message });
-    if (!changed_since && !from) complain('from', 'Choose the first day');
+    if (!changed_since && !from) complain('from', 'Choose the day to begin with');
     if (!changed_since && !to) complain('to', 'Choose the last day');
     if (from && to && to < from) complain('to', 'The last day lies before the first');
   });

@@ -3,17 +3,21 @@
 
 const FORMULA = /^[=+\-@\t\r]/;
 const FIGURE = /^\(?\d[\d.,:/-]*(e\+?\d+|%|\))?$/i;
+const MONTH_AND_FIGURE =
+  /^(?=.*\d)[\d ./-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[\d ./-]*$/i;
 const SHORT_WHOLE_NUMBER = /^(0|[1-9]\d{0,10})$/;
 
 function needsMark(text: string): boolean {
   const bare = text.replace(/^'+/, '');
-  return FORMULA.test(bare) || (FIGURE.test(bare) && !SHORT_WHOLE_NUMBER.test(bare));
+  if (SHORT_WHOLE_NUMBER.test(bare)) return false;
+  return [FORMULA, FIGURE, MONTH_AND_FIGURE].some((form) => form.test(bare));
 }
 
 export function markAsText(text: string): string {
   return needsMark(text) ? `'${text}` : text;
 }
 
+/** A CSV file keeps its marks when it is saved as a workbook, so both are read through this. */
 export function withoutTextMark(text: string): string {
   return text.startsWith("'") && needsMark(text) ? text.slice(1) : text;
 }

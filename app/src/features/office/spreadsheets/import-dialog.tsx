@@ -20,6 +20,8 @@ const WHAT_TO_PICK: Record<ImportKind, string> = {
     'Choose an xlsx or CSV file with a row for each container, under headings such as Number, Type, State, Customer, Address and On site since. Import the customers first.',
 };
 
+const QUESTIONS = ['encoding', 'date_order', 'heading_row'];
+
 interface Props extends ImportProgress {
   kind: ImportKind;
   onClose: () => void;
@@ -30,7 +32,7 @@ export function ImportDialog({ kind, unfinished, onClose }: Props): ReactElement
   const picking = useWrite();
   const { step, file, result, failure } = run;
   const pickFile = (): Promise<void> => picking.run(run.pickFile);
-  const isAsked = !!(failure?.fields?.encoding ?? failure?.fields?.date_order);
+  const isAsked = QUESTIONS.some((name) => failure?.fields?.[name]);
   const canStore = !!result && (result.created + result.updated > 0 || !!unfinished || !!failure);
 
   if (step === 'storing') {

@@ -3,6 +3,7 @@ import {
   encodingLabels,
   IMPORT_FIELDS,
   importFieldLabels,
+  importLimits,
   type ImportColumn,
   type ImportField,
   type ImportKind,
@@ -13,6 +14,11 @@ import { ChoiceRow, PickerField } from '../../../components/choices';
 import { Dialog } from '../../../components/dialog';
 import { Pair, SectionTitle } from '../../../components/layout';
 import type { Import } from './use-import';
+
+const HEADING_ROWS: Options<number> = Array.from(
+  { length: importLimits.headingRow + 1 },
+  (_, row) => [row, row ? `In row ${row}` : 'None: every row is a record'],
+);
 
 /** What the file leaves open. An answer stays in view, so that it can be changed. */
 export function ReadingQuestions({ run }: { run: Import }): ReactElement {
@@ -40,10 +46,22 @@ export function ReadingQuestions({ run }: { run: Import }): ReactElement {
           label="Sheet"
           options={result.sheets.map((name) => [name, name])}
           value={result.sheet ?? undefined}
-          onPick={(sheet) => choose({ sheet, columns: undefined })}
+          onPick={(sheet) => choose({ sheet, heading_row: undefined, columns: undefined })}
         />
       )}
+      {!!failure?.fields?.heading_row && <HeadingRow run={run} />}
     </>
+  );
+}
+
+function HeadingRow({ run }: { run: Import }): ReactElement {
+  return (
+    <OneOf
+      label="Headings"
+      options={HEADING_ROWS}
+      value={run.choices.heading_row ?? run.result?.heading_row}
+      onPick={(heading_row) => run.choose({ heading_row, columns: undefined })}
+    />
   );
 }
 
@@ -64,6 +82,7 @@ export function ColumnChoices({ kind, columns, run }: ColumnChoicesProps): React
   return (
     <>
       <SectionTitle>Columns</SectionTitle>
+      <HeadingRow run={run} />
       {columns.map(({ heading, example }, column) => (
         <Pair
           key={column}

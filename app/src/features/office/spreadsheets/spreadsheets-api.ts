@@ -35,6 +35,7 @@ export interface ReadingChoices {
   encoding?: Encoding;
   date_order?: DateOrder;
   sheet?: string;
+  heading_row?: number;
   columns?: (ImportField | null)[];
 }
 

@@ -57,8 +57,10 @@ export function useImport(kind: ImportKind): Import {
       setState({ ...state, step: 'storing', failure: undefined });
       const skip_errors = result.errors.length > 0;
       const answer = await settled(sendImport(kind, file, choices, { skip_errors }));
+      // A colleague's edit has made errors of rows that the preview passed.
+      if (answer.result?.stored === false) return check(file, choices);
       const failure = answer.failure && { message: `${CUT_SHORT} ${answer.failure.message}` };
-      setState({ ...state, ...answer, failure, step: answer.result?.stored ? 'done' : 'preview' });
+      setState({ ...state, ...answer, failure, step: answer.result ? 'done' : 'preview' });
     },
   };
 }

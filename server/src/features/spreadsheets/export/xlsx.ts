@@ -1,5 +1,6 @@
 import { DAY } from '@dispatch/domain';
 import { Zip, ZipDeflate } from 'fflate';
+import { markAsText } from '../text-mark';
 import type { Column, ColumnType, Listing, Value } from './listing';
 import { NAMESPACE, partsAround, SHEET_PATH, STYLES, XML_DECLARATION } from './xlsx-parts';
 
@@ -69,12 +70,15 @@ function cellXml(place: string, value: Value, type: ColumnType | 'heading' = 'te
     const time = Date.parse(type === 'day' ? text : `${text.replace(' ', 'T')}Z`);
     return `${start}><v>${(time - DAY_ZERO) / DAY}</v></c>`;
   }
-  return `${start} t="inlineStr"><is><t>${escaped(text)}</t></is></c>`;
+  // Only an apostrophe that the import would take for a mark needs one here.
+  const kept = text.startsWith("'") ? markAsText(text) : text;
+  return `${start} t="inlineStr"><is><t>${escaped(kept)}</t></is></c>`;
 }
 
 /** One character that XML forbids would make the whole workbook unreadable. */
 function escaped(text: string): string {
   return text
     .replace(/[^\t\n -\uFFFD]/g, '')
+    .replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
     .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -50,7 +50,8 @@ export function containerRowReader(
   const typeNames = types.map(({ name }) => name).join(', ');
   const stateNames = Object.values(containerStateLabels).join(', ');
 
-  return (row) => {
+  return (cells) => {
+    const row = withPlaceAsState(cells);
     const parsed = numberSchema.safeParse(row);
     const errors = fieldErrorsOf(parsed.error?.issues ?? []);
 
@@ -72,6 +73,12 @@ export function containerRowReader(
     const { on_site_since } = row;
     return { row: row.row, ...parsed.data, typeIds, state, siteIds, on_site_since, errors };
   };
+}
+
+/** Many lists have one column for the place, which says "Yard" where it has no address. */
+function withPlaceAsState(row: TableRow): TableRow {
+  if (row.customer || !row.address || !statesByKey.has(numberKey(row.address))) return row;
+  return { ...row, state: row.state ?? row.address, address: undefined };
 }
 
 /** "SKIP 7,5 M3" is "Skip 7.5 m³". */

@@ -82,7 +82,7 @@ function addUp(total: Plan, batch: Plan): void {
 }
 
 function describe(kind: ImportKind, table: Table, plan: Plan, stored: boolean): ImportResult {
-  const { columns, sheets, sheet } = table;
+  const { heading_row, columns, sheets, sheet } = table;
   const byRow = (notes: Note[]): RowNote[] =>
     notes
       .map(({ row, field, message }) => {
@@ -97,6 +97,7 @@ function describe(kind: ImportKind, table: Table, plan: Plan, stored: boolean): 
     errors: byRow(plan.errors),
     changes: byRow(plan.changes),
     differences: byRow(plan.differences),
+    heading_row,
     columns,
     sheets,
     sheet,

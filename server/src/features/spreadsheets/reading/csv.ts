@@ -1,8 +1,7 @@
 import { encodingLabels, importLimits, type Encoding } from '@dispatch/domain';
 import Papa from 'papaparse';
 import { invalid } from '../../../services/refusal';
-import { withoutTextMark } from '../text-mark';
-import { isFilled, TITLE_ROWS, tooManyRows, unreadable, type Cell, type Sheet } from './sheet';
+import { isFilled, tooManyRows, unreadable, type Cell, type Sheet } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -17,10 +16,13 @@ export function readCsv(
 ): Sheet {
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const ratings = SEPARATORS.map((delimiter) =>
-    rate(Papa.parse<string[]>(text, { delimiter, preview: TITLE_ROWS, fastMode: false }).data),
+    rate(
+      Papa.parse<string[]>(text, { delimiter, preview: importLimits.headingRow, fastMode: false })
+        .data,
+    ),
   );
   const separator = SEPARATORS[ratings.indexOf(Math.max(...ratings))] ?? ',';
-  return { name: null, rows: parse(text, separator), paddedDigits: 0 };
+  return { name: null, rows: parse(text, separator) };
 }
 
 function decode(bytes: Buffer, encoding: Encoding): string {
@@ -46,7 +48,7 @@ function parse(text: string, delimiter: string): string[][] {
       if (errors.length > 0) {
         throw unreadable(`Row ${rows.length + 1} has a quotation mark (") too many or too few`);
       }
-      if (rows.length < importLimits.rows + TITLE_ROWS) rows.push(data.map(withoutTextMark));
+      if (rows.length < importLimits.rows + importLimits.headingRow) rows.push(data);
       else if (data.some(isFilled)) throw tooManyRows();
     },
   });

@@ -1,11 +1,12 @@
 import {
   IMPORT_FIELDS,
   importFieldLabels,
+  importLimits,
   numberKey,
   type ImportField,
   type ImportKind,
 } from '@dispatch/domain';
-import { cellText, isFilled, TITLE_ROWS, type Cell } from './sheet';
+import { cellText, isFilled, type Cell } from './sheet';
 
 /** Beside each field's own label. Where a file has two of them, the earlier one is taken. */
 const USUAL_HEADINGS: Record<ImportField, string> = {
@@ -55,18 +56,22 @@ export function matchHeadings(kind: ImportKind, headings: Cell[]): (ImportField 
   return fields;
 }
 
+const KNOWN_HEADING = 10;
+
 export interface Header {
   index: number;
   /** Known headings count most. Among rows with as many, one that fills several columns wins. */
   rating: number;
+  /** Whether it has any of the usual headings. */
+  isKnown: boolean;
 }
 
 /** The row of headings, below whatever title the file has. */
 export function findHeader(kind: ImportKind, rows: Cell[][]): Header {
-  const ratings = rows.slice(0, TITLE_ROWS).map((row) => {
+  const ratings = rows.slice(0, importLimits.headingRow).map((row) => {
     const known = matchHeadings(kind, row).filter(Boolean).length;
-    return known * 10 + Math.min(row.filter(isFilled).length, 3);
+    return known * KNOWN_HEADING + Math.min(row.filter(isFilled).length, 3);
   });
   const rating = Math.max(0, ...ratings);
-  return { index: Math.max(0, ratings.indexOf(rating)), rating };
+  return { index: Math.max(0, ratings.indexOf(rating)), rating, isKnown: rating >= KNOWN_HEADING };
 }

@@ -33,6 +33,7 @@ export function readRows(
 ): Rows {
   const headings = sheet.rows[headerIndex] ?? [];
   const repeatsHeadings = (cells: Cell[]): boolean =>
+    headerIndex >= 0 &&
     headings.every((heading, column) => cellText(heading) === cellText(cells[column]));
   const rows: TableRow[] = [];
   const errors: Note[] = [];
@@ -51,7 +52,7 @@ export function readRows(
       const cell = cells[column] ?? null;
       const text = field && tidyText(cellText(cell));
       if (!text) continue;
-      const message = damageOf(cell, text, field, sheet);
+      const message = damageOf(cell, text, field);
       if (message) errors.push({ row: row.row, field, message });
       row[field] = row[field] ? `${row[field]} ${text}` : text;
     }
@@ -62,16 +63,13 @@ export function readRows(
 }
 
 /** What spreadsheets do to a value, so that it is no longer the one that was typed or is shown. */
-function damageOf(cell: Cell, text: string, field: ImportField, sheet: Sheet): string | undefined {
+function damageOf(cell: Cell, text: string, field: ImportField): string | undefined {
   const asText = 'Format the column as text, and enter it again.';
   if (/^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/.test(text)) return `The cell holds the error ${text}`;
   if (text.includes('\uFFFD')) return `A letter of “${text}” was lost when the file was saved`;
   if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) return `${text} has lost its digits. ${asText}`;
   if (cell instanceof Date && field !== 'on_site_since') {
     return `The spreadsheet has made a date of this. ${asText}`;
-  }
-  if (typeof cell === 'number' && text.length < sheet.paddedDigits) {
-    return `The workbook stores ${text}, but may show it with zeros in front. Save it as CSV, which keeps what is shown.`;
   }
   return undefined;
 }

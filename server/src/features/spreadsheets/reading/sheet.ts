@@ -1,5 +1,6 @@
 import { importLimits } from '@dispatch/domain';
 import { invalid, Refusal } from '../../../services/refusal';
+import { withoutTextMark } from '../text-mark';
 
 export type Cell = string | number | boolean | Date | null;
 
@@ -8,12 +9,7 @@ export interface Sheet {
   /** Null for a CSV file. */
   name: string | null;
   rows: Cell[][];
-  /** The most digits to which the workbook pads numbers with zeros that it does not store. */
-  paddedDigits: number;
 }
-
-/** How far down the headings are looked for. */
-export const TITLE_ROWS = 30;
 
 export const unreadable = (message: string): Refusal => invalid({ file: message });
 
@@ -29,7 +25,7 @@ export function tooManyColumns(): Refusal {
 
 export function cellText(cell: Cell | undefined): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '';
-  return String(cell ?? '').trim();
+  return withoutTextMark(String(cell ?? '').trim());
 }
 
 export const isFilled = (cell: Cell | undefined): boolean => cellText(cell) !== '';

@@ -13,12 +13,13 @@ import type { Scope } from '../../../services/scope';
 import { readCsv } from './csv';
 import { findHeader, matchHeadings } from './headings';
 import { readRows, withDays, type Rows } from './rows';
-import { cellText, isFilled, tooManyColumns, unreadable, type Sheet } from './sheet';
+import { cellText, isFilled, tooManyColumns, unreadable, type Cell, type Sheet } from './sheet';
 import { readXlsx } from './xlsx';
 
 export interface Table extends Rows {
   sheets: string[];
   sheet: string | null;
+  heading_row: number;
   columns: ImportColumn[];
 }
 
@@ -41,25 +42,31 @@ export async function readTable(
     .sort((a, b) => b.header.rating - a.header.rating);
   if (!sheet) throw invalid({ sheet: `The workbook has no sheet “${query.sheet}” with data` });
 
-  const { index, rating } = sheet.header;
-  const columns = describeColumns(kind, sheet, index, query.columns);
+  const heading_row = query.heading_row ?? sheet.header.index + 1;
+  const columns = describeColumns(kind, sheet, heading_row - 1, query.columns);
   const sheets = candidates.flatMap(({ name }) => name ?? []);
+  const layout = { sheets, sheet: sheet.name, heading_row, columns };
   const [field] = IMPORT_FIELDS[kind];
   const stopWith = (message: string): Table => {
-    const errors = [{ row: index + 1, field, message }];
-    return { sheets, sheet: sheet.name, columns, rows: [], errors };
+    return { ...layout, rows: [], errors: [{ row: heading_row || 1, field, message }] };
   };
-  if (rival?.header.rating === rating) {
+  if (rival?.header.rating === sheet.header.rating) {
     const message = `The sheets “${sheet.name}” and “${rival.name}” look alike. Choose one.`;
     return { ...stopWith(message), sheet: null };
+  }
+  // To take a record for the headings would lose it.
+  if (query.heading_row === undefined && !sheet.header.isKnown) {
+    throw invalid({
+      heading_row: `This file has no usual heading, such as “${importFieldLabels[field]}”. Which row has its headings, if any?`,
+    });
   }
   if (!columns.some((column) => column.field === field)) {
     return stopWith(
       `No column is headed “${importFieldLabels[field]}”. Choose the one that is it.`,
     );
   }
-  const rows = withDays(scope, readRows(sheet, index, columns, field), query.date_order);
-  return { sheets, sheet: sheet.name, columns, ...rows };
+  const rows = withDays(scope, readRows(sheet, heading_row - 1, columns, field), query.date_order);
+  return { ...layout, ...rows };
 }
 
 async function readSheets(kind: ImportKind, bytes: Buffer, query: ImportQuery): Promise<Sheet[]> {
@@ -77,14 +84,15 @@ function describeColumns(
   headerIndex: number,
   chosen: ImportQuery['columns'],
 ): ImportColumn[] {
-  const headings = rows[headerIndex] ?? [];
+  const firstRows = rows.slice(headerIndex + 1, headerIndex + 200);
+  const headings =
+    rows[headerIndex] ?? Array<Cell>(Math.max(0, ...firstRows.map((row) => row.length))).fill(null);
   if (headings.length > importLimits.columns) throw tooManyColumns();
   const fields = chosen ?? matchHeadings(kind, headings);
   const allowed: readonly ImportField[] = IMPORT_FIELDS[kind];
   const stray = fields.find((field) => field && !allowed.includes(field));
   if (stray) throw invalid({ columns: `An import of ${kind} has no field “${stray}”` });
 
-  const firstRows = rows.slice(headerIndex + 1, headerIndex + 200);
   return headings.map((heading, column) => {
     const texts = firstRows.map((row) => cellText(row[column])).filter(Boolean);
     // An accent shows whether the encoding is the right one.

@@ -3,21 +3,21 @@ import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { megabytes } from '../../../http/errors';
 import { Refusal } from '../../../services/refusal';
-import { TITLE_ROWS, tooManyColumns, tooManyRows, unreadable, type Sheet } from './sheet';
+import { digitMasks, withDigitsAsShown, type DigitMasks } from './digit-masks';
+import { tooManyColumns, tooManyRows, unreadable, type Sheet } from './sheet';
 
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
 const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*?\bt=")e"/g;
-const PADDING_FORMAT = /formatCode="[^"#.,]*?(0{2,})[^"#.,]*"/g;
 
 export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
-    const paddedDigits = longestPadding(parts['xl/styles.xml']);
+    const masks = digitMasks(asText(parts['xl/styles.xml'] ?? new Uint8Array()));
     for (const [path, part] of Object.entries(parts)) {
-      if (path.includes('worksheets/')) parts[path] = prepareSheet(part);
+      if (path.includes('worksheets/')) parts[path] = prepareSheet(asText(part), masks);
     }
     const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data, paddedDigits }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadable('This file is damaged, or is no xlsx workbook. Save it as xlsx or CSV.');
@@ -45,20 +45,14 @@ const asText = (part: Uint8Array): string =>
  * The reader fills every gap up to the farthest cell, so the limits are checked before it runs. It
  * would also read an error such as #N/A as a blank, so those become text.
  */
-function prepareSheet(part: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
-  const xml = asText(part);
+function prepareSheet(xml: string, masks: DigitMasks): Uint8Array<ArrayBuffer> {
   for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
-    if (Number(row) > importLimits.rows + TITLE_ROWS) throw tooManyRows();
+    if (Number(row) > importLimits.rows + importLimits.headingRow) throw tooManyRows();
     if (columnNumber(letters) > importLimits.columns) throw tooManyColumns();
   }
-  return xml.includes('t="e"') ? Buffer.from(xml.replace(ERROR_CELL, '$1str"'), 'latin1') : part;
+  return Buffer.from(withDigitsAsShown(xml, masks).replace(ERROR_CELL, '$1str"'), 'latin1');
 }
 
 function columnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-function longestPadding(styles: Uint8Array | undefined): number {
-  const formats = styles ? [...asText(styles).matchAll(PADDING_FORMAT)] : [];
-  return formats.reduce((longest, [, zeros = '']) => Math.max(longest, zeros.length), 0);
 }
