@@ -96,14 +96,22 @@ test("last month's work is one tap from the Export button", async ({
 
   await button(office, 'Export').click();
   await office.getByRole('radio', { name: 'Changed since' }).click();
+  await button(dialog(office), 'CSV').click();
+  await expect(dialog(office)).toContainText('Choose the day to begin with');
+  await button(office, 'Day of your last export: Choose').click();
+  await office.getByLabel('Or type it').fill('01/03/2030');
+  await button(office, 'OK').click();
   expect(csvRows((await exportAs(office, 'CSV')).bytes)).toEqual([]);
 });
 
 for (const count of [1, 10]) {
   test(`a proof with ${count} photos prints on one sheet`, async ({ office, company }) => {
     const driver = await company.addDriver();
-    const job = await company.addJob(driver);
-    const completion = company.completionOf(job);
+    const site = await company.addSite('A long name '.repeat(8), 'A long address '.repeat(8));
+    const delivery = await company.addJob(driver, { site });
+    await driver.post(`/orders/${delivery.id}/complete`, company.completionOf(delivery));
+    const job = await company.addJob(driver, { site, type: 'exchange' });
+    const completion = company.completionOf(job, { collected_number: 'P-1' });
     const photos = Array.from({ length: count }, () => ({
       id: randomUUID(),
       taken_at: completion.at,
@@ -116,7 +124,8 @@ for (const count of [1, 10]) {
     await button(office, 'Proof').click();
     const proof = await opened;
     await proof.waitForLoadState();
-    await expect(proof.getByRole('heading', { name: 'Proof of work, order 1' })).toBeVisible();
+    await expect(proof.getByRole('heading', { name: 'Proof of work, order 2' })).toBeVisible();
+    await expect(proof.getByRole('heading', { name: 'Delivery of P-1' })).toBeVisible();
     const loaded = await proof.$$eval('img', (all) => all.filter((img) => img.naturalWidth).length);
     expect(loaded).toBe(count);
 

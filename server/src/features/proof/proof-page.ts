@@ -95,14 +95,8 @@ function officeRemark({ by_office, corrected }: Completion): string {
     .join(' ');
 }
 
-/** The height in mm that the photos share. */
-const PHOTO_SPACE = 138;
-const CAPTION_SPACE = 11;
-
 function photoGrid(photos: Photo[], showTime: ShowTime): Html {
   const across = Math.min(Math.ceil(Math.sqrt(photos.length)), 4) || 1;
-  const down = Math.min(Math.ceil(photos.length / across), 3) || 1;
-  const height = Math.floor(PHOTO_SPACE / down) - CAPTION_SPACE;
   const figures = photos.map(
     (photo, index) =>
       html`<figure>
@@ -115,7 +109,7 @@ function photoGrid(photos: Photo[], showTime: ShowTime): Html {
       </figure>`,
   );
   return html`<h2>Photos</h2>
-    <div class="photos" style="--across: ${across}; --height: ${height}mm">${figures}</div>`;
+    <div class="photos" style="--across: ${across}">${figures}</div>`;
 }
 
 /** The time of a photo from elsewhere than the camera is only when it was added. */
