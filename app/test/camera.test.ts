@@ -1,12 +1,19 @@
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { camera } from '../src/services/camera';
-import type { Jpeg } from '../src/services/camera-types';
+import type { Jpeg, PhotoSource } from '../src/services/camera-types';
 import { withEachJpeg } from '../src/services/each-photo';
-import { cameraGives, cameraNeverReturns, galleryGives, jpeg } from './support/images';
+import {
+  cameraGives,
+  cameraNeverReturns,
+  galleryGives,
+  jpeg,
+  pickerResult,
+} from './support/images';
 import { unreleased } from './support/native/image-manipulator';
-import { endPickerProcess, picker } from './support/native/image-picker';
+import { endPickerProcess, picker, resetPicker } from './support/native/image-picker';
 
 async function shoot(bytes: Uint8Array) {
   cameraGives(bytes);
@@ -18,15 +25,15 @@ const prepare = async (bytes: Uint8Array) => camera.withJpeg(await shoot(bytes),
 
 const filesIn = (folder) => folder.list().flatMap((it) => (it instanceof File ? it : filesIn(it)));
 
-async function interruptCamera(bytes: Uint8Array) {
+async function interruptPicker(bytes: Uint8Array, source: PhotoSource = 'camera') {
   cameraNeverReturns(bytes);
-  void camera.pick('camera', 1);
+  void camera.pick(source, 1);
   while (!picker.isOpen) await new Promise(setImmediate);
 }
 
-afterEach(() => {
+afterEach(async () => {
   jest.restoreAllMocks();
-  endPickerProcess();
+  await resetPicker();
   expect(filesIn(Paths.cache)).toEqual([]);
   expect(unreleased.size).toBe(0);
 });
@@ -101,28 +108,56 @@ test('an error left over from a picker that was interrupted recovers nothing', a
   expect(await camera.recover()).toEqual([]);
 });
 
-test('with the screen destroyed behind the camera, its photo is kept and the dead picker is named', async () => {
-  await interruptCamera(await jpeg(40, 30));
-  expect(await camera.pick('camera', 1)).toEqual([]);
-
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
-  await expect(camera.pick('gallery', 1)).rejects.toThrow(
-    'The gallery will not open. Close the app',
-  );
+test('with the screen destroyed behind the camera, its photo is kept and a dead picker is named', async () => {
+  await interruptPicker(await jpeg(40, 30));
   const [recovered, ...others] = await camera.recover();
   expect(others).toEqual([]);
   expect(await camera.withJpeg(recovered, measure)).toMatchObject({ width: 40 });
+
+  expect(await camera.pick('camera', 1)).toEqual([]);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  expect(await camera.pick('gallery', 1).catch(String)).toEqual(
+    Platform.OS === 'android'
+      ? expect.stringContaining('The gallery will not open. Close the app')
+      : [],
+  );
 });
 
-test('killed behind the camera, the app finds the photo once, and none if none was taken', async () => {
-  await interruptCamera(await jpeg(40, 30));
+test('killed behind the camera, the app finds the photo once', async () => {
+  await interruptPicker(await jpeg(40, 30));
   endPickerProcess();
   const recovered = await camera.recover();
   expect(recovered).toMatchObject([{ source: 'camera' }]);
   expect(await camera.recover()).toEqual([]);
   expect(await camera.withJpeg(recovered[0], measure)).toMatchObject({ width: 40 });
+});
 
-  await interruptCamera(new Uint8Array());
+test('killed before a photo was taken, the app finds none', async () => {
+  await interruptPicker(new Uint8Array());
   endPickerProcess();
   expect(await camera.recover()).toEqual([]);
+});
+
+test('what the gallery left behind is not passed off as a photo from the camera', async () => {
+  await interruptPicker(await jpeg(), 'gallery');
+  const [recovered] = await camera.recover();
+  expect(await camera.withJpeg(recovered, async (it) => it)).toMatchObject({ source: 'gallery' });
+});
+
+test("a result that the module kept is recovered once, without the camera's own file", async () => {
+  const bytes = await jpeg();
+  await interruptPicker(bytes);
+  jest
+    .mocked(ImagePicker.getPendingResultAsync)
+    .mockImplementationOnce(async () => pickerResult(bytes));
+  const recovered = await camera.recover();
+  expect(recovered).toMatchObject([{ source: 'camera' }]);
+  expect(await camera.withJpeg(recovered[0], measure)).toMatchObject({ width: 400 });
+});
+
+test('a permission that the module itself was refused is told as a refusal', async () => {
+  jest
+    .mocked(ImagePicker.launchCameraAsync)
+    .mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await expect(camera.pick('camera', 1)).rejects.toThrow('Allow it in the settings');
 });

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import * as ImagePicker from 'expo-image-picker';
-import { cameraGives, jpeg, pickerResult } from './support/images';
+import { cameraGives, cameraNeverReturns, jpeg } from './support/images';
+import { picker } from './support/native/image-picker';
 import {
   arrivalOf,
   killApp,
@@ -78,16 +78,16 @@ test('a photo taken while Android had ended the app joins its own job, once', as
   await tap(new RegExp(`Delivery #${order.number}`));
   await tap('Start');
   await type('Container placed', 'AB-12');
-  jest.mocked(ImagePicker.launchCameraAsync).mockReturnValueOnce(new Promise(() => undefined));
+  cameraNeverReturns(await jpeg());
   await tap('Camera');
+  await waitFor(() => expect(picker.isOpen).toBe(true));
   await waitFor(async () =>
     expect(await AsyncStorage.getItem(`driver/${world.driver.id}/outbox`)).toContain(
-      `"camera_order_id":"${order.id}"`,
+      `"camera":{"order_id":"${order.id}"`,
     ),
   );
 
   await killApp();
-  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce(pickerResult(await jpeg()));
   await openApp();
   await screen.findByText(/Your photo was kept/);
   await killApp();

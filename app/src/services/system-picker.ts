@@ -1,6 +1,7 @@
 import { SECOND } from '@dispatch/domain';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { CameraDenied, PickerWontOpen, type PhotoSource, type PickedPhoto } from './camera-types';
 
 const LONGEST_OPENING = 3 * SECOND;
@@ -20,6 +21,13 @@ export function deleteTemporary(file: File): void {
 function pickerFiles(): File[] {
   const folder = new Directory(Paths.cache, 'ImagePicker');
   return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+}
+
+/** Exists while the gallery is open, since the files that it leaves look like the camera's. */
+const galleryMark = (): File => new File(Paths.cache, 'gallery-open');
+
+function clearLeftovers(): void {
+  [...pickerFiles(), galleryMark()].forEach(deleteTemporary);
 }
 
 /** Takes a photo out of the picker's folder, which so holds only what never reached the app. */
@@ -44,33 +52,46 @@ function launch(source: PhotoSource, atMost: number): Promise<ImagePicker.ImageP
     source === 'camera'
       ? ImagePicker.launchCameraAsync()
       : ImagePicker.launchImageLibraryAsync(options);
-  return opening.catch((cause: unknown) => {
+  return opening.catch((cause: { code?: string }) => {
+    // Before Android 10, the module itself asks for storage as well.
+    if (cause.code === 'ERR_USER_REJECTED_PERMISSIONS') throw new CameraDenied();
     throw new PickerWontOpen(source, cause);
   });
 }
 
+/**
+ * Once Android has destroyed the screen behind a picker, that picker never answers, and the module
+ * takes every later one as cancelled. On iOS a later one takes its place.
+ */
 export async function pick(source: PhotoSource, atMost: number): Promise<PickedPhoto[]> {
   if (source === 'camera') {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new CameraDenied();
   }
-  const earlier = openSince;
-  if (earlier === null) pickerFiles().forEach(deleteTemporary);
-  openSince ??= Date.now();
-  const result = await launch(source, atMost).finally(() => earlier ?? (openSince = null));
-  // Once Android has destroyed the screen behind a picker, that picker never answers, and the module
-  // takes every later one as cancelled.
-  const isStuck = result.canceled && earlier !== null && Date.now() - earlier > LONGEST_OPENING;
-  if (isStuck) throw new PickerWontOpen(source);
-  return collectAll(result, source);
+  if (openSince === null) clearLeftovers();
+  else if (Platform.OS === 'android') {
+    if (Date.now() - openSince > LONGEST_OPENING) throw new PickerWontOpen(source);
+    return [];
+  }
+  if (source === 'gallery') galleryMark().write('');
+  openSince = Date.now();
+  try {
+    return await collectAll(await launch(source, atMost), source);
+  } finally {
+    openSince = null;
+    deleteTemporary(galleryMark());
+  }
 }
 
 /** The module keeps a result only if Android destroyed the screen in good order, not if it killed it. */
 export async function recover(): Promise<PickedPhoto[]> {
-  const shots = pickerFiles().filter(({ size }) => size > 0);
+  const source = galleryMark().exists ? 'gallery' : 'camera';
+  const left = pickerFiles().filter(({ size }) => size > 0);
   const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
-  if (shots.length === 0 && pending && 'assets' in pending) return collectAll(pending, 'gallery');
-  const photos = await Promise.all(shots.map(({ uri }) => collect({ uri, source: 'camera' })));
-  pickerFiles().forEach(deleteTemporary);
+  const photos =
+    pending && 'assets' in pending
+      ? await collectAll(pending, source)
+      : await Promise.all(left.map(({ uri }) => collect({ uri, source })));
+  clearLeftovers();
   return photos;
 }

@@ -6,7 +6,7 @@ import { newCompany, PASSWORD, type TestCompany } from '../../../server/test/sup
 import { App } from '../../src/App';
 import { account } from '../../src/services/account';
 import { cameraGives, jpeg } from './images';
-import { endPickerProcess } from './native/image-picker';
+import { endPickerProcess, resetPicker } from './native/image-picker';
 import { switchRadio } from './native/net-info';
 import { server } from './server';
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  endPickerProcess();
+  await resetPicker();
   await forgetAccount();
   for (const folder of [Paths.document, Paths.cache]) folder.list().forEach((it) => it.delete());
 });

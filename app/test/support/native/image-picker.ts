@@ -15,6 +15,16 @@ export const picker = {
   answers: [] as (Chosen[] | { interruptedWith: Uint8Array })[],
 };
 
+const CANCELLED = { canceled: true, assets: null };
+const unanswered: (() => void)[] = [];
+
+/** The app's modules outlive a test, so the next one would find them still waiting for a picker. */
+export async function resetPicker(): Promise<void> {
+  endPickerProcess();
+  unanswered.splice(0).forEach((cancel) => cancel());
+  await new Promise(setImmediate);
+}
+
 export function endPickerProcess(): void {
   Object.assign(picker, { isOpen: false, answers: [] });
 }
@@ -29,11 +39,11 @@ export function pickerFile(bytes: Uint8Array): File {
 
 async function launch(options: { exif?: boolean } = {}) {
   const answer = picker.isOpen ? undefined : picker.answers.shift();
-  if (!answer) return { canceled: true, assets: null };
+  if (!answer) return CANCELLED;
   if ('interruptedWith' in answer) {
     picker.isOpen = true;
     pickerFile(answer.interruptedWith);
-    return new Promise(() => undefined);
+    return new Promise((resolve) => unanswered.push(() => resolve(CANCELLED)));
   }
   const assets = answer.map(({ bytes, fileName, exif }) => ({
     uri: pickerFile(bytes).uri,
