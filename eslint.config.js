@@ -90,6 +90,11 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
       ],
     },
   },
