@@ -1,3 +1,6 @@
+import { InteractionManager } from 'react-native';
+
+const ONE_FRAME = 16;
 const PRESSED_BY_SPACE = '[role=radio], [role=checkbox], [role=switch], [role=tab]';
 
 /** React Native for Web does this for buttons only. */
@@ -21,6 +24,8 @@ function fitAboveKeyboard({ height, scale, offsetTop }: VisualViewport): void {
 }
 
 export function mendBrowserQuirks(): void {
+  // Without a deadline, a list draws its further rows in idle time, which Chromium may never grant.
+  InteractionManager.setDeadline(ONE_FRAME);
   document.addEventListener('keydown', pressBySpace, true);
   const viewport = window.visualViewport;
   for (const change of ['resize', 'scroll']) {
