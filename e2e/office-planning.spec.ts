@@ -1,4 +1,4 @@
-import { addDays, DAY } from '@dispatch/domain';
+import { addDays, DAY, messages } from '@dispatch/domain';
 import { button, dialog, openTab, tapDay } from './support/controls';
 import { buildFirm, test } from './support/firm';
 import { expect, signIn, tablet } from './support/fixtures';
@@ -46,9 +46,9 @@ test('Planning assigns, and asks before taking a started job', async ({ office, 
 });
 
 test("a six-truck firm's day is in view, and is changed in a few taps", async ({
+  firm,
   office,
   company,
-  firm,
 }) => {
   const [dana] = firm.drivers;
   await dana.post(`/orders/${firm.jobs[0].id}/complete`, company.completionOf(firm.jobs[0]));
@@ -158,9 +158,62 @@ test("a driver picked after a colleague's change overwrites nothing", async ({
 
   await button(dialog(office), /^Dana Driver/).click();
   await expect(dialog(office)).toContainText('This order was changed by someone else');
-  await expect(dialog(office)).toContainText('#1 is now with Marek Mover');
+  await expect(dialog(office)).toContainText(/#1 .*Driver is now: Marek Mover/);
   expect((await company.readOrder(order)).driver_id).toBe(marek.id);
 
   await button(dialog(office), /^Dana Driver/).click();
   await expect(stops(office, 'Dana Driver')).toHaveText(numbered(1));
+});
+
+test('a dialog stays when a colleague takes its order off the board, and says what they did', async ({
+  office,
+  company,
+}) => {
+  const dana = await company.addDriver();
+  const [moved, cancelled] = [await company.addOrder(), await company.addOrder()];
+  const date = addDays(company.today(), 3);
+  await openTab(office, 'Planning');
+  await orderRow(office, 1).click();
+  await company.editOrder(moved, { date });
+  await expect(office.getByTestId('stop')).toHaveCount(1);
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect(dialog(office)).toContainText(/changed by someone else.*Date is now/s);
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect.poll(() => company.readOrder(moved)).toMatchObject({ driver_id: dana.id, date });
+
+  await orderRow(office, 2).click();
+  await company.editOrder(cancelled, { status: 'cancelled', cancel_reason: 'Rained off' });
+  await expect(office.getByTestId('stop')).toHaveCount(0);
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect(dialog(office)).toContainText(/Nothing was moved.*Rained off/s);
+});
+
+test('selected orders that a colleague has given out meanwhile are one conflict', async ({
+  office,
+  company,
+}) => {
+  const [, marek] = [await company.addDriver(), await company.addDriver('Marek Mover')];
+  const orders = [await company.addOrder(), await company.addOrder(), await company.addOrder()];
+  await openTab(office, 'Planning');
+  await office.getByRole('checkbox', { name: 'Select all: Unassigned' }).click();
+  for (const order of orders.slice(1)) await company.editOrder(order, { driver_id: marek.id });
+  await expect(stops(office, 'Marek Mover')).toHaveCount(2);
+
+  await button(office, 'Move 3 selected').click();
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect(dialog(office)).toContainText(new RegExp(`${messages.staleOrder}.*#2 .*#3 `, 's'));
+  expect(await roundsOf(company)).toEqual([[], [2, 3]]);
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect.poll(() => roundsOf(company)).toEqual([[1, 2, 3], []]);
+});
+
+test('a stop keeps its place when its own driver is tapped', async ({ office, company }) => {
+  const dana = await company.addDriver();
+  await company.addJob(dana);
+  await company.addJob(dana);
+  await openTab(office, 'Planning');
+  await orderRow(office, 1).click();
+  await button(dialog(office), /^Dana Driver/).click();
+  await expect(office.getByRole('dialog')).toHaveCount(0);
+  expect(await roundsOf(company)).toEqual([[1, 2]]);
 });

@@ -76,6 +76,19 @@ test("a sick driver's day moves at once, in its order and as one piece of news",
   expect(await roundOf(other)).toEqual(round);
 });
 
+test("a stop that is moved to its own driver goes last, and the driver's phone learns of it", async () => {
+  const { driver } = yard;
+  const [first, second] = await addJobs(driver, 2);
+  const { revision } = await driver.get('/changes');
+  await move([first], { driver_id: driver.id });
+
+  expect(await roundOf(driver)).toEqual([
+    [1, second.number],
+    [2, first.number],
+  ]);
+  expect((await driver.get('/changes')).revision).toBeGreaterThan(revision);
+});
+
 test('all orders move or none does', async () => {
   const { company, driver } = yard;
   const [first, second, done] = await addJobs(driver, 3);

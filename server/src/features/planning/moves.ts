@@ -10,6 +10,7 @@ import {
 import { requireRecord } from '../../services/records';
 import { invalid } from '../../services/refusal';
 import type { Write } from '../../services/scope';
+import { nudgeDriver } from '../orders/job-messages';
 import { editOrder, saveEdit } from '../orders/order-edits';
 import { conflict, orderWhere, selectOrders } from '../orders/order-views';
 import { renumberStops } from '../orders/stop-numbers';
@@ -48,6 +49,10 @@ export async function moveOrders(write: Write, { orders, ...target }: PlanMoves)
     const moved = isThere ? order : await editOrder(write, id, { ...target, version });
     rounds.set(`${moved.driver_id} ${moved.date}`, moved);
   }
-  for (const round of rounds.values()) await renumberStops(write, round, ids);
+  for (const round of rounds.values()) {
+    await renumberStops(write, round, ids);
+    // A stop that only went to the end of its own day was not edited, so nobody was told.
+    if (round.driver_id) await nudgeDriver(write, round.driver_id);
+  }
   return readStops(write, ids);
 }

@@ -26,21 +26,21 @@ export function DayPlanner({ source, stepper, refreshControl }: Props): ReactEle
   const wide = useIsWide();
   const selection = useSelection();
   const [sort, setSort] = useState<UnassignedSort>('window');
-  const [tappedId, setTappedId] = useState<string>();
+  // Kept whole, so that its dialog stays if a colleague takes the order off this board.
+  const [tapped, setTapped] = useState<Order>();
   const [movesSelected, setMovesSelected] = useState(false);
 
   const columns = useMemo(() => (plan ? columnsOf(plan, sort) : []), [plan, sort]);
   const movable = columns.flatMap(({ data }) => data).filter(isMovable);
-  const selected = movable.filter(({ id }) => selection.ids?.has(id));
-  const tapped = movable.find(({ id }) => id === tappedId);
+  const selected = movable.flatMap(({ id }) => selection.seen?.get(id) ?? []);
 
   const { toggle } = selection;
-  const isSelecting = selection.ids !== null;
+  const isSelecting = selection.seen !== null;
   const press = useCallback(
     (order: Order): void => {
       if (!isMovable(order)) navigation.push('Order', { id: order.id });
       else if (isSelecting) toggle([order]);
-      else setTappedId(order.id);
+      else setTapped(order);
     },
     [isSelecting, navigation, toggle],
   );
@@ -78,7 +78,7 @@ export function DayPlanner({ source, stepper, refreshControl }: Props): ReactEle
           <>
             <PlanBoard {...{ plan, columns, selection, refreshControl }} onPress={press} />
             {tapped && (
-              <StopDialog plan={plan} order={tapped} onClose={() => setTappedId(undefined)} />
+              <StopDialog plan={plan} order={tapped} onClose={() => setTapped(undefined)} />
             )}
             {movesSelected && (
               <MoveDialog

@@ -1,4 +1,12 @@
-import { takesJobs, type DayPlan, type Order, type PlanMoves, type User } from '@dispatch/domain';
+import {
+  changedFields,
+  isEmpty,
+  isOverdue,
+  takesJobs,
+  type DayPlan,
+  type Order,
+  type User,
+} from '@dispatch/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/buttons';
@@ -8,15 +16,14 @@ import { DayPicker } from '../../../components/date-pickers';
 import { ConfirmDialog, Dialog } from '../../../components/dialog';
 import { toast } from '../../../components/toasts';
 import { useWrite } from '../../../components/use-write';
-import { failureOf } from '../../../services/failure';
 import { formatDay, joinParts } from '../../../utils/format';
 import { useCompanyTime } from '../common/use-company-time';
 import { useLastInTouch } from '../team/use-last-in-touch';
 import { useProgressWords } from '../team/use-progress-words';
-import { useMoveOrdersMutation } from './planning-api';
+import { useMove, type Target } from './use-move';
 
 interface Move {
-  target: Omit<PlanMoves, 'orders'>;
+  target: Target;
   /** "assigned to Dana". */
   outcome: string;
 }
@@ -40,52 +47,49 @@ export function MoveDialog({
   onClose,
   ...props
 }: Props): ReactElement {
-  // As they were when the dialog opened, so that a colleague's change meanwhile is a conflict.
-  const [orders, setOrders] = useState(props.orders);
+  const { orders, move } = useMove(plan, props.orders);
   const [toConfirm, setToConfirm] = useState<Move>();
   const [picksDay, setPicksDay] = useState(false);
-  const [moveOrders] = useMoveOrdersMutation();
   const { run, busy, complaint } = useWrite();
   const { today } = useCompanyTime();
   const lastInTouch = useLastInTouch();
   const progress = useProgressWords();
   const name = orders.length === 1 ? `Order #${orders[0]?.number}` : `${orders.length} orders`;
 
-  /** Says what a colleague made of an order. Choosing again then goes on from there. */
-  function showConflict(error: unknown): never {
-    const { code, message, order: current } = failureOf(error);
-    if (code !== 'stale' || !current) throw error;
-    setOrders(orders.map((order) => (order.id === current.id ? current : order)));
-    setToConfirm(undefined);
-    const { number, driver_name, date } = current;
-    const plannedFor = joinParts(driver_name ?? 'no driver', date && formatDay(date));
-    throw new Error(`${message}. #${number} is now with ${plannedFor}.`);
-  }
-
   const save = ({ target, outcome }: Move): Promise<void> =>
     run(async () => {
-      const versions = orders.map(({ id, version }) => ({ id, version }));
-      await moveOrders({ ...target, orders: versions })
-        .unwrap()
-        .catch(showConflict);
+      await move(target).finally(() => setToConfirm(undefined));
       toast.done(`${name} ${outcome}`);
       onMoved();
     });
 
-  const startedJobsIn = ({ target }: Move): Order[] =>
-    orders.filter(
-      ({ status, driver_id, date }) =>
-        status === 'in_progress' &&
-        (target.driver_id === undefined ? target.date !== date : target.driver_id !== driver_id),
+  const movedBy = ({ target }: Move): Order[] =>
+    orders.filter((order) => !isEmpty(changedFields(order, target)));
+  const startedJobsIn = (choice: Move): Order[] =>
+    movedBy(choice).filter(({ status }) => status === 'in_progress');
+
+  function choose(choice: Move): unknown {
+    const isBoardAsSeen = orders.every((order) =>
+      plan.orders.some(({ id, version }) => id === order.id && version === order.version),
     );
-  const choose = (move: Move): unknown =>
-    startedJobsIn(move).length > 0 ? setToConfirm(move) : save(move);
+    // Sent to where they are, they would lose their place in the round.
+    if (isBoardAsSeen && movedBy(choice).length === 0) return onMoved();
+    return startedJobsIn(choice).length > 0 ? setToConfirm(choice) : save(choice);
+  }
 
   // An overdue order becomes a stop of the day on show.
-  const date = plan.date >= today ? plan.date : undefined;
+  const date =
+    plan.date >= today && orders.some((order) => isOverdue(order, today)) ? plan.date : undefined;
   const giveTo = ({ id, name }: User): unknown =>
     choose({ target: { driver_id: id, date }, outcome: `assigned to ${name}` });
 
+  if (orders.length === 0) {
+    return (
+      <Dialog title="Nothing was moved" onClose={onClose}>
+        {complaint}
+      </Dialog>
+    );
+  }
   if (toConfirm) {
     const started = startedJobsIn(toConfirm).map((job) => `#${job.number} (${job.driver_name})`);
     return (
@@ -97,15 +101,14 @@ export function MoveDialog({
         busy={busy}
         onConfirm={() => save(toConfirm)}
         onClose={onClose}
-      >
-        {complaint}
-      </ConfirmDialog>
+      />
     );
   }
   const drivers = plan.drivers.filter(takesJobs);
   return (
     <Dialog
       title={`Driver for ${name.toLowerCase()}`}
+      wide
       onClose={onClose}
       pinned={
         <>

@@ -25,7 +25,7 @@ interface Props {
 /** Columns one under another, each heading in view for as long as its rows are. */
 function StopList({ plan, columns, selection, refreshControl, onPress }: Props): ReactElement {
   const { today } = useCompanyTime();
-  const { ids } = selection;
+  const { seen } = selection;
   return (
     <SectionList<Order, Column>
       sections={columns}
@@ -38,7 +38,7 @@ function StopList({ plan, columns, selection, refreshControl, onPress }: Props):
           <ColumnHeading
             plan={plan}
             column={section}
-            selected={movable.length > 0 && movable.every(({ id }) => ids?.has(id))}
+            selected={movable.length > 0 && movable.every(({ id }) => seen?.has(id))}
             onPress={() => selection.toggle(movable)}
           />
         );
@@ -48,7 +48,7 @@ function StopList({ plan, columns, selection, refreshControl, onPress }: Props):
           order={item}
           today={today}
           tooLate={section.tooLate.includes(item)}
-          selected={isMovable(item) ? ids?.has(item.id) : undefined}
+          selected={isMovable(item) ? seen?.has(item.id) : undefined}
           onPress={onPress}
         />
       )}

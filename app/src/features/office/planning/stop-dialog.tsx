@@ -24,7 +24,8 @@ export function StopDialog({ plan, order, onClose }: Props): ReactElement {
   const [orderStops] = useOrderStopsMutation();
   const [picksPlace, setPicksPlace] = useState(false);
   const { id, driver_id, date, type } = order;
-  const round = driver_id && date === plan.date ? roundOf(plan, driver_id) : [];
+  const stops = driver_id ? roundOf(plan, driver_id) : [];
+  const round = stops.some((stop) => stop.id === id) ? stops : [];
 
   function moveTo(place: number, driver_id: string): void {
     const order_ids = round.map((stop) => stop.id).filter((other) => other !== id);
@@ -38,7 +39,7 @@ export function StopDialog({ plan, order, onClose }: Props): ReactElement {
     navigation.push('Order', { id });
   }
 
-  if (picksPlace && driver_id) {
+  if (picksPlace && driver_id && round.length > 0) {
     return (
       <Dialog title={`Make #${order.number} stop number`} onClose={onClose}>
         <View>

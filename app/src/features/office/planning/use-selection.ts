@@ -2,8 +2,8 @@ import type { Order } from '@dispatch/domain';
 import { useCallback, useState } from 'react';
 
 export interface Selection {
-  /** Null while a tap opens an order instead of selecting it. */
-  ids: ReadonlySet<string> | null;
+  /** By id, as they were when selected. Null while a tap opens an order instead of selecting it. */
+  seen: ReadonlyMap<string, Order> | null;
   /** Selects these orders, or if all of them are selected, none of them. */
   toggle: (orders: Order[]) => void;
   /** Selects nothing, ready for more. */
@@ -12,16 +12,19 @@ export interface Selection {
 }
 
 export function useSelection(): Selection {
-  const [ids, setIds] = useState<Selection['ids']>(null);
+  const [seen, setSeen] = useState<Selection['seen']>(null);
   const toggle = useCallback(
     (orders: Order[]) =>
-      setIds((before) => {
-        const after = new Set(before);
-        const change = orders.every(({ id }) => after.has(id)) ? 'delete' : 'add';
-        for (const { id } of orders) after[change](id);
+      setSeen((before) => {
+        const after = new Map(before);
+        const areSelected = orders.every(({ id }) => after.has(id));
+        for (const order of orders) {
+          if (areSelected) after.delete(order.id);
+          else after.set(order.id, order);
+        }
         return after;
       }),
     [],
   );
-  return { ids, toggle, clear: () => setIds(new Set()), end: () => setIds(null) };
+  return { seen, toggle, clear: () => setSeen(new Map()), end: () => setSeen(null) };
 }
