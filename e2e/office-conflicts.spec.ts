@@ -45,7 +45,8 @@ test('two people add to one long note, and neither sentence is lost', async ({
   await button(office, 'Save').click();
 
   await expect(field(office, NOTES)).toHaveValue(`${note} Gate code 4711.`);
-  await expect(shown(office, `${note} Ring twice.`)).toBeVisible();
+  await expect(shown(office, `${note} Ring twice.`)).toBeInViewport();
+  await expect(button(office, `Keep both: ${NOTES}`)).toBeInViewport();
   await button(office, 'Save').click();
   await expect(shown(office, /^Not saved\. Choose between their change and yours/)).toBeVisible();
 

@@ -79,24 +79,36 @@ test("editing a customer leaves a colleague's change to another field standing",
     .toMatchObject({ name: 'Example Builders Ltd', phone: '0123' });
 });
 
-test('a customer and a site whose replies are lost are each created once', async ({
+test('a new customer and their site are saved together, once, whatever the network drops', async ({
   office,
   company,
+  server,
 }) => {
-  for (const path of ['/customers', '/sites']) await loseNextReply(office, path);
+  const stored = () =>
+    Promise.all(
+      ['/customers', '/sites'].map(async (path) => (await company.admin.get(path)).items),
+    );
   await openTab(office, 'Customers');
   await button(office, 'New customer').click();
   await fill(office, { Name: 'Example Builders', 'Site address': '1 Sample Street' });
-  for (const created of ['/customers', '/sites']) {
-    await button(office, 'Save').click();
-    await expect.poll(async () => (await company.admin.get(created)).items).toHaveLength(1);
-    await expect(shown(office, messages.noAnswer)).toBeVisible();
-  }
+  server.faults.fail({ match: /POST \/customers/, times: 1 });
   await button(office, 'Save').click();
+  await expect(shown(office, messages.noAnswer)).toBeVisible();
+  expect(await stored()).toEqual([[], []]);
 
+  await loseNextReply(office, '/customers');
+  await field(office, 'Site address').press('Enter');
+  await expect.poll(stored).toMatchObject([{ length: 1 }, { length: 1 }]);
+  await expect(button(office, 'Save')).toHaveAttribute('aria-busy', 'false');
+  await expect(shown(office, messages.noAnswer)).toBeVisible();
+
+  await fill(office, { 'Site address': '11 Sample Street' });
+  await button(office, 'Save').click();
   await expect(office.getByRole('heading', { name: 'Sites' })).toBeVisible();
-  expect((await company.admin.get('/customers')).items).toHaveLength(1);
-  expect((await company.admin.get('/sites')).items).toHaveLength(1);
+  expect(await stored()).toMatchObject([
+    [{ name: 'Example Builders' }],
+    [{ address: '11 Sample Street' }],
+  ]);
 });
 
 for (const fault of ['fails', 'takes over 15 s']) {

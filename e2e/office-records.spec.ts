@@ -34,6 +34,7 @@ test('a container is moved to a site and retired, and its timeline shows both', 
   await expect(button(office, 'Delete')).toHaveCount(0);
 
   await button(office, 'Retire').click();
+  await expect(dialog(office)).toContainText('AB-12 stands with Example Builders at 1 Sample');
   await button(dialog(office), 'Retire').click();
   await expect(shown(office, 'Changed by the office')).toHaveCount(2);
   expect((await company.admin.get('/containers?state=retired')).items).toHaveLength(1);
@@ -61,8 +62,48 @@ test('a customer with orders gets another site, and can only be archived', async
   await expect(button(office, 'Restore')).toBeVisible();
   await button(office, 'Back').click();
   await expect(button(office, /^Example Builders/)).toHaveCount(0);
+  await expect(shown(office, /^All customers are archived/)).toBeVisible();
   await office.getByRole('checkbox', { name: 'Archived' }).click();
   await expect(button(office, /^Example Builders/)).toBeVisible();
+});
+
+test('editing the address of a site in use offers a new site, without the old gate code', async ({
+  office,
+  company,
+}) => {
+  const site = await company.addSite();
+  await company.admin.patch(`/sites/${site.id}`, { access_notes: 'Gate code 4711' });
+  await company.addContainer('AB-12', { current_site_id: site.id });
+  await company.addOrder({ site });
+  await office.goto(`/app/customers/${site.customer_id}`);
+  await button(office, `Edit ${site.address}`).click();
+  await expect(dialog(office)).toContainText('This site has 1 container and 1 open order');
+  await field(office, 'Site address').fill('2 Other Road');
+  await button(office, 'Add site instead').click();
+
+  await expect(shown(office, 'Site added')).toBeVisible();
+  expect((await company.admin.get(`/customers/${site.customer_id}`)).sites).toMatchObject([
+    { id: site.id, address: site.address, access_notes: 'Gate code 4711' },
+    { address: '2 Other Road', access_notes: null },
+  ]);
+});
+
+test('a new customer who turns out to be an old one keeps the address that was typed', async ({
+  office,
+  company,
+}) => {
+  await company.addSite();
+  await button(office, 'New order').click();
+  await button(office, /^Customer: /).click();
+  await button(dialog(office), 'New customer').click();
+  await fill(dialog(office), { Name: 'example builders ltd', 'Site address': '7 Kiln Way' });
+  await button(dialog(office), /^Example Builders.*Similar name/).click();
+  await expect(dialog(office)).toContainText('New site');
+  await button(dialog(office), 'Save').click();
+
+  await expect(button(office, 'Customer: Example Builders')).toBeVisible();
+  await expect(button(office, 'Site address: 7 Kiln Way')).toBeVisible();
+  expect((await company.admin.get('/customers')).items).toMatchObject([{ site_count: 2 }]);
 });
 
 test('a driver is deactivated, reactivated and promoted, and the last admin stays', async ({

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Linking, Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { QuietText } from '../../../components/card';
+import { Fact, QuietText } from '../../../components/card';
 import { space, touch, useAppTheme } from '../../../components/theme';
+import { toastIfFails } from '../../../components/toasts';
+import { dialLink } from '../../../utils/dial-link';
 
 interface Props {
   label: string;
@@ -27,6 +29,20 @@ export function LinkedFact({ label, text, onPress }: Props): ReactElement | null
         {text}
       </Text>
     </Pressable>
+  );
+}
+
+export function PhoneFact({
+  label,
+  phone,
+}: {
+  label: string;
+  phone?: string | null;
+}): ReactElement {
+  const link = phone && dialLink(phone);
+  if (!link) return <Fact label={label}>{phone}</Fact>;
+  return (
+    <LinkedFact label={label} text={phone} onPress={() => toastIfFails(Linking.openURL(link))} />
   );
 }
 

@@ -52,7 +52,7 @@ export function RecordPicker<Item extends { id: string }>(
   );
 }
 
-interface FilterProps<Value> {
+export interface FilterProps<Value> {
   label: string;
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -93,19 +93,26 @@ export function RecordFilter<Item extends { id: string; name: string }>(
   const shown = value && (source.data?.find(({ id }) => id === value)?.name ?? label);
   return (
     <FilterChip label={label} shown={shown} onClear={() => onChange(undefined)}>
-      {(close) => (
-        <RecordPicker
-          title={label}
-          source={source}
-          empty="There are none yet."
-          describe={({ name }) => ({ label: name })}
-          onPick={({ id }) => {
-            onChange(id);
-            close();
-          }}
-          onClose={close}
-        />
-      )}
+      {(close) => <FilterPicker {...props} onClose={close} />}
     </FilterChip>
+  );
+}
+
+export function FilterPicker<Item extends { id: string; name: string }>(
+  props: Omit<FilterProps<string>, 'value'> & { source: LiveList<Item>; onClose: () => void },
+): ReactElement {
+  const { label, source, onChange, onClose } = props;
+  return (
+    <RecordPicker
+      title={label}
+      source={source}
+      empty="There are none yet."
+      describe={({ name }) => ({ label: name })}
+      onPick={({ id }) => {
+        onChange(id);
+        onClose();
+      }}
+      onClose={onClose}
+    />
   );
 }

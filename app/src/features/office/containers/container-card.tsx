@@ -1,18 +1,17 @@
 import { companyDay, type ContainerDetail } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 import { ActionButton, ButtonRow } from '../../../components/buttons';
 import { Card, Fact } from '../../../components/card';
-import { useAppTheme } from '../../../components/theme';
 import { WriteDialog } from '../../../components/write-dialog';
 import { countOf, formatDay } from '../../../utils/format';
 import { useSignedIn } from '../../account/use-account';
+import { LinkedFact } from '../common/linked-fact';
 import { useOfficeNavigation } from '../common/routes';
 import { useCompanyTime } from '../common/use-company-time';
 import { useDialogs } from '../common/use-dialogs';
 import { CollectButtons, useOrderWork } from './collect-buttons';
 import { ContainerDialog } from './container-dialog';
-import { retiringMessage, useDaysOnSite } from './container-words';
+import { deletingMessage, retiringMessage, useDaysOnSite } from './container-words';
 import { useDeleteContainerMutation, useSaveContainerMutation } from './containers-api';
 import { StatePill } from './state-pill';
 
@@ -22,7 +21,6 @@ export function ContainerCard({ container }: { container: ContainerDetail }): Re
   const navigation = useOfficeNavigation();
   const { showInstant } = useCompanyTime();
   const { time_zone } = useSignedIn().company;
-  const { colors } = useAppTheme();
   const days = useDaysOnSite(container);
   const [saveContainer] = useSaveContainerMutation();
   const [deleteContainer] = useDeleteContainerMutation();
@@ -42,7 +40,7 @@ export function ContainerCard({ container }: { container: ContainerDetail }): Re
     delete: (
       <WriteDialog
         title={`Delete ${number}?`}
-        message="It has no history. This can't be undone."
+        message={deletingMessage(container)}
         confirmLabel="Delete"
         destructive
         write={() =>
@@ -73,17 +71,13 @@ export function ContainerCard({ container }: { container: ContainerDetail }): Re
       }
     >
       <Fact label="Type">{container.type_name}</Fact>
-      <Fact label="Customer">
-        {customer_id && (
-          <Text
-            role="link"
-            style={{ color: colors.primary }}
-            onPress={() => navigation.push('Customer', { id: customer_id })}
-          >
-            {customer_name}
-          </Text>
-        )}
-      </Fact>
+      {!!customer_id && (
+        <LinkedFact
+          label="Customer"
+          text={customer_name}
+          onPress={() => navigation.push('Customer', { id: customer_id })}
+        />
+      )}
       <Fact label="Current site">{site_address}</Fact>
       <Fact label="Standing since">
         {on_site_since &&

@@ -20,9 +20,16 @@ export function describeBooking({ number, type, date }: Order): string {
   return `#${number} ${work}${date ? `, ${formatDay(date)}` : ''}`;
 }
 
-export function retiringMessage({ number, customer_name, site_address }: Container): string {
-  const leaving =
-    site_address &&
-    `${number} stands with ${customer_name} at ${site_address}. Retiring takes it off that site, with no pickup. `;
-  return `${leaving ?? ''}It is no longer suggested to drivers. Its history is kept, and Edit brings it back.`;
+function leavingSite({ number, customer_name, site_address }: Container): string {
+  return site_address
+    ? `${number} stands with ${customer_name} at ${site_address}. This takes it off that site, with no pickup. `
+    : '';
+}
+
+export function retiringMessage(container: Container): string {
+  return `${leavingSite(container)}It is no longer suggested to drivers. Its history is kept, and Edit brings it back.`;
+}
+
+export function deletingMessage(container: Container): string {
+  return `${leavingSite(container)}It has no history. This can't be undone.`;
 }

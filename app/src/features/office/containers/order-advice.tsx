@@ -79,10 +79,11 @@ function SiteWarning(props: Chosen & { siteId: string }): ReactElement | null {
   if (expectedId && meant.length === 0) {
     return warning('The container expected no longer stands at this site.');
   }
+  const [first] = meant;
+  if (!first) return warning(`No ${typeName} stands at this site.`);
   // An exchange may well bring another size than it takes.
-  const isCovered = meant.some(({ type_id }) => type_id === typeId || order.type === 'exchange');
-  if (!isCovered && !standing.some(({ type_id }) => type_id === typeId)) {
-    return warning(`No ${typeName} stands at this site.`);
+  if (first.type_id !== typeId && order.type !== 'exchange') {
+    return warning(`The container expected, ${first.number}, is a ${first.type_name}.`);
   }
   const booked = meant.map((container) => ({
     number: container.number,

@@ -143,20 +143,21 @@ function RecordLink({ name, detail, onPress, children }: RecordLinkProps): React
       onPress={onPress}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
-      <View style={styles.words}>
-        <Text variant="titleMedium" style={{ color: colors.primary }}>
+      <View style={styles.heading}>
+        <Text variant="titleMedium" style={[styles.name, { color: colors.primary }]}>
           {name}
         </Text>
-        {!!detail && <QuietText>{detail}</QuietText>}
+        {children}
       </View>
-      {children}
+      {!!detail && <QuietText>{detail}</QuietText>}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.s, paddingTop: space.s, borderTopWidth: 1 },
-  link: { flexDirection: 'row', gap: space.s, minHeight: touch.least },
+  link: { minHeight: touch.least },
+  heading: { flexDirection: 'row', gap: space.s },
   pressed: { opacity: 0.6 },
-  words: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Card, Fact, QuietText } from '../../../components/card';
 import { Pill } from '../../../components/pill';
 import { WriteDialog } from '../../../components/write-dialog';
 import { EditableLine } from '../common/editable-line';
+import { PhoneFact } from '../common/linked-fact';
 import { useOfficeNavigation } from '../common/routes';
 import { useDialogs } from '../common/use-dialogs';
 import { CustomerDialog } from './customer-dialog';
@@ -75,7 +76,7 @@ export function CustomerCard({ customer }: { customer: CustomerDetail }): ReactE
         </ButtonRow>
       }
     >
-      <Fact label="Phone">{customer.phone ?? '–'}</Fact>
+      <PhoneFact label="Phone" phone={customer.phone ?? '–'} />
       <Fact label="E-mail">{customer.email ?? '–'}</Fact>
       {dialog}
     </Card>

@@ -1,4 +1,10 @@
-import { fields, newCustomerSchema, newSiteSchema, type Customer } from '@dispatch/domain';
+import {
+  fields,
+  newCustomerSchema,
+  newSiteSchema,
+  type Customer,
+  type LookAlike,
+} from '@dispatch/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -11,6 +17,7 @@ import { device } from '../../../services/device';
 import { useSaveOnce } from '../common/use-save-once';
 import { useSaveCustomerMutation } from './customers-api';
 import { LookAlikes } from './look-alikes';
+import { SiteDialog } from './site-dialog';
 
 const { address, access_notes } = newSiteSchema.shape;
 const withFirstSite = newCustomerSchema
@@ -45,6 +52,7 @@ export function CustomerDialog({ customer, searched = '', onSaved, onClose }: Pr
   });
   const saveCustomer = useSaveOnce(customer, useSaveCustomerMutation()[0]);
   const [siteId] = useState(() => device.newId());
+  const [newSiteOf, setNewSiteOf] = useState<string>();
 
   async function save(values: z.output<typeof withFirstSite>): Promise<void> {
     const { address, access_notes, ...details } = values;
@@ -54,9 +62,15 @@ export function CustomerDialog({ customer, searched = '', onSaved, onClose }: Pr
     onSaved?.(id, site?.id ?? null);
   }
 
-  function takeExisting(customerId: string): void {
-    onSaved?.(customerId, null);
+  function takeExisting(customerId: string, siteId: string | null): void {
+    onSaved?.(customerId, siteId);
     onClose();
+  }
+
+  /** An address that they do not have yet is where the work is, so it is offered as their site. */
+  function chooseLookAlike({ id, alike_in }: Pick<LookAlike, 'id' | 'alike_in'>): void {
+    if (typedAddress?.trim() && !alike_in.includes('address')) setNewSiteOf(id);
+    else takeExisting(id, null);
   }
 
   const title = customer ? 'Edit customer' : 'New customer';
@@ -69,7 +83,7 @@ export function CustomerDialog({ customer, searched = '', onSaved, onClose }: Pr
           {!customer && (
             <LookAlikes
               typed={{ name, phone: phone ?? '', email: email ?? '', address: typedAddress ?? '' }}
-              onUse={takeExisting}
+              onUse={chooseLookAlike}
             />
           )}
           <FormText {...field} {...inputKinds.email} name="email" label="E-mail (optional)" />
@@ -78,6 +92,17 @@ export function CustomerDialog({ customer, searched = '', onSaved, onClose }: Pr
               <FormText {...field} {...inputKinds.name} name="address" label="Site address" />
               <FormText {...field} name="access_notes" label="Access notes (optional)" />
             </>
+          )}
+          {!!newSiteOf && (
+            <SiteDialog
+              customerId={newSiteOf}
+              filledIn={{
+                address: typedAddress ?? '',
+                access_notes: form.getValues('access_notes'),
+              }}
+              onSaved={({ id }) => takeExisting(newSiteOf, id)}
+              onClose={() => setNewSiteOf(undefined)}
+            />
           )}
         </>
       )}

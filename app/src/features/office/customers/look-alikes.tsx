@@ -16,7 +16,7 @@ const REASONS: Record<LookAlike['alike_in'][number], string> = {
 
 interface Props {
   typed: Required<LookAlikeQuery>;
-  onUse: (customerId: string) => void;
+  onUse: (customer: Pick<LookAlike, 'id' | 'alike_in'>) => void;
 }
 
 /** Warns that a new customer may be an old one, and offers them instead. */
@@ -40,7 +40,7 @@ export function LookAlikes({ typed, onUse }: Props): ReactElement | null {
             key={id}
             label={archived ? `${name} (archived)` : name}
             detail={joinParts(...alike_in.map((field) => REASONS[field]), phone, site_address)}
-            onPress={() => onUse(id)}
+            onPress={() => onUse({ id, alike_in })}
           />
         ))}
       </View>

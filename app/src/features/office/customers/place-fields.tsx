@@ -51,7 +51,7 @@ export function PlaceFields<Values extends FieldValues>(props: Props<Values>): R
   }
 
   function choose(id: string, newSiteId: string | null): void {
-    if (id === customerId) return;
+    if (id === customerId && !newSiteId) return;
     customer.field.onChange(id);
     chooseSite(newSiteId);
   }

@@ -16,15 +16,18 @@ import { useSiteUse } from './site-use';
 interface Props {
   customerId: string;
   site?: Site;
+  /** What a new site's form opens with. */
+  filledIn?: Pick<NewSite, 'address' | 'access_notes'>;
   onSaved?: (site: Site) => void;
   onClose: () => void;
 }
 
-export function SiteDialog({ customerId, site, onSaved, onClose }: Props): ReactElement {
+export function SiteDialog(props: Props): ReactElement {
+  const { customerId, site, filledIn = site, onSaved, onClose } = props;
   const form = useCheckedForm(newSiteSchema, {
     customer_id: customerId,
-    address: site?.address ?? '',
-    access_notes: site?.access_notes ?? '',
+    address: filledIn?.address ?? '',
+    access_notes: filledIn?.access_notes ?? '',
   });
   const [send] = useSaveSiteMutation();
   const saveSite = useSaveOnce(site, send);
@@ -42,7 +45,9 @@ export function SiteDialog({ customerId, site, onSaved, onClose }: Props): React
         const fields = { address: "Type the new site's address first" };
         throw new Refusal({ code: 'invalid', message: 'Not added', fields });
       }
-      await addSite(values);
+      // The old site's gate code must not be given to a driver at the new one.
+      const isInherited = values.access_notes === site?.access_notes;
+      await addSite(isInherited ? { ...values, access_notes: null } : values);
       toast.done('Site added');
       onClose();
     });

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Fact } from '../../../components/card';
-import { toastIfFails } from '../../../components/toasts';
-import { dialLink } from '../../../utils/dial-link';
-import { LinkedFact } from '../common/linked-fact';
+import { PhoneFact } from '../common/linked-fact';
 import { usePlan } from '../team/day-plan-api';
 import { useProgressWords } from '../team/use-progress-words';
 
@@ -24,19 +21,5 @@ export function DriverFacts({
       <Fact label="Driver's day">{progressWords(plan, driverId)}</Fact>
       <PhoneFact label="Driver's phone" phone={driver?.phone} />
     </>
-  );
-}
-
-export function PhoneFact({
-  label,
-  phone,
-}: {
-  label: string;
-  phone?: string | null;
-}): ReactElement {
-  const link = phone && dialLink(phone);
-  if (!link) return <Fact label={label}>{phone}</Fact>;
-  return (
-    <LinkedFact label={label} text={phone} onPress={() => toastIfFails(Linking.openURL(link))} />
   );
 }

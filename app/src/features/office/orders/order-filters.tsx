@@ -4,9 +4,9 @@ import type { z } from 'zod';
 import { Chip, FilterChip } from '../../../components/chips';
 import { DayPicker } from '../../../components/date-pickers';
 import { formatDay } from '../../../utils/format';
-import { LabelFilter, RecordFilter } from '../common/pickers';
+import { LabelFilter } from '../common/pickers';
 import { useCompanyTime } from '../common/use-company-time';
-import { useDrivers } from '../team/team-api';
+import { DriverFilter } from './driver-filter';
 import { useAttentionCount } from './orders-api';
 
 export const orderFiltersSchema = orderListQuerySchema.pick({
@@ -25,7 +25,6 @@ interface Props {
 
 export function OrderFilters({ chosen, onChange }: Props): ReactElement {
   const { today } = useCompanyTime();
-  const drivers = useDrivers('past and present');
   const waiting = useAttentionCount();
   return (
     <>
@@ -43,12 +42,7 @@ export function OrderFilters({ chosen, onChange }: Props): ReactElement {
       >
         {(close) => <DayPicker day={today} onPick={(date) => onChange({ date })} onClose={close} />}
       </FilterChip>
-      <RecordFilter
-        label="Driver"
-        source={drivers}
-        value={chosen.driver_id}
-        onChange={(driver_id) => onChange({ driver_id })}
-      />
+      <DriverFilter value={chosen.driver_id} onChange={(driver_id) => onChange({ driver_id })} />
       <LabelFilter
         label="Type"
         labels={orderTypeLabels}

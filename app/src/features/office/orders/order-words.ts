@@ -32,7 +32,7 @@ export function orderFacts(order: Order): Record<string, string | null | undefin
     Stop: order.sequence?.toString() ?? null,
     Notes: order.notes,
     'Price note': order.price_note,
-    'Cancelled because': order.cancel_reason,
+    'Reason for cancelling': order.cancel_reason,
   };
 }
 
@@ -49,5 +49,7 @@ export function newsOf(before: Order, after: Order): string[] {
     factsOf(before),
     factsOf(after),
   );
-  return Object.entries(changes).map(([label, value]) => `${label} is now: ${value ?? 'none'}`);
+  return Object.entries(changes).map(
+    ([label, value]) => `${label} ${/notes$/i.test(label) ? 'are' : 'is'} now: ${value ?? 'none'}`,
+  );
 }

@@ -1,5 +1,6 @@
 import { orderTypeLabels } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Banner } from '../../../../components/banner';
 import { ActionButton, ButtonRow } from '../../../../components/buttons';
@@ -23,6 +24,10 @@ export function ClashNote({ editor, part }: Props): ReactElement | null {
 function Choice({ editor, part, mine }: Props & { mine: TypedOrder }): ReactElement {
   const words = useWords(mine);
   const theirWords = useWords(partOf(typedValues(editor.saved ?? {}), part));
+  const note = useRef<View>(null);
+  const { submitCount } = editor.form.formState;
+  // In a browser this scrolls to the choice, each time that it holds up a save.
+  useEffect(() => note.current?.focus(), [submitCount]);
   const isNote = part === 'notes' || part === 'price_note';
   const settle = (label: string, values?: TypedOrder): ReactElement => (
     <ActionButton
@@ -32,18 +37,20 @@ function Choice({ editor, part, mine }: Props & { mine: TypedOrder }): ReactElem
     />
   );
   return (
-    <Banner tone="warning" message="Someone else changed this too.">
-      <Version label="Theirs" words={theirWords} />
-      <Version label="Yours" words={words} />
-      <ButtonRow>
-        {isNote &&
-          !!theirWords &&
-          !!words &&
-          settle('Keep both', { [part]: joinNotes(theirWords, words) })}
-        {settle('Keep theirs')}
-        {settle('Use mine', mine)}
-      </ButtonRow>
-    </Banner>
+    <View ref={note} tabIndex={-1}>
+      <Banner tone="warning" message="Someone else changed this too.">
+        <Version label="Theirs" words={theirWords} />
+        <Version label="Yours" words={words} />
+        <ButtonRow>
+          {isNote &&
+            !!theirWords &&
+            !!words &&
+            settle('Keep both', { [part]: joinNotes(theirWords, words) })}
+          {settle('Keep theirs')}
+          {settle('Use mine', mine)}
+        </ButtonRow>
+      </Banner>
+    </View>
   );
 }
 
