@@ -26,7 +26,7 @@ function multipart(parts: any[]): Buffer {
   return Buffer.concat([...chunks, `--${BOUNDARY}--\r\n`].map((chunk) => Buffer.from(chunk)));
 }
 
-function sendRequest(method, _name, url, headers, data, _type, _updates, _timeout, created) {
+function sendRequest(method, _name, url, headers, data, wanted, _updates, _timeout, created) {
   const body = convertRequestBody(data) ?? {};
   const id = radio.sent.push({ method, url, headers, body });
   const finish = (error?: string) => {
@@ -34,7 +34,8 @@ function sendRequest(method, _name, url, headers, data, _type, _updates, _timeou
   };
   created(id);
   const outgoing = request(url, { method, headers, agent: false }, async (reply) => {
-    const text = Buffer.concat(await reply.toArray().catch(() => [])).toString();
+    const bytes = Buffer.concat(await reply.toArray().catch(() => []));
+    const text = bytes.toString(wanted === 'base64' ? 'base64' : 'utf8');
     events.emit('didReceiveNetworkResponse', [id, reply.statusCode, reply.headers, url]);
     events.emit('didReceiveNetworkData', [id, text]);
     finish();
