@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { uniqueJpeg } from '../server/test/support/company';
+import { newCompany, uniqueJpeg } from '../server/test/support/company';
 import { csvRows, recordsOf } from '../server/test/support/spreadsheets';
 import { button, choose, dialog, openTab, shown } from './support/controls';
 import { expect, signIn, tablet, test } from './support/fixtures';
@@ -72,12 +72,9 @@ test('containers move in: the dates are asked, and a lost reply doubles nothing'
   ]);
 });
 
-test("last month's work is one tap from the Export button", async ({
-  openDevice,
-  server,
-  company,
-}) => {
+test("last month's work is one tap from the Export button", async ({ openDevice, server }) => {
   server.clock.set('2030-02-28T12:00:00Z');
+  const company = await newCompany(server);
   const driver = await company.addDriver();
   const job = await company.addJob(driver);
   await driver.post(`/orders/${job.id}/complete`, company.completionOf(job));

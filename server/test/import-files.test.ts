@@ -74,6 +74,7 @@ test('columns with unknown headings are shown, and taken as the user says', asyn
 test('a file without headings does not lose its first row', async () => {
   const [file, columns] = [csv(';', '\n', ROWS), 'columns=customer,phone,address'];
   expectInvalid(await send(file, columns), 'heading_row');
+  expectInvalid(await send(`${file};Mobile`, columns), 'heading_row');
   await importFile(yard.admin, 'customers', file, `heading_row=0&${columns}`);
   expect(await recordsOf(yard.admin, 'customers')).toEqual(STORED);
 });

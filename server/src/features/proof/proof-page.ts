@@ -53,6 +53,7 @@ export function proofPage(proof: Proof, now: number): string {
             Weight: work.weight_note,
           })}
         </div>
+        ${officeRemark(work) && html`<p class="remark">${officeRemark(work)}</p>`}
         ${
           delivery &&
           section(`Delivery of ${work.collected_number}`, {
@@ -62,7 +63,6 @@ export function proofPage(proof: Proof, now: number): string {
             Record: officeRemark(delivery),
           })
         }
-        ${officeRemark(work) && html`<p class="remark">${officeRemark(work)}</p>`}
         ${photoGrid(proof.photos, showTime)}
         <footer>As recorded on ${dayAndTime(now, timeZone)}. Times are in ${timeZone}.</footer>
         ${SCRIPT}

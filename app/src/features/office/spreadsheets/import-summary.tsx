@@ -43,7 +43,8 @@ export function ImportSummary({ kind, result }: Props): ReactElement {
 }
 
 function countsLine(records: string, { created, updated, unchanged }: ImportCounts): string {
-  const counted = (count: number, what: string): string => `${count.toLocaleString('en')} ${what}`;
+  const counted = (count: number, what: string): string =>
+    `${count.toLocaleString('en')}\u00A0${what}`;
   return `${records}: ${counted(created, 'new')}, ${counted(updated, 'changed')}, ${counted(unchanged, 'unchanged')}`;
 }
 
@@ -55,7 +56,7 @@ function Notes(props: { tone: Tone; title: string; notes: RowNote[] }): ReactEle
     .slice(0, shown)
     .map(({ row, column, message }) => `Row ${row}, ${column}: ${message}`);
   return (
-    <Banner tone={tone} title={title} message={lines.join('\n')}>
+    <Banner tone={tone} title={title} message={lines.join('\n\n')}>
       {notes.length > shown && (
         <ActionButton label="Show more" onPress={() => setShown(shown + MORE_NOTES)} />
       )}

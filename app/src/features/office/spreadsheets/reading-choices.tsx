@@ -9,10 +9,12 @@ import {
   type ImportKind,
 } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { QuietText } from '../../../components/card';
 import { ChoiceRow, PickerField } from '../../../components/choices';
 import { Dialog } from '../../../components/dialog';
 import { Pair, SectionTitle } from '../../../components/layout';
+import { space } from '../../../components/theme';
 import type { Import } from './use-import';
 
 const HEADING_ROWS: Options<number> = Array.from(
@@ -94,7 +96,11 @@ export function ColumnChoices({ kind, columns, run }: ColumnChoicesProps): React
               onPick={(field) => take(column, field)}
             />
           }
-          right={<QuietText>{example}</QuietText>}
+          right={
+            <View style={styles.example}>
+              <QuietText>{example}</QuietText>
+            </View>
+          }
         />
       ))}
     </>
@@ -131,3 +137,8 @@ function OneOf<Value>({ label, options, value, onPick }: OneOfProps<Value>): Rea
     </PickerField>
   );
 }
+
+const styles = StyleSheet.create({
+  // Level with the field, below its label.
+  example: { paddingTop: space.xl + space.m },
+});

@@ -56,13 +56,11 @@ export function matchHeadings(kind: ImportKind, headings: Cell[]): (ImportField 
   return fields;
 }
 
-const KNOWN_HEADING = 10;
-
 export interface Header {
   index: number;
   /** Known headings count most. Among rows with as many, one that fills several columns wins. */
   rating: number;
-  /** Whether it has any of the usual headings. */
+  /** Whether it is surely no record, in which a word like "Mobile" may stand by chance. */
   isKnown: boolean;
 }
 
@@ -70,8 +68,10 @@ export interface Header {
 export function findHeader(kind: ImportKind, rows: Cell[][]): Header {
   const ratings = rows.slice(0, importLimits.headingRow).map((row) => {
     const known = matchHeadings(kind, row).filter(Boolean).length;
-    return known * KNOWN_HEADING + Math.min(row.filter(isFilled).length, 3);
+    return known * 10 + Math.min(row.filter(isFilled).length, 3);
   });
   const rating = Math.max(0, ...ratings);
-  return { index: Math.max(0, ratings.indexOf(rating)), rating, isKnown: rating >= KNOWN_HEADING };
+  const index = Math.max(0, ratings.indexOf(rating));
+  const known = matchHeadings(kind, rows[index] ?? []).filter(Boolean);
+  return { index, rating, isKnown: known.length > 1 || known[0] === IMPORT_FIELDS[kind][0] };
 }

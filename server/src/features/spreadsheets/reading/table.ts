@@ -57,7 +57,7 @@ export async function readTable(
   // To take a record for the headings would lose it.
   if (query.heading_row === undefined && !sheet.header.isKnown) {
     throw invalid({
-      heading_row: `This file has no usual heading, such as “${importFieldLabels[field]}”. Which row has its headings, if any?`,
+      heading_row: `No heading like “${importFieldLabels[field]}” was found. Which row has the headings, if any?`,
     });
   }
   if (!columns.some((column) => column.field === field)) {
