@@ -14,6 +14,8 @@ export function photoUploadCall(
   const body = new FormData();
   body.append('id', photo.id);
   body.append('taken_at', photo.taken_at);
+  if (photo.source) body.append('source', photo.source);
+  if (photo.file_taken_at) body.append('file_taken_at', photo.file_taken_at);
   body.append('file', file.part as Blob);
   return {
     method: 'POST',
