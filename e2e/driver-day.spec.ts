@@ -1,6 +1,6 @@
 import { HOUR, type OrderType } from '@dispatch/domain';
 import { newCompany } from '../server/test/support/company';
-import { button, field, fill, openTab, shown } from './support/controls';
+import { button, field, fill, openTab, shown, tapTwice } from './support/controls';
 import {
   addPhotos,
   arrivalOf,
@@ -109,7 +109,7 @@ test('fast typing loses no key', async ({ cab, company, driver }) => {
   await fillInJob(cab, job);
   await cab.getByRole('switch', { name: 'Report a problem' }).click();
   await field(cab, 'What is the problem?').pressSequentially(problem);
-  await button(cab, 'Complete').dblclick();
+  await tapTwice(button(cab, 'Complete'));
 
   expect(await arrivalOf(company, job)).toMatchObject({ problem, reports: [{}] });
 });

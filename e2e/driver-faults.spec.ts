@@ -1,6 +1,6 @@
 import { messages } from '@dispatch/domain';
 import type { Page } from '@playwright/test';
-import { button, dialog, field, openTab, shown } from './support/controls';
+import { button, dialog, field, openTab, shown, tapTwice } from './support/controls';
 import {
   arrivalOf,
   completeJob,
@@ -229,7 +229,7 @@ test('two taps on a slow phone tell the office once', async ({ cab, company, dri
   await button(cab, "Can't do this job").click();
   await button(cab, 'Access blocked').click();
   const releaseStorage = await holdOutbox(cab, driver);
-  await button(cab, 'Tell the office').dblclick();
+  await tapTwice(button(cab, 'Tell the office'));
   await releaseStorage();
 
   await expect(jobCard(cab, job)).toContainText('all sent');
@@ -246,11 +246,11 @@ test('a driver who is moved to the office still sends what was left on the phone
   server.faults.fail({ match: /POST \/orders\/.*\/(start|complete)/ });
   await completeJob(cab, job);
   await company.admin.patch(`/users/${driver.id}`, { role: 'staff' });
-  await expect(cab.getByRole('tab', { name: 'Planning' })).toBeVisible();
-  await cab.goto('about:blank');
+  await expect(notice(cab, 'Please sign in again')).toBeVisible();
 
   server.faults.clear();
-  await cab.goto('/app/');
+  await signIn(cab, driver.user.email);
+  await expect(cab.getByRole('tab', { name: 'Planning' })).toBeVisible();
   await expect
     .poll(() => company.readOrder(job))
     .toMatchObject({

@@ -16,7 +16,7 @@ import { appIsStored, expect, phone, signIn } from './support/fixtures';
 test('a second tap on Start picks no container', async ({ cab, company, driver }) => {
   for (const number of [1, 2, 3, 4, 5, 6]) await company.addContainer(`YD-${number}`);
   await company.addJob(driver);
-  await tapTwice(button(cab, 'Start'), 50);
+  await tapTwice(button(cab, 'Start'));
 
   await addPhotos(cab);
   await expect(field(cab, 'Container placed')).toHaveValue('');

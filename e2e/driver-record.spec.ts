@@ -12,6 +12,8 @@ import {
   goOfflineWith,
   jobCard,
   notice,
+  pickFiles,
+  plainJpeg,
   test,
 } from './support/driver';
 import { expect } from './support/fixtures';
@@ -85,6 +87,24 @@ test('"Do it as now ordered" opens a form without the old site\'s photos, stampe
   expect(await containerNumbered(company, 'AB-12')).toMatchObject({ current_site_id: site.id });
 });
 
+test('a job that was reopened with the same work asks which trip the report was', async ({
+  cab,
+  company,
+  driver,
+}) => {
+  const job = await company.addJob(driver);
+  await goOfflineWith(cab, job);
+  await completeJob(cab, job);
+  await company.editOrder(job, { status: 'cancelled', cancel_reason: 'By mistake' });
+  await company.editOrder(job, { status: 'scheduled' });
+  await company.editOrder(job, { driver_id: driver.id });
+  await cab.context().setOffline(false);
+
+  await button(notice(cab, 'second trip'), 'Do it as now ordered').click();
+  await expect(field(cab, 'Container placed')).toHaveValue('');
+  await expect(button(cab, /^Open photo/)).toHaveCount(0);
+});
+
 test('a site that changes under a filled-in form offers the same choice', async ({
   cab,
   company,
@@ -100,6 +120,23 @@ test('a site that changes under a filled-in form offers the same choice', async 
     .toMatchObject({ reports: [{ refusal: 'stale', site_id: job.site_id }] });
   await expect(jobCard(cab, job)).toContainText('Refused');
   await expect(button(cab, 'Do it as now ordered')).toHaveCount(0);
+});
+
+test('a pickup takes four taps and no typing', async ({ cab, company, driver }) => {
+  const site = await company.addSite();
+  await company.addContainer('AB-7', { state: 'at_customer', current_site_id: site.id });
+  const job = await company.addJob(driver, { type: 'pickup', site });
+  await goOfflineWith(cab, job);
+
+  const taps = await countTaps(cab, async () => {
+    await button(cab, 'Start').click();
+    await button(cab, 'AB-7').click();
+    await pickFiles(cab, 'Camera', [await plainJpeg()]);
+    await button(cab, 'Complete').click();
+  });
+  expect(taps).toBe(4);
+  await cab.context().setOffline(false);
+  expect(await arrivalOf(company, job)).toMatchObject({ collected_number: 'AB-7' });
 });
 
 test('a weight is added in three taps from Today, without signal', async ({

@@ -14,10 +14,13 @@ const isOffline = (stop: number) => stop >= 3 && stop <= 7;
 async function planStop(company: TestCompany, driver: { id: string }, stop: number) {
   const type = TYPES[(stop - 1) % TYPES.length];
   const site = await company.addSite(
-    `Example Builders ${stop}`,
-    `${stop} Sample Street, Exampleton`,
+    `Rowntree Scaffolding & Sons ${stop}`,
+    `${stop} Old Foundry Yard, Nether Sample`,
   );
   await company.admin.patch(`/customers/${site.customer_id}`, { phone: '01632 960123' });
+  await company.admin.patch(`/sites/${site.id}`, {
+    access_notes: 'Gate code 4711. Reverse in from Kiln Way, mind the low cable.',
+  });
   const numbers = { placed: `NEW-${stop}`, collected: `OLD-${stop}` };
   const slots = SLOTS_OF[type];
   if (slots.includes('placed')) await company.addContainer(numbers.placed);
@@ -32,18 +35,15 @@ async function planStop(company: TestCompany, driver: { id: string }, stop: numb
   return { stop, job, numbers: slots.map((slot) => [slot, numbers[slot]] as const) };
 }
 
-/** A short pause, which a busy machine can't stretch into a tap that was meant. */
-const tap = (target: Locator) => tapTwice(target, Number(process.env.TAP_PAUSE ?? 50));
-
 /** The button is where the thumb is, without any scrolling. */
 async function tapInView(target: Locator): Promise<void> {
   await expect(target).toBeInViewport({ ratio: 1 });
-  await tap(target);
+  await tapTwice(target);
 }
 
 async function takePhoto(cab: Page): Promise<void> {
   const opening = cab.waitForEvent('filechooser');
-  await tap(button(cab, 'Camera'));
+  await tapTwice(button(cab, 'Camera'));
   await expect(cab.locator('input[type=file]')).toHaveCount(1);
   const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg() };
   await (await opening).setFiles(file);
@@ -57,6 +57,7 @@ test('a day of ten stops, half of it without signal, with every tap made twice',
 }, testInfo) => {
   test.slow();
   const picture = (name: string) => cab.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+  const todayUrl = cab.url();
   const day = [];
   for (const stop of STOPS) day.push(await planStop(company, driver, stop));
   await expect(cab.getByTestId('day-summary')).toContainText('10 to do');
@@ -71,15 +72,15 @@ test('a day of ten stops, half of it without signal, with every tap made twice',
     await tapInView(button(jobCard(cab, job), 'Start'));
 
     if (stop === BLOCKED_STOP) {
-      await tap(button(cab, "Can't do this job"));
-      await tap(button(cab, 'Access blocked'));
+      await tapTwice(button(cab, "Can't do this job"));
+      await tapTwice(button(cab, 'Access blocked'));
       await picture(`stop-${stop}-form`);
       await tapInView(button(cab, 'Tell the office'));
       continue;
     }
     for (const [slot, number] of numbers) {
       await expect(field(cab, `Container ${slot}`)).toHaveValue('');
-      await tap(button(cab.getByTestId(`${slot}-number`), number));
+      await tapTwice(button(cab.getByTestId(`${slot}-number`), number));
     }
     await takePhoto(cab);
     await picture(`stop-${stop}-form`);
@@ -87,15 +88,17 @@ test('a day of ten stops, half of it without signal, with every tap made twice',
     await expect(cab.getByTestId('day-summary')).toBeVisible();
 
     if (stop === WEIGHED_STOP) {
-      await tap(button(jobCard(cab, job), 'Add to this job'));
+      await tapTwice(button(jobCard(cab, job), 'Add to this job'));
       await field(cab, 'Weight note').fill('2,8 t');
       await picture(`stop-${stop}-addition`);
       await tapInView(button(cab, 'Save'));
+      await expect(cab).toHaveURL(todayUrl);
       await cab.reload();
     }
   }
 
   await expect(button(cab, '9 done and sent')).toBeVisible();
+  await expect(button(cab, 'Start again')).toBeInViewport();
   await picture('evening');
   for (const { stop, job, numbers } of day) {
     const order = await company.readOrder(job);

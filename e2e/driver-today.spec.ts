@@ -23,7 +23,7 @@ test('after five jobs Today opens at the next stop, with its notes, maps and pho
     await expect(button(jobCard(cab, next), name)).toBeInViewport({ ratio: 1 });
   }
   await button(cab, '5 done and sent').click();
-  await expect(cab.getByTestId(/^job-/).first()).toContainText(/#1.*1 photo.*all sent/s);
+  await expect(cab.getByTestId(/^job-/).first()).toContainText(/#5.*1 photo.*all sent/s);
   await button(cab, '5 done and sent').click();
 
   await button(cab, 'Start').click();

@@ -10,7 +10,8 @@ export { NotSaved, UnreadableRecord } from './stored/stored-record';
 export { DriverSync, type StorageTrouble } from './driver-sync';
 export type { JobActions, PhotoOrigin } from './job-actions';
 export { checkForm, photoRoom } from './outbox/form-checks';
-export { entriesOf, formOf, switchProblem } from './outbox/forms';
+export { entriesOf, formOf, isFilledIn, switchProblem } from './outbox/forms';
+export { isKeptForOffice } from './sent/kept-refusals';
 export type { OwnReport } from './sent/own-reports';
 export { isPhoto, type PendingAction, type PendingPhoto } from './stored/actions';
 export {
@@ -25,6 +26,8 @@ export {
   countUnsent,
   hasUnsentWork,
   historyOf,
+  isStop,
+  nextStop,
   type Agenda,
   type HistoryEntry,
 } from './workday/agenda';

@@ -67,8 +67,9 @@ export class JobActions {
   /** Saves typed entries. With none it begins the form, which records the work that the driver saw. */
   saveForm(orderId: string, entries: Entries = {}, kind: FormKind = 'completion'): Promise<void> {
     return changeForm(this.records, orderId, kind, (form, { local }) => {
+      const seen = this.records.cache.value.unseen[orderId] ?? local.job;
       if (!isEmpty(entries)) local.last_edited = kind;
-      else if (kind === 'attempt' && !isFilledIn(form)) form.basis = basisOf(local.job);
+      else if (kind === 'attempt' && !isFilledIn(form)) form.basis = basisOf(seen);
       Object.assign(form, entries);
     });
   }
@@ -185,9 +186,9 @@ export class JobActions {
     return this.sendUnless(errors);
   }
 
-  /** The driver has read the job's news. */
-  async markSeen(orderId: string): Promise<void> {
-    await this.records.cache.change(({ unseen }) => delete unseen[orderId]);
+  /** The driver has read the news of these jobs. */
+  async markSeen(...orderIds: string[]): Promise<void> {
+    await this.records.cache.change(({ unseen }) => orderIds.forEach((id) => delete unseen[id]));
   }
 
   async dismissNotice(orderId: string): Promise<void> {

@@ -26,6 +26,7 @@ describe('after a refusal for a changed site', () => {
     await phone.app.actions.dismissNotice(order.id);
     expect(phone.app.job(order.id)).toMatchObject({
       mustChoose: true,
+      hasDraft: false,
       changedFrom: { site_id: order.site_id },
     });
     expect(await phone.app.actions.complete(order.id)).toHaveProperty('work');
@@ -59,8 +60,8 @@ describe('after a refusal for a changed site', () => {
     await phone.restart();
     await refresh();
     expect(agenda()).toMatchObject({
-      today: [],
-      done: [{ toDo: false, notice: null, job: { site_address: order.site_address } }],
+      done: [],
+      today: [{ toDo: false, notice: null, job: { site_address: order.site_address } }],
     });
     expect(history()).toMatchObject([{ fate: 'refused', placed_number: 'AB-1' }]);
     expect([phone.link.requests('complete').length, phone.files.size]).toEqual([1, 0]);
@@ -68,6 +69,7 @@ describe('after a refusal for a changed site', () => {
     await yard.record(order, { report_id: refused.id });
     await refresh();
     expect(history()).toMatchObject([{ fate: 'applied', refusal: null }]);
+    expect(agenda().done).toHaveLength(1);
     expect((await yard.container('AB-1')).current_site_id).toBe(order.site_id);
   });
 
@@ -161,6 +163,29 @@ test('a form whose site changes while it is open can be sent as first ordered', 
   ]);
   expect(await yard.photosOf(order)).toEqual(photos);
   expect(phone.app.job(order.id)).toMatchObject({ toDo: false, notice: null, form: null });
+});
+
+test('open forms take nothing that was seen at the first site to the other', async () => {
+  const { phone, yard, orders, refresh, pass } = await begin({ type: 'exchange' });
+  const [order] = orders;
+  const { actions } = phone.app;
+  await doJob(phone.app, phone, order, { submit: false });
+  await actions.saveForm(order.id, { collected_number: 'OLD-1', problem: 'Kerb is cracked' });
+  await actions.saveForm(order.id, { problem: 'Access blocked' }, 'attempt');
+  await yard.moveOrder(order, yard.sites[1]);
+  await refresh();
+  await actions.acceptChange(order.id);
+  expect(phone.app.job(order.id).forms).toMatchObject({
+    completion: { placed_number: ' ab-1', collected_number: '', problem: null, photos: [] },
+    attempt: { problem: null },
+  });
+
+  await actions.reportAttempt(order.id, 'Nobody on site');
+  await pass(SECOND);
+  expect(await yard.readOrder(order)).toMatchObject({
+    failed_attempt: 'Nobody on site',
+    reports: [{ site_id: yard.sites[1].id, photo_ids: [] }],
+  });
 });
 
 test('an address that the driver has acknowledged is no change', async () => {

@@ -241,9 +241,10 @@ test('a refresh that changes the work under an open form holds Complete until th
   expect(await phone.app.actions.complete(order.id)).toHaveProperty('work');
 
   await phone.app.actions.acceptChange(order.id);
-  await phone.app.actions.complete(order.id);
+  const ofNewSite = await doJob(phone.app, phone, order);
   await pass(SECOND);
   await yard.expectCompletedOnce(order);
+  expect(await yard.photosOf(order)).toEqual(ofNewSite);
 });
 
 test('"Can\'t do this job" travels like a completion and changes nothing', async () => {

@@ -106,6 +106,26 @@ test('an offline "Can\'t do" does not mark the day that the job was moved to', a
   });
 });
 
+test.each([
+  ['has not seen', null],
+  ['has seen', 'Access blocked'],
+])('"Can\'t do" after a new site that the driver %s marks it as %s', async (_, mark) => {
+  const { phone, yard, orders, refresh } = await begin();
+  const [order] = orders;
+  const { actions } = phone.app;
+  await yard.moveOrder(order, yard.sites[1]);
+  await refresh();
+  if (mark) await actions.markSeen(order.id);
+  await actions.saveForm(order.id, {}, 'attempt');
+  await actions.reportAttempt(order.id, 'Access blocked');
+  await refresh();
+  expect(await yard.readOrder(order)).toMatchObject({
+    failed_attempt: mark,
+    needs_attention: true,
+    reports: [{ site_id: yard.sites[mark ? 1 : 0].id }],
+  });
+});
+
 test('a photo that never came from the camera is missed in its own form, until the next pick', async () => {
   const { phone, orders } = await begin();
   const [{ id }] = orders;

@@ -83,26 +83,22 @@ export function needsChoice(form: ReportForm | undefined, job: Job): boolean {
   return !!form?.returned && isOtherWork(form.basis, job);
 }
 
-/** What a refused completion leaves for the work as now ordered. Another trip needs its own proof. */
-function formAfterRefusal(form: ReportForm, job: Job): ReportForm {
+/** What a form keeps for the work as now ordered. Another trip needs its own proof. */
+function asNowOrdered(form: ReportForm, job: Job): ReportForm {
   const blank = blankForm(basisOf(job));
-  // The container that was put down at the wrong site is the one that goes to the right one.
+  // The container that was meant for the first site is the one that goes to the other.
   if (form.basis.site_id !== job.site_id) return { ...blank, placed_number: form.placed_number };
-  const isSameVisit = workDiffers(form.basis, job);
-  return isSameVisit ? { ...form, basis: blank.basis, returned: null } : blank;
+  if (!needsChoice(form, job)) return { ...form, basis: blank.basis };
+  const isSameTrip = workDiffers(form.basis, job);
+  return isSameTrip ? { ...form, basis: blank.basis, returned: null } : blank;
 }
 
-/** Makes the completion form one for the job as it is now ordered. */
+/** Makes the job's forms ones for the job as it is now ordered. */
 export function takeOnChange(local: LocalJob): void {
-  const { job } = local;
-  const form = holdForm(local, 'completion');
-  if (needsChoice(form, job)) {
-    local.forms.completion = formAfterRefusal(form, job);
-    withdrawRefusalNotice(local);
-    return;
-  }
-  if (form.basis.site_id !== job.site_id) form.photos = form.photos.filter(({ queued }) => !queued);
-  form.basis = basisOf(job);
+  const { job, forms } = local;
+  if (needsChoice(forms.completion, job)) withdrawRefusalNotice(local);
+  forms.completion &&= asNowOrdered(forms.completion, job);
+  forms.attempt &&= asNowOrdered(forms.attempt, job);
 }
 
 /** For when the driver has acted on the refusal of a completion. */

@@ -2,6 +2,6 @@
 const KEPT_FOR_OFFICE = ['cancelled', 'reassigned', 'stale', 'wrong_status'];
 
 /** Whether the server has a report that it answered in this way. */
-export function isKeptForOffice(refusal: { code: string } | null): boolean {
-  return refusal === null || KEPT_FOR_OFFICE.includes(refusal.code);
+export function isKeptForOffice(refusal: { code: string | null } | null): boolean {
+  return refusal === null || KEPT_FOR_OFFICE.some((code) => code === refusal.code);
 }

@@ -30,6 +30,8 @@ export interface JobView {
   withdrawn: boolean;
   /** The driver still has something of it to send, finish or read. */
   holdsWork: boolean;
+  /** When the driver last tapped Start on this device. */
+  startedAt: string | null;
   receipt: Receipt | null;
   unsent: readonly PendingAction[];
   stuckPhotos: PendingPhoto[];
@@ -163,8 +165,9 @@ export const viewOf = weakMapMemoize(
 
     const { forms = NO_FORMS, notice = null, photo_count = 0 } = local ?? {};
     const form = forms.completion;
-    const draft = local ? draftOf(local) : null;
     const mustChoose = toDo && needsChoice(form, job);
+    // The office has all that such a form holds, and discarding it would dodge the choice.
+    const draft = local && !mustChoose ? draftOf(local) : null;
     const receipt = receiptOf(job, photo_count, sent?.lost_photo_ids ?? [], unsent);
 
     const news =
@@ -175,6 +178,7 @@ export const viewOf = weakMapMemoize(
       toDo,
       withdrawn,
       holdsWork,
+      startedAt: local?.started_at ?? null,
       receipt: completion?.fate === 'unknown_order' && receipt?.state === 'sent' ? null : receipt,
       unsent,
       stuckPhotos: stuckPhotos(unsent),

@@ -9,7 +9,8 @@ import { useJob } from '../../features/driver/workday/use-workday';
 export function AttemptScreen({ navigation, route }: DriverScreenProps<'Attempt'>): ReactElement {
   const view = useJob(route.params.id);
   if (!view) return <MissingJob />;
-  if (view.job.status === 'completed') return <CompletedJob view={view} />;
+  if (view.job.status === 'completed' && view.draft !== 'attempt')
+    return <CompletedJob view={view} />;
 
   function leave(): void {
     navigation.popToTop();

@@ -1,7 +1,8 @@
+import { isStop } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/buttons';
 import { Screen } from '../../components/screen';
-import { isStop } from '../../features/driver/jobs/agenda-rows';
+import { toastIfFails } from '../../components/toasts';
 import { useOpenForm, type DriverScreenProps } from '../../features/driver/jobs/driver-routes';
 import { SiteCard, WorkCard } from '../../features/driver/jobs/job-details';
 import { JobChanges, useSeenOnLeaving } from '../../features/driver/jobs/job-news';
@@ -11,15 +12,21 @@ import { MissingJob } from '../../features/driver/jobs/missing-job';
 import { hasNextStep, NextStepButton } from '../../features/driver/jobs/next-step-button';
 import { OwnWork } from '../../features/driver/jobs/own-work';
 import { WithdrawnBanner } from '../../features/driver/jobs/withdrawn-banner';
-import { useJob } from '../../features/driver/workday/use-workday';
+import { useJob, useShift } from '../../features/driver/workday/use-workday';
 import { DriverOfflineBanner } from '../../features/driver/workday/work-banners';
 
 export function JobScreen({ route }: DriverScreenProps<'Job'>): ReactElement {
   const { id } = route.params;
   const view = useJob(id);
+  const { actions } = useShift().sync;
   const openForm = useOpenForm();
   useSeenOnLeaving(view);
   if (!view) return <MissingJob />;
+
+  async function reportOnWhatIsShown(): Promise<void> {
+    await actions.markSeen(id);
+    openForm(id, 'attempt');
+  }
 
   const { job, toDo, mustChoose, draft, news } = view;
   const endedAsPlanned = job.status === 'completed' && draft !== 'completion' && !news;
@@ -43,7 +50,7 @@ export function JobScreen({ route }: DriverScreenProps<'Job'>): ReactElement {
             label="Can't do this job"
             icon="cancel"
             large
-            onPress={() => openForm(id, 'attempt')}
+            onPress={() => toastIfFails(reportOnWhatIsShown())}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { agendaOf } from '@dispatch/sync';
+import { agendaOf, nextStop } from '@dispatch/sync';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../components/offline-banner';
@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen';
 import { ErrorState, WaitingState } from '../../components/states';
 import { space } from '../../components/theme';
 import { useSignedIn } from '../../features/account/use-account';
-import { agendaRows, nextStop } from '../../features/driver/jobs/agenda-rows';
+import { agendaRows } from '../../features/driver/jobs/agenda-rows';
 import { DaySummary } from '../../features/driver/jobs/day-summary';
 import { JobList } from '../../features/driver/jobs/job-list';
 import { DayNews } from '../../features/driver/jobs/job-news';
@@ -23,10 +23,12 @@ export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): 
   const offline = useIsOffline();
   const agenda = agendaOf(jobs, today, time_zone);
   const hasList = loaded || jobs.length > 0;
-  const next = nextStop(agenda)?.job.id;
-  // What is done folds away again at each new stop, and lies open once no stop is left.
+  const stop = nextStop(agenda, today, time_zone);
+  const next = stop?.job.id;
+  // What is done folds away again at each new stop, and lies open once it would hide nothing.
   const [fold, setFold] = useState<{ at: string | undefined; open: boolean }>();
-  const showsDone = fold && fold.at === next ? fold.open : !next;
+  const isDayOver = agenda.overdue.length + agenda.today.length + agenda.withdrawn.length === 0;
+  const showsDone = fold && fold.at === next ? fold.open : isDayOver;
 
   const banners = (
     <>
@@ -58,7 +60,7 @@ export const TodayScreen = withWorkday(function Today({ jobs, loaded, today }): 
           key={next}
           {...scroll}
           header={header}
-          rows={hasList ? agendaRows(agenda, showsDone) : []}
+          rows={hasList ? agendaRows(agenda, stop, showsDone) : []}
         />
       )}
     </Screen>

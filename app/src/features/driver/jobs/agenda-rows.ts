@@ -1,24 +1,17 @@
-import type { Agenda, JobView } from '@dispatch/sync';
+import { isStop, type Agenda, type JobView } from '@dispatch/sync';
 import type { JobCardProps } from './job-card';
 import { emptyRow, rowsByDay, section, type JobRow } from './job-list';
-
-export function isStop({ toDo, mustChoose }: JobView): boolean {
-  return toDo && !mustChoose;
-}
-
-/** The job under way, or else the first that the driver has not given up on. */
-export function nextStop({ overdue, today }: Agenda): JobView | undefined {
-  const open = [...overdue, ...today].filter((view) => isStop(view) && !view.job.failed_attempt);
-  return open.find(({ job }) => job.status === 'in_progress') ?? open[0];
-}
 
 /**
  * The Today screen from top to bottom. It begins with the next stop, however much has been done.
  * Right below comes what the office does not have or did not take, and then the other stops.
  */
-export function agendaRows(agenda: Agenda, showsDone: boolean): JobRow[] {
+export function agendaRows(
+  agenda: Agenda,
+  next: JobView | undefined,
+  showsDone: boolean,
+): JobRow[] {
   const { overdue, today, later, withdrawn, done } = agenda;
-  const next = nextStop(agenda);
   const cards = (views: JobView[]): JobCardProps[] =>
     views.map((view) => ({
       view,

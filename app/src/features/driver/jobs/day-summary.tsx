@@ -1,12 +1,11 @@
-import type { Agenda } from '@dispatch/sync';
+import { isStop, type Agenda } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Card, QuietText } from '../../../components/card';
+import { QuietText } from '../../../components/card';
 import { Icon } from '../../../components/icon';
 import { radius, space, touch, useAppTheme } from '../../../components/theme';
 import { formatDay, joinParts } from '../../../utils/format';
-import { isStop } from './agenda-rows';
 import { UnsentButton } from './unsent-button';
 
 interface DaySummaryProps {
@@ -16,20 +15,23 @@ interface DaySummaryProps {
   onShowDone: (shown: boolean) => void;
 }
 
+/** Kept low, so that the next stop fits below it with its notes and its Start. */
 export function DaySummary(props: DaySummaryProps): ReactElement {
   const { agenda, day } = props;
   const jobs = [...agenda.overdue, ...agenda.today, ...agenda.done];
   const toDo = jobs.filter(isStop).length;
   const done = jobs.filter(({ job }) => job.status === 'completed').length;
   return (
-    <Card testID="day-summary">
+    <View testID="day-summary" style={styles.summary}>
       <View style={styles.row}>
         <Text variant="titleMedium">{formatDay(day)}</Text>
         <QuietText>{`${toDo} to do · ${done} done`}</QuietText>
       </View>
-      <UnsentButton />
-      {agenda.done.length > 0 && <DoneLine {...props} />}
-    </Card>
+      <View style={styles.lines}>
+        <UnsentButton style={styles.half} />
+        {agenda.done.length > 0 && <DoneLine {...props} />}
+      </View>
+    </View>
   );
 }
 
@@ -44,10 +46,9 @@ function DoneLine({ agenda, showsDone, onShowDone }: DaySummaryProps): ReactElem
       aria-expanded={showsDone}
       borderless
       onPress={() => onShowDone(!showsDone)}
-      style={[styles.line, { backgroundColor: fill }]}
+      style={[styles.line, styles.half, { backgroundColor: fill }]}
     >
       <>
-        <Icon name="cloud-check-outline" color={text} />
         <Text variant="labelLarge" style={[styles.words, { color: text }]}>
           {joinParts(
             sent > 0 && `${sent} done and sent`,
@@ -61,6 +62,9 @@ function DoneLine({ agenda, showsDone, onShowDone }: DaySummaryProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: space.s },
+  lines: { flexDirection: 'row', gap: space.s },
+  half: { flex: 1, paddingHorizontal: space.m },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -72,7 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
     minHeight: touch.least,
-    paddingHorizontal: space.m,
     borderRadius: radius.control,
   },
   words: { flex: 1 },

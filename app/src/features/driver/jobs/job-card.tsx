@@ -1,4 +1,4 @@
-import type { JobView, OwnReport } from '@dispatch/sync';
+import { isStop, type JobView, type OwnReport } from '@dispatch/sync';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -23,7 +23,7 @@ export interface JobCardProps {
 }
 
 export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement {
-  const isOpen = props.view.toDo && !props.view.mustChoose && !props.report;
+  const isOpen = isStop(props.view) && !props.report;
   return isOpen ? <OpenJobCard {...props} /> : <ClosedJobCard {...props} />;
 });
 
@@ -31,7 +31,7 @@ function OpenJobCard({ view, turn, overdue }: JobCardProps): ReactElement {
   const { job } = view;
   const navigation = useDriverNavigation();
   const isNext = turn === 'next';
-  const actions = turn !== 'later' && (
+  const actions = (turn !== 'later' || view.hasDraft) && (
     <>
       {isNext && <SiteButtons job={job} />}
       <NextStepButton view={view} quiet={!isNext} />

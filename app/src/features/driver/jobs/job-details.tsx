@@ -3,7 +3,7 @@ import { expectedContainers, type JobView, type Job } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { Card, Fact, QuietText } from '../../../components/card';
-import { formatDay, formatWindow, joinParts } from '../../../utils/format';
+import { formatDay, formatWindow } from '../../../utils/format';
 import { useStock } from '../workday/use-workday';
 import { JobStatusPill } from './job-pills';
 import { SiteButtons, SiteNotes } from './site-parts';
@@ -11,10 +11,11 @@ import { SiteButtons, SiteNotes } from './site-parts';
 export function SiteCard({ job }: { job: Job }): ReactElement {
   return (
     <Card actions={<SiteButtons job={job} />}>
-      <QuietText>{joinParts(job.customer_name, job.customer_phone)}</QuietText>
+      <QuietText>{job.customer_name}</QuietText>
       <Text variant="titleLarge" selectable>
         {job.site_address}
       </Text>
+      <Fact label="Phone">{job.customer_phone}</Fact>
       <SiteNotes job={job} />
     </Card>
   );

@@ -24,9 +24,8 @@ function summaryOf({ job, news }: JobView): string | false {
 
 export function SeenButton({ views }: { views: JobView[] }): ReactElement {
   const { actions } = useShift().sync;
-  const markSeen = (): Promise<unknown> =>
-    Promise.all(views.map(({ job }) => actions.markSeen(job.id)));
-  return <ActionButton label="Got it" onPress={() => toastIfFails(markSeen())} />;
+  const ids = views.map(({ job }) => job.id);
+  return <ActionButton label="Got it" onPress={() => toastIfFails(actions.markSeen(...ids))} />;
 }
 
 /** All that the office has done and the driver has not seen, also to jobs far down the list. */

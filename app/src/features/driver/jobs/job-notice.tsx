@@ -1,5 +1,5 @@
 import { workDiffers } from '@dispatch/domain';
-import type { JobView, Notice } from '@dispatch/sync';
+import { isKeptForOffice, type JobView, type Notice } from '@dispatch/sync';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
 import { ActionButton, ButtonRow } from '../../../components/buttons';
@@ -8,6 +8,7 @@ import { useShift } from '../workday/use-workday';
 import { describeChangedWork } from './change-words';
 import { useDriverNavigation, useOpenForm } from './driver-routes';
 import { jobName } from './job-words';
+import { WorkChoice } from './work-choice';
 
 const HEADLINES: Record<Notice['about'], string> = {
   start: 'start refused',
@@ -17,9 +18,6 @@ const HEADLINES: Record<Notice['about'], string> = {
   remark: 'please note',
   photo: 'a photo is stuck',
 };
-
-/** The refusals after which the server keeps the driver's report for the office. */
-const KEPT_FOR_OFFICE = ['cancelled', 'reassigned', 'stale', 'wrong_status'];
 
 const sentence = (text: string): string => text.replace(/\.?$/, '.');
 
@@ -32,7 +30,7 @@ function whatFollows({ about, code }: Notice, { toDo, draft }: JobView): string 
   if (about !== 'start' && code === 'not_found') {
     return 'The office does not have your report, so tell them. All that you entered is in History.';
   }
-  if (about !== 'start' && KEPT_FOR_OFFICE.includes(code ?? '')) {
+  if (about !== 'start' && isKeptForOffice({ code })) {
     return 'The office has your report, and decides what follows.';
   }
   return 'Ask the office if you are unsure.';
@@ -91,7 +89,7 @@ function ChangedWorkChoice({ view }: { view: JobView }): ReactElement {
   const { job, changedFrom } = view;
   const said = workDiffers(changedFrom ?? job, job)
     ? `The office changed this job meanwhile, and has your report.\n${describeChangedWork(view)}`
-    : 'The office has ordered this job anew, with the same work, and has your report. Do it as now ordered only if it needs a second trip.';
+    : 'The office reopened this job meanwhile, and has your report. The work is the same, so do it again only if a second trip is wanted.';
 
   async function doAsNowOrdered(): Promise<void> {
     await actions.acceptChange(job.id);
@@ -104,11 +102,10 @@ function ChangedWorkChoice({ view }: { view: JobView }): ReactElement {
       title={`${jobName(job)}: ${HEADLINES.complete}`}
       message={withStuckPhotos(said, view)}
     >
-      <ActionButton
-        label="I did it as first ordered"
-        onPress={() => toastIfFails(actions.keepAsFirstOrdered(job.id))}
+      <WorkChoice
+        onFirstOrdered={() => actions.keepAsFirstOrdered(job.id)}
+        onNowOrdered={doAsNowOrdered}
       />
-      <ActionButton label="Do it as now ordered" onPress={() => toastIfFails(doAsNowOrdered())} />
       {view.stuckPhotos.length > 0 && (
         <ButtonRow>
           <StuckPhotoButtons view={view} />

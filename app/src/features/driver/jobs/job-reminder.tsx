@@ -12,7 +12,7 @@ export function JobReminder({ job }: { job: Job }): ReactElement {
   return (
     <Card
       title={job.site_address}
-      subtitle={joinParts(job.customer_name, job.container_type_name)}
+      subtitle={`${job.customer_name}\n${joinParts(job.container_type_name, job.material)}`}
       corner={<Icon name="chevron-right" size={28} />}
       onPress={() => navigation.navigate('Job', { id: job.id }, { pop: true })}
       actions={<SiteButtons job={job} />}

@@ -21,6 +21,8 @@ export function StartButton({ view, quiet, label }: StepProps & { label?: string
   const today = useToday();
   const [asking, setAsking] = useState(false);
   const starts = job.status === 'assigned' || !!job.failed_attempt;
+  // A job that was put off after its start is still in progress.
+  const isEarly = job.date > today && (starts || !view.hasDraft);
 
   async function goOn(): Promise<void> {
     setAsking(false);
@@ -35,7 +37,7 @@ export function StartButton({ view, quiet, label }: StepProps & { label?: string
         icon={starts ? 'play' : 'arrow-right'}
         look={quiet ? 'outlined' : 'accent'}
         large
-        onPress={() => (starts && job.date > today ? setAsking(true) : toastIfFails(goOn()))}
+        onPress={() => (isEarly ? setAsking(true) : toastIfFails(goOn()))}
       />
       {asking && (
         <ConfirmDialog

@@ -10,7 +10,8 @@ import { isNoticed, JobNotice } from './job-notice';
 export function PinnedNotices(): ReactElement | null {
   const { jobs, trouble } = useWorkday();
   const { colors } = useAppTheme();
-  const noticed = jobs.filter(isNoticed);
+  // The list's order changes with the office's edits, and would move a button from under the thumb.
+  const noticed = jobs.filter(isNoticed).sort((a, b) => a.job.number - b.job.number);
   const count = noticed.length + (trouble ? 1 : 0);
   if (count === 0) return null;
   return (

@@ -1,12 +1,12 @@
 import { countUnsent } from '@dispatch/sync';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../../../components/buttons';
+import { ActionButton, type ButtonProps } from '../../../components/buttons';
 import { useDriverNavigation } from './driver-routes';
 import { describeUnsent } from './job-words';
 import { useWorkday } from '../workday/use-workday';
 
 /** Says how much the office does not have yet, and leads to the list of it. */
-export function UnsentButton(): ReactElement | null {
+export function UnsentButton({ style }: Pick<ButtonProps, 'style'>): ReactElement | null {
   const navigation = useDriverNavigation();
   const unsent = countUnsent(useWorkday().jobs);
   if (unsent.jobs === 0) return null;
@@ -15,6 +15,7 @@ export function UnsentButton(): ReactElement | null {
       label={`Unsent: ${describeUnsent(unsent)}`}
       icon="cloud-upload-outline"
       onPress={() => navigation.navigate('Unsent')}
+      style={style}
     />
   );
 }

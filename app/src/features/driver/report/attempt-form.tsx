@@ -5,6 +5,7 @@ import { ActionButton, ButtonRow } from '../../../components/buttons';
 import { Card, QuietText } from '../../../components/card';
 import { TextField } from '../../../components/text-field';
 import { space } from '../../../components/theme';
+import { JobChanges } from '../jobs/job-news';
 import { JobReminder } from '../jobs/job-reminder';
 import { StartButton } from '../jobs/next-step-button';
 import { useShift } from '../workday/use-workday';
@@ -69,6 +70,7 @@ export function AttemptForm({ view, onSent }: AttemptFormProps): ReactElement {
       report={report}
       send={{ label: 'Tell the office', icon: 'send-outline' }}
       parts={[
+        { field: 'work', content: view.news?.kind === 'changed' && <JobChanges view={view} /> },
         { field: 'job', content: <JobReminder job={job} /> },
         {
           field: 'problem',

@@ -1,12 +1,15 @@
-import { entriesOf, type JobView } from '@dispatch/sync';
+import { entriesOf, isFilledIn, type JobView } from '@dispatch/sync';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../../components/banner';
 import { ActionButton } from '../../../components/buttons';
 import { FieldError } from '../../../components/text-field';
 import { toastIfFails } from '../../../components/toasts';
 import { describeChangedWork } from '../jobs/change-words';
+import { WorkChoice } from '../jobs/work-choice';
 import { useShift } from '../workday/use-workday';
 import type { ReportFormState } from './use-report-form';
+
+const AT_THE_NEW_SITE = 'For the new site, the form starts without these photos and notes.';
 
 interface WorkChangeProps {
   view: JobView;
@@ -20,7 +23,7 @@ interface WorkChangeProps {
  */
 export function WorkChange({ view, report, onSent }: WorkChangeProps): ReactElement {
   const { actions } = useShift().sync;
-  const { job, draft } = view;
+  const { job } = view;
   const [lacking, setLacking] = useState<string>();
   const error = lacking ?? report.errors.work;
 
@@ -31,20 +34,20 @@ export function WorkChange({ view, report, onSent }: WorkChangeProps): ReactElem
     else onSent();
   }
 
+  const accept = (): Promise<void> => actions.acceptChange(job.id);
+  const mustSay = isFilledIn(report.form);
+  const startsAfresh = mustSay && report.form.basis.site_id !== job.site_id;
   return (
-    <Banner tone="warning" title="The office changed this job" message={describeChangedWork(view)}>
-      {draft === 'completion' && (
-        <ActionButton
-          label="I did it as first ordered"
-          large
-          onPress={() => toastIfFails(sendAsFirstOrdered())}
-        />
+    <Banner
+      tone="warning"
+      title="The office changed this job"
+      message={describeChangedWork(view) + (startsAfresh ? `\n${AT_THE_NEW_SITE}` : '')}
+    >
+      {mustSay ? (
+        <WorkChoice onFirstOrdered={sendAsFirstOrdered} onNowOrdered={accept} />
+      ) : (
+        <ActionButton label="I've seen the change" large onPress={() => toastIfFails(accept())} />
       )}
-      <ActionButton
-        label={draft === 'completion' ? 'Do it as now ordered' : "I've seen the change"}
-        large
-        onPress={() => toastIfFails(actions.acceptChange(job.id))}
-      />
       {!!error && <FieldError message={error} />}
     </Banner>
   );
