@@ -23,8 +23,8 @@ export function acceptanceDoubts(order: Order, report: Report): AcceptanceDoubt[
   return doubts;
 }
 
-/** A completion of the same order that counts, and may tell of the very same trip. */
-export function standingTwin(reports: Report[], report: Report): Report | undefined {
+/** A completion that counts and has the same numbers, so it may tell of the very same trip. */
+export function standingTwin(reports: Report[], report: Pick<Report, 'placed_number' | 'collected_number'>): Report | undefined {
   return reports.find(
     (other) =>
       other.state === 'standing' &&

@@ -59,7 +59,7 @@ const SENTENCES: Record<FlagReason, (flag: ReportFlag) => string> = {
   problem: () => 'The driver reported a problem.',
   added_after_retraction: () => 'The driver added to work that is recorded as not having happened.',
   correction_kept: ({ field, from, to }) =>
-    `The driver gave ${to} as the ${nameOf(field)}. The office's correction${from ? ` to ${from}` : ''} stands.`,
+    `The driver gave ${to} as the ${nameOf(field)}. What the office entered${from ? `, ${from},` : ''} stands.`,
   number_changed: ({ field, from, to }) =>
     `The driver changed the ${nameOf(field)}${from ? ` from ${from}` : ''} to ${to}.`,
   outranked: ({ number, from, to }) =>

@@ -191,11 +191,12 @@ describe('recording a job as done', () => {
   });
 
   test.each([
-    [undefined, '3 t'],
-    ['2 t', '2 t'],
+    [undefined, '3 t', []],
+    ['3 t', '3 t', []],
+    ['2 t', '2 t', [{ reason: 'correction_kept', from: '2 t', to: '3 t' }]],
   ])(
     'the same numbers from the phone supply the rest, with the weight %s',
-    async (entered, kept) => {
+    async (entered, kept, disputed) => {
       const job = await recorded({ weight_note: entered });
       const sent = { at: hour(1), placed_number: 'AB-12', weight_note: '3 t', problem: 'Dented' };
       expect((await complete(job, sent)).body.order).toMatchObject({
@@ -206,7 +207,7 @@ describe('recording a job as done', () => {
       });
       expect(await lastReport(job)).toMatchObject({
         origin: 'confirmation',
-        flags: [{ reason: 'problem' }],
+        flags: [{ reason: 'problem' }, ...disputed],
       });
       expect(await timeline('AB-12')).toMatchObject([{ at: hour(1) }, { kind: 'first_entry' }]);
       expectRefusal(await complete(job, sent), 'wrong_status');

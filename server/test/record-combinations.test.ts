@@ -148,6 +148,33 @@ test.each([false, true])('two dispatchers accept at once, as well %s: one job', 
   expect(await timeline('AB-12')).toHaveLength(1);
 });
 
+describe('a refused form that is sent again and applied', () => {
+  async function sentTwice(first: object) {
+    await yard.company.addContainer('AB-12');
+    const job = await newJob();
+    await yard.company.editOrder(job, { driver_id: null });
+    const form = { at: hour(0), placed_number: 'AB-12' };
+    await complete(job, { ...form, ...first });
+    const report_id = (await lastReport(job)).id;
+    at(1);
+    await complete(await yard.company.editOrder(job, { driver_id: yard.driver.id }), form);
+    return { job, report_id };
+  }
+
+  test('needs no attention, and cannot be made to count twice', async () => {
+    const { job, report_id } = await sentTwice({});
+    expect(await reasonsOf(job)).toEqual([]);
+    expectRefusal(await tryRecord(job, { report_id, as_well: true }), 'wrong_status');
+    await reopen(job);
+    expectRefusal(await tryRecord(job, { report_id }), 'wrong_status');
+  });
+
+  test('still needs it if the first said more', async () => {
+    const { job } = await sentTwice({ problem: 'Cracked kerb' });
+    expect(await reasonsOf(job)).toEqual(['refused', 'problem']);
+  });
+});
+
 test('a photo that is added after "as well" shows on the new order alone', async () => {
   const job = await newJob();
   await yard.company.editOrder(job, { site_id: (await nextDoor(job)).id });

@@ -10,7 +10,6 @@ import { sql } from 'kysely';
 import { flag } from '../../db/schema';
 import type { Scope, Write } from '../../services/scope';
 import { nudgeDriver } from '../orders/job-messages';
-import type { OrderRow } from '../orders/order-views';
 import { withoutRepeats } from './open-flags';
 import { readReport } from './report-log';
 
@@ -49,18 +48,6 @@ export async function lowerFlag(write: Write, report: Report, lowered: FlagReaso
     .where('id', '=', report.id)
     .execute();
   await refreshAttention(write, report.order_id);
-}
-
-/** A form that lacked something is no concern of the office once its driver has put it right. */
-export async function forgiveIncompleteReports(write: Write, order: OrderRow): Promise<void> {
-  if (!order.needs_attention) return;
-  await write.db
-    .updateTable('reports')
-    .set({ flagged: 0, changed_at: isoTime(write.now) })
-    .where('order_id', '=', order.id)
-    .where('by_user', '=', write.user.id)
-    .where('refusal', '=', 'invalid')
-    .execute();
 }
 
 export async function markHandled(write: Write, id: string, handled: boolean): Promise<Report> {

@@ -20,9 +20,9 @@ import { updateOrder } from '../orders/order-updates';
 import { reassigned, requireAssignment, type OrderRow } from '../orders/order-views';
 import type { Outcome } from './actions';
 import { applyReports, type Filing } from './apply-reports';
-import { forgiveIncompleteReports } from './attention';
 import { findingErrors } from './report-content';
-import { readLatestReport, readReport, type LoggedReport, type ReportContent } from './report-log';
+import { readReport, type LoggedReport, type ReportContent } from './report-log';
+import { accountsOfTrip, forgiveRefusedForms } from './same-trip';
 import { readSentReport, type SentReport } from './sent-report';
 
 type Check = Refusal | null;
@@ -92,11 +92,14 @@ export async function completeJob(
     refuseFor({ ...(order.type && findingErrors(order.type, sent.content)), ...sent.errors });
   if (refusal) return keepRefused(write, filing, refusal);
 
-  const noted = [...dayFlags(write, order, request, sent.content), ...addressFlags(sent)];
-  await forgiveIncompleteReports(write, order);
-  await applyReports(write, [
-    { ...filing, ...(entry && confirming(entry, sent.content)), flags: [...sent.flags, ...noted] },
-  ]);
+  const applied = { ...filing, ...(entry && confirming(entry, sent.content)) };
+  const noted = [
+    ...dayFlags(write, order, request, sent.content),
+    ...addressFlags(sent),
+    ...weightFlags(applied.content, sent.content),
+  ];
+  await forgiveRefusedForms(write, order, sent.content);
+  await applyReports(write, [{ ...applied, flags: [...sent.flags, ...noted] }]);
   return { flags: noted };
 }
 
@@ -191,6 +194,12 @@ function addressFlags({
   return from && to && from !== to ? [{ reason: 'address_changed', from, to }] : [];
 }
 
+/** The office's weight stands, and the flag is all that keeps the driver's. */
+function weightFlags({ weight_note: from }: ReportContent, { weight_note: to }: ReportContent): ReportFlag[] {
+  if (!to || to === from) return [];
+  return [{ reason: 'correction_kept', field: 'weight_note', from: from ?? undefined, to }];
+}
+
 /** The refusals that come before any look at what the driver sent. */
 function refuseIfWithdrawn({ user }: Scope, order: OrderRow): Check {
   if (order.driver_id !== user.id) return reassigned();
@@ -207,25 +216,16 @@ function refuseIfStale(order: OrderRow, request: CompletionRequest): Check {
   return isStale ? new Refusal('stale', messages.staleOrder) : null;
 }
 
-/** A refused form keeps its time when it is sent again, and one trip must not stand twice. */
+/** One trip must not stand twice. */
 async function refuseIfAccepted(
   scope: Scope,
   order: OrderRow,
   sent: ReportContent,
 ): Promise<Check> {
-  const refused = await scope.db
-    .selectFrom('reports')
-    .select(['id', 'by_user', 'at'])
-    .where('order_id', '=', order.id)
-    .where('refusal', 'is not', null)
-    .execute();
-  for (const { id, by_user, at } of refused) {
-    if (by_user !== sent.by_user || at !== sent.at) continue;
-    const latest = await readLatestReport(scope, id);
-    if (latest.state === 'standing' && !workDiffers(sent, latest))
-      return new Refusal('wrong_status', 'The office has accepted this report already');
-  }
-  return null;
+  const accounts = await accountsOfTrip(scope, order, sent);
+  return accounts.some(({ state, wasRefused }) => wasRefused && state === 'standing')
+    ? new Refusal('wrong_status', 'The office has accepted this report already')
+    : null;
 }
 
 function refuseFor(errors: FieldErrors): Check {

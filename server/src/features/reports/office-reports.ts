@@ -2,6 +2,7 @@ import {
   correctableFieldSchema,
   isAcceptable,
   isoTime,
+  standingTwin,
   type CorrectableField,
   type FieldErrors,
   type RecordReply,
@@ -18,6 +19,7 @@ import type { TouchedContainers } from './container-changes';
 import { withOfficeFields } from './office-fields';
 import { blankContent, readFacts } from './report-content';
 import { columnOf, readLatestReport, readReport, type ReportContent } from './report-log';
+import { accountsOfTrip } from './same-trip';
 
 /** Accepts a completion that does not count, completes an order for its driver, or corrects a completed one. */
 export async function recordOnce(
@@ -72,6 +74,11 @@ async function acceptance(
     refusal: null,
   };
   const { content, flags } = await withOfficeFields(write, order, asDone, request);
+  const replacedId = request.as_well ? null : order.report_id;
+  const counted = (await accountsOfTrip(write, order, content)).filter(({ id }) => id !== replacedId);
+  if (standingTwin(counted, content)) {
+    throw await conflict(write, order.id, 'wrong_status', 'The driver sent this report twice, and it already counts as done');
+  }
   const accepted = {
     ...causeOf(request),
     origin: 'acceptance' as const,
@@ -80,7 +87,7 @@ async function acceptance(
     flags,
   };
   if (request.as_well) return [{ ...accepted, order: await insertBlankDraft(write, randomUUID()) }];
-  const replaced = order.report_id ? [await readReport(write, order.report_id)] : [];
+  const replaced = replacedId ? [await readReport(write, replacedId)] : [];
   return [
     ...replaced.map((report) => retractionOf(order, report, request)),
     { ...accepted, order },
