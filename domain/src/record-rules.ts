@@ -24,7 +24,10 @@ export function acceptanceDoubts(order: Order, report: Report): AcceptanceDoubt[
 }
 
 /** A completion that counts and has the same numbers, so it may tell of the very same trip. */
-export function standingTwin(reports: Report[], report: Pick<Report, 'placed_number' | 'collected_number'>): Report | undefined {
+export function standingTwin(
+  reports: Report[],
+  report: Pick<Report, 'placed_number' | 'collected_number'>,
+): Report | undefined {
   return reports.find(
     (other) =>
       other.state === 'standing' &&

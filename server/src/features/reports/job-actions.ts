@@ -195,7 +195,10 @@ function addressFlags({
 }
 
 /** The office's weight stands, and the flag is all that keeps the driver's. */
-function weightFlags({ weight_note: from }: ReportContent, { weight_note: to }: ReportContent): ReportFlag[] {
+function weightFlags(
+  { weight_note: from }: ReportContent,
+  { weight_note: to }: ReportContent,
+): ReportFlag[] {
   if (!to || to === from) return [];
   return [{ reason: 'correction_kept', field: 'weight_note', from: from ?? undefined, to }];
 }

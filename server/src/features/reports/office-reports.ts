@@ -75,9 +75,16 @@ async function acceptance(
   };
   const { content, flags } = await withOfficeFields(write, order, asDone, request);
   const replacedId = request.as_well ? null : order.report_id;
-  const counted = (await accountsOfTrip(write, order, content)).filter(({ id }) => id !== replacedId);
+  const counted = (await accountsOfTrip(write, order, content)).filter(
+    ({ id }) => id !== replacedId,
+  );
   if (standingTwin(counted, content)) {
-    throw await conflict(write, order.id, 'wrong_status', 'The driver sent this report twice, and it already counts as done');
+    throw await conflict(
+      write,
+      order.id,
+      'wrong_status',
+      'The driver sent this report twice, and it already counts as done',
+    );
   }
   const accepted = {
     ...causeOf(request),

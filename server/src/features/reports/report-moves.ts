@@ -17,7 +17,7 @@ import {
   handEditAfter,
   readSiteFacts,
   recordMove,
-  settleContainer,
+  takeBackMove,
   whereaboutsAt,
   whereaboutsOf,
   type ContainerRow,
@@ -129,8 +129,7 @@ async function takeBack(
       ? { state: 'in_yard', site_id: null }
       : { state: 'at_customer', site_id: move.site_id };
   touched.set(container.id, { number: container.number, from: whereaboutsOf(container), likely });
-  await write.db.deleteFrom('container_moves').where('arrival', '=', move.arrival).execute();
-  await settleContainer(write, container);
+  await takeBackMove(write, container, move);
 }
 
 async function warningsFor(

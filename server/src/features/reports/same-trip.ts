@@ -47,6 +47,8 @@ export async function forgiveRefusedForms(
     .updateTable('reports')
     .set({ flagged: 0, changed_at: isoTime(write.now) })
     .where((eb) => eb.and({ order_id: order.id, by_user: counting.by_user }))
-    .where((eb) => eb.or([eb('refusal', '=', 'invalid'), ...repeats.map(({ id }) => eb('id', '=', id))]))
+    .where((eb) =>
+      eb.or([eb('refusal', '=', 'invalid'), ...repeats.map(({ id }) => eb('id', '=', id))]),
+    )
     .execute();
 }
