@@ -3,7 +3,11 @@ import { button, dialog, field, shown } from './support/controls';
 import { arrivalOf, completeJob, goOfflineWith, jobCard, test } from './support/driver';
 import { expect } from './support/fixtures';
 
-test("a device that lacks the company's time zone still does its jobs", async ({ cab, company, driver }) => {
+test("a device that lacks the company's time zone still does its jobs", async ({
+  cab,
+  company,
+  driver,
+}) => {
   const job = await company.addJob(driver);
   await cab.addInitScript(() => {
     Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
@@ -18,23 +22,29 @@ test("a device that lacks the company's time zone still does its jobs", async ({
   await arrivalOf(company, job);
 });
 
-test('an error while drawing shows a way on, and leaves unsent work alone', async ({ cab, company, driver }) => {
+test('an error while drawing shows a way on, and leaves unsent work alone', async ({
+  cab,
+  company,
+  driver,
+}) => {
   const job = await company.addJob(driver);
   await goOfflineWith(cab, job);
   await completeJob(cab, job);
   // Dates in words are written only while drawing, and the error screen writes none.
-  const mend = await cab.getByRole('tab', { name: 'History' }).evaluateHandle((tab: HTMLElement) => {
-    const { prototype } = Intl.DateTimeFormat;
-    const working = Object.getOwnPropertyDescriptor(prototype, 'format')!;
-    Object.defineProperty(prototype, 'format', {
-      get() {
-        if (this.resolvedOptions().month === 'short') throw new Error('Out of ink');
-        return working.get!.call(this);
-      },
+  const mend = await cab
+    .getByRole('tab', { name: 'History' })
+    .evaluateHandle((tab: HTMLElement) => {
+      const { prototype } = Intl.DateTimeFormat;
+      const working = Object.getOwnPropertyDescriptor(prototype, 'format')!;
+      Object.defineProperty(prototype, 'format', {
+        get() {
+          if (this.resolvedOptions().month === 'short') throw new Error('Out of ink');
+          return working.get!.call(this);
+        },
+      });
+      tab.click();
+      return () => void Object.defineProperty(prototype, 'format', working);
     });
-    tab.click();
-    return () => void Object.defineProperty(prototype, 'format', working);
-  });
   await expect(shown(cab, 'Error: Out of ink')).toBeVisible();
   await expect(button(cab, 'Sign out')).toBeVisible();
 

@@ -1,10 +1,21 @@
 import sharp from 'sharp';
 import { button } from './support/controls';
-import { arrivalOf, completeJob, fillInJob, goOfflineWith, jobCard, pickFiles, plainJpeg, test } from './support/driver';
+import {
+  arrivalOf,
+  completeJob,
+  fillInJob,
+  goOfflineWith,
+  jobCard,
+  pickFiles,
+  plainJpeg,
+  test,
+} from './support/driver';
 import { expect } from './support/fixtures';
 
 const takenAt = async (tags: Record<string, string>) =>
-  sharp(await plainJpeg()).withExif({ IFD2: tags }).toBuffer();
+  sharp(await plainJpeg())
+    .withExif({ IFD2: tags })
+    .toBuffer();
 
 test('a photo says where it came from, and one from the gallery when it was taken', async ({
   cab,

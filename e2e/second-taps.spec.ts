@@ -25,6 +25,9 @@ async function watchPresses(page: Page): Promise<() => Promise<string[]>> {
   return () => pressed.jsonValue();
 }
 
+const isGuarded = (page: Page, spot: [number, number]) =>
+  page.evaluate((at) => !document.body.contains(document.elementFromPoint(...at)), spot);
+
 /** Taps a button, and nearly the same spot once `next` shows. Says which controls took a tap. */
 async function tapAgainAt(next: Locator, target: Locator): Promise<string[]> {
   const page = target.page();
@@ -34,13 +37,11 @@ async function tapAgainAt(next: Locator, target: Locator): Promise<string[]> {
     await page.touchscreen.tap(x, y);
     await expect(next).toBeVisible();
     await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect.poll(() => isGuarded(page, [x + 10, y - 10])).toBe(true);
     await page.touchscreen.tap(x + 10, y - 10);
   });
   return presses();
 }
-
-const isGuarded = (page: Page, spot: [number, number]) =>
-  page.evaluate((at) => !document.body.contains(document.elementFromPoint(...at)), spot);
 
 test('the second tap of Start, of Continue and of Complete acts on nothing', async ({
   cab,
