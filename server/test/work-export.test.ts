@@ -182,6 +182,8 @@ test('a collection has changed when its days on site or its number have', async 
   expect(await pickup()).toMatchObject({ 'Days on site': '5' });
   const { placed_container_id } = await correct(delivery, { at: hour(2 * 24) });
   expect(await pickup()).toMatchObject({ 'Days on site': '3' });
+  await reopen(delivery, { work_happened: false });
+  expect(await pickup()).toMatchObject({ 'Days on site': '' });
   await yard.admin.patch(`/containers/${placed_container_id}`, { number: 'AB-2' });
   expect(await pickup()).toMatchObject({ Collected: 'AB-2' });
 });
