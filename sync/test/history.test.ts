@@ -50,6 +50,22 @@ test('a job that is reopened, changed and given to another keeps the facts of it
   expect(phone.app.job(order.id)).toMatchObject({ job: { status: 'completed' }, toDo: false });
 });
 
+test('a report that the office accepts as a further order is one job done', async () => {
+  const { phone, yard, orders, refresh, agenda, history } = await begin();
+  const [order] = orders;
+  phone.goOffline();
+  await doJob(phone.app, phone, order);
+  await yard.editOrder(order, { driver_id: (await yard.addDriver()).id });
+  phone.goOnline();
+  await refresh();
+  const [refused] = (await yard.readOrder(order)).reports;
+  await yard.record(order, { report_id: refused.id, as_well: true });
+  await refresh();
+
+  expect(agenda()).toMatchObject({ today: [], withdrawn: [], done: [{ notice: null }] });
+  expect(history()).toMatchObject([{ fate: 'applied' }]);
+});
+
 test('a job that is reopened for the same driver is to do, and in History once for each time', async () => {
   const { phone, yard, driver, orders, pass, refresh, history } = await begin();
   const [order] = orders;

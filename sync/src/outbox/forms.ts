@@ -1,6 +1,7 @@
 import { isWithDriver, workChangedSince, workDiffers } from '@dispatch/domain';
 import { basisOf, type Basis, type Job } from '../stored/job';
 import type { FormEntries, FormKind, Forms, LocalJob, Outbox, ReportForm } from '../stored/outbox';
+import type { SentJob } from '../stored/sent';
 import type { ReportStatus } from '../stored/workday';
 
 const BLANK_ENTRIES: FormEntries = {
@@ -123,13 +124,20 @@ export function holdsWork(outbox: Outbox, local: LocalJob): boolean {
   );
 }
 
-/** A form that came back has nothing left to say once the office has accepted its report. */
-export function closeAcceptedForms(outbox: Outbox, { decisions }: ReportStatus): void {
-  for (const local of Object.values(outbox.jobs)) {
-    const id = local.forms.completion?.returned?.id;
-    if (!decisions.some(({ action_id, accepted }) => accepted && action_id === id)) continue;
-    delete local.forms.completion;
-    withdrawRefusalNotice(local);
+/** A refusal's notice and form have nothing left to say once the office has accepted the report. */
+export function closeAcceptedRefusals(
+  outbox: Outbox,
+  sent: readonly SentJob[],
+  { decisions }: ReportStatus,
+): void {
+  const isAccepted = (id: string | null | undefined): boolean =>
+    decisions.some(({ action_id, accepted }) => accepted && action_id === id);
+  for (const { job, reports } of sent) {
+    const local = outbox.jobs[job.id];
+    if (!local) continue;
+    if (isAccepted(local.forms.completion?.returned?.id)) delete local.forms.completion;
+    const refused = reports.findLast(({ step, refusal }) => step.kind === 'complete' && refusal);
+    if (isAccepted(refused?.step.id)) withdrawRefusalNotice(local);
   }
 }
 

@@ -25,6 +25,8 @@ function sectionOf(view: JobView, today: string, timeZone: string): keyof Agenda
   if (toDo) return isOverdue(job, today) ? 'overdue' : job.date > today ? 'later' : 'today';
   if (holdsWork || news) return job.completed_at ? 'today' : 'withdrawn';
   if (!job.completed_at) return !withdrawn && job.date === today ? 'done' : null;
+  // It was reopened, or its report now stands as a further order. History keeps it.
+  if (view.listing === 'unlisted' && completion?.fate === 'applied') return null;
   if (job.date !== today && companyDay(Date.parse(job.completed_at), timeZone) !== today)
     return null;
   return receipt?.state === 'sent' && completion?.fate !== 'refused' ? 'done' : 'today';

@@ -25,6 +25,7 @@ export type Receipt =
 export interface JobView {
   /** The server's last word, with the driver's own work laid over it. */
   job: Job;
+  listing: Listing;
   toDo: boolean;
   /** The office has taken the job away, and the driver has not completed it. */
   withdrawn: boolean;
@@ -175,6 +176,7 @@ export const viewOf = weakMapMemoize(
     const isToldOtherwise = toDo ? mustChoose : notice !== null || job.status !== stepped.status;
     return {
       job,
+      listing,
       toDo,
       withdrawn,
       holdsWork,

@@ -1,7 +1,7 @@
 import { DAY, historyStart, isoTime, limits, workdaySchema, type Workday } from '@dispatch/domain';
 import type { Device } from '../device';
 import type { DriverRecords } from '../driver-records';
-import { closeAcceptedForms, releaseFinishedJobs } from '../outbox/forms';
+import { closeAcceptedRefusals, releaseFinishedJobs } from '../outbox/forms';
 import { fillGaps, findGaps } from '../sent/catch-up';
 import { userIfKnown, type Connection } from '../session/connection';
 import { cachedJob, takeInWorkday } from './workday-cache';
@@ -38,7 +38,7 @@ export class WorkdayReader {
     if (!(await this.takeIn(asked.answers, workday))) return false;
 
     await this.records.changeOutbox((draft) => {
-      closeAcceptedForms(draft, cache.value.reports);
+      closeAcceptedRefusals(draft, sent.all, cache.value.reports);
       releaseFinishedJobs(draft, cache.value.jobs);
     });
     await sent.forgetBefore(
