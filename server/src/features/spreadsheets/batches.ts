@@ -3,10 +3,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const BATCH_ROWS = 500;
 
 /** Other requests get their turn between batches. */
-export async function* inBatches<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+export async function* inBatches<Item>(
+  items: readonly Item[],
+  size = BATCH_ROWS,
+): AsyncGenerator<Item[]> {
+  for (let start = 0; start < items.length; start += size) {
     if (start > 0) await nextTurn();
-    yield items.slice(start, start + BATCH_ROWS);
+    yield items.slice(start, start + size);
   }
 }
 

@@ -23,6 +23,9 @@ export interface Listing<Item> {
   batches: AsyncIterable<Item[]>;
 }
 
+/** Few enough to be freed as short-lived memory. */
+const BATCH_ROWS = 100;
+
 export const yesOrNo = (value: boolean | number | null): string => (value ? 'Yes' : 'No');
 
 /**
@@ -33,7 +36,7 @@ export async function* readInOrder<Item extends { id: string }>(
   sorted: { id: string }[],
   read: (ids: string[]) => Promise<Item[]>,
 ): AsyncGenerator<Item[]> {
-  for await (const batch of inBatches(sorted)) {
+  for await (const batch of inBatches(sorted, BATCH_ROWS)) {
     const places = new Map(batch.map(({ id }, place) => [id, place]));
     const placeOf = ({ id }: Item): number => places.get(id) ?? 0;
     yield (await read([...places.keys()])).sort((a, b) => placeOf(a) - placeOf(b));

@@ -8,6 +8,7 @@ import {
   type ImportKind,
   type ImportQuery,
 } from '@dispatch/domain';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { invalid } from '../../../services/refusal';
 import type { Scope } from '../../../services/scope';
 import { readCsv } from './csv';
@@ -65,6 +66,8 @@ export async function readTable(
       `No column is headed “${importFieldLabels[field]}”. Choose the one that is it.`,
     );
   }
+  // Opening a long file and reading its rows each take a while, so drivers get a turn between them.
+  await nextTurn();
   const rows = withDays(scope, readRows(sheet, heading_row - 1, columns, field), query.date_order);
   return { ...layout, ...rows };
 }
