@@ -6,36 +6,51 @@ import { workingDay } from './support/working-day';
 import { hashOf } from './support/yard';
 
 // What a released app stored. Never edit it: a later release must open it as it is.
-const FIXTURE = join(import.meta.dirname, 'fixtures/phone-0.1.0');
+const fixtureOf = (release) => join(import.meta.dirname, `fixtures/phone-${release}`);
 
 const begin = workingDay();
 
 /** An offline phone that holds the fixture, with the app not yet started. */
-async function releasedPhone() {
-  const day = await begin({ jobs: 5 });
-  const { phone, driver, orders } = day;
+async function releasedPhone(release = '0.1.0') {
+  const fixture = fixtureOf(release);
+  const day = await begin({ jobs: 0 });
+  const { phone, driver, yard } = day;
   phone.app.kill();
   phone.disk.clear();
   phone.goOffline();
 
-  // The stored driver and jobs take the ids of this server's, so that it accepts their work.
-  let text = readFileSync(join(FIXTURE, 'storage.json'), 'utf8');
+  let text = readFileSync(join(fixture, 'storage.json'), 'utf8');
   const stored = JSON.parse(text);
   const storedDriverId = stored.account.sign_in.user.id;
-  text = text.replaceAll(storedDriverId, driver.id);
-  for (const { id, number } of stored[`driver/${storedDriverId}/workday`].jobs) {
-    text = text.replaceAll(id, orders[number - 1].id);
-  }
+  const orders = stored[`driver/${storedDriverId}/workday`].jobs.sort(
+    (a, b) => a.number - b.number,
+  );
+  // The stored driver, site and type take the ids of this server's, so that it accepts their work.
+  text = text
+    .replaceAll(storedDriverId, driver.id)
+    .replaceAll(orders[0].site_id, yard.sites[0].id)
+    .replaceAll(orders[0].container_type_id, yard.types[0].id);
   for (const [key, value] of Object.entries(JSON.parse(text)))
     phone.disk.set(key, JSON.stringify(value));
-  for (const name of readdirSync(join(FIXTURE, 'photos'))) {
-    phone.files.set(name, readFileSync(join(FIXTURE, 'photos', name)));
+  for (const name of readdirSync(join(fixture, 'photos'))) {
+    phone.files.set(name, readFileSync(join(fixture, 'photos', name)));
   }
-  return day;
+
+  /** Gives the server the stored jobs, and the phone its signal. */
+  async function connect() {
+    for (const { id, number } of orders) {
+      await yard.addOrder({ id, container_type_id: yard.types[0].id, driver_id: driver.id });
+      await yard.addContainer(`AB-${number}`);
+    }
+    phone.goOnline();
+    await phone.signIn(driver);
+    await day.pass(5 * SECOND);
+  }
+  return { ...day, orders, connect };
 }
 
 test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", async () => {
-  const { phone, yard, driver, orders, pass } = await releasedPhone();
+  const { phone, yard, orders, connect } = await releasedPhone();
   const app = await phone.launch();
   expect(app.view.cameraOrderId).toBe(orders[4].id);
   expect(orders.map(({ id }) => app.job(id))).toMatchObject([
@@ -60,9 +75,7 @@ test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", 
   const waiting = [orders[2], orders[3]].map(queuedPhotos);
   expect(waiting.flat()).toHaveLength(3);
 
-  phone.goOnline();
-  await phone.signIn(driver);
-  await pass(5 * SECOND);
+  await connect();
   expect(await yard.readOrder(orders[2])).toMatchObject({
     status: 'completed',
     placed_number: 'AB-3',
@@ -71,6 +84,37 @@ test("a phone's storage from release 0.1.0 opens whole, and its queue arrives", 
   });
   expect((await yard.readOrder(orders[3])).failed_attempt).toBe('Drive blocked');
   expect([await yard.photosOf(orders[2]), await yard.photosOf(orders[3])]).toEqual(waiting);
+});
+
+test("a phone's storage from release 0.2.0 opens whole, and its reports arrive", async () => {
+  const { phone, yard, orders, connect, history } = await releasedPhone('0.2.0');
+  const app = await phone.launch();
+  expect(app.view.cameraOrderId).toBe(orders[4].id);
+  expect(orders.map(({ id }) => app.job(id))).toMatchObject([
+    { job: { status: 'completed', weight_note: '1,8 t' }, receipt: { state: 'pending' } },
+    { mustChoose: true, form: { placed_number: 'AB-2' } },
+    { job: { status: 'completed' }, receipt: { state: 'pending' } },
+    { job: { failed_attempt: 'Drive blocked' }, receipt: { state: 'pending' } },
+    { form: { placed_number: ' ab-5', photos: [{ queued: false }] } },
+  ]);
+  expect(history().map(({ placed_number }) => placed_number)).toEqual(['AB-3', 'AB-2', 'AB-1']);
+
+  await connect();
+  // This server has not seen the reports that the phone had sent, so they go again.
+  expect((await yard.readOrder(orders[0])).reports.at(-1)).toMatchObject({
+    resent: true,
+    placed_number: 'AB-1',
+    weight_note: '1,8 t',
+  });
+  expect(await yard.readOrder(orders[2])).toMatchObject({
+    status: 'completed',
+    placed_number: 'AB-3',
+    weight_note: '2,4 t',
+    problem: 'Lid is bent',
+  });
+  expect((await yard.readOrder(orders[3])).failed_attempt).toBe('Drive blocked');
+  const photos = await Promise.all([0, 2, 3].map((index) => yard.photosOf(orders[index])));
+  expect(photos.map(({ length }) => length)).toEqual([1, 2, 1]);
 });
 
 test('what a phone stores is read without the schemas of any reply', async () => {
@@ -84,7 +128,7 @@ test('what a phone stores is read without the schemas of any reply', async () =>
   };
   vi.doUnmock('@dispatch/domain');
 
-  const stored = JSON.parse(readFileSync(join(FIXTURE, 'storage.json'), 'utf8'));
+  const stored = JSON.parse(readFileSync(join(fixtureOf('0.1.0'), 'storage.json'), 'utf8'));
   const storage = {
     read: async (key) => JSON.stringify(stored[key]),
     exclusive: (_, work) => work(),
