@@ -36,10 +36,10 @@ const mutants = {
     caughtBy: 'a container is not where it physically stands',
   },
   'a move that was taken back still counts': {
-    file: 'server/src/features/reports/report-moves.ts',
+    file: 'server/src/features/containers/moves.ts',
     edits: [
       [
-        "await write.db.deleteFrom('container_moves').where('arrival', '=', move.arrival).execute();",
+        "await write.db.deleteFrom('container_moves').where('arrival', '=', arrival).execute();",
         '',
       ],
     ],
