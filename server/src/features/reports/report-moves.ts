@@ -2,7 +2,6 @@ import {
   containerMoves,
   containerWarnings,
   describePlace,
-  isoTime,
   standsHereAlready,
   type ContainerMove,
   type ReportFlag,
@@ -25,18 +24,19 @@ import {
 import { readHistory } from '../containers/stays';
 import { attachToContainer } from '../photos/photos';
 import type { TouchedContainers } from './container-changes';
+import { moveTime } from './move-time';
 import { workOf } from './report-content';
 import type { LoggedReport, ReportContent } from './report-log';
 
 interface PlannedMove extends ContainerMove {
   container: ContainerRow;
+  at: string;
   /** The superseded report made the very same move. It stays, with its time and its turn. */
   isKept: boolean;
 }
 
 export interface MovePlan {
   work: Work | undefined;
-  at: string;
   moves: PlannedMove[];
   flags: ReportFlag[];
 }
@@ -63,10 +63,8 @@ export async function planMoves(
     if (!wanted.some((move) => isSame(stored, move))) await takeBack(write, stored, touched);
   }
 
-  // The report's own time may be that of a wrong clock, which its moves have been rid of since.
-  const earlierTimes = previous?.at === content.at ? old.map(({ at }) => at) : [];
-  const [at = content.at] = [content.at, isoTime(write.now), ...earlierTimes].sort();
-  const plan: MovePlan = { work, at, moves: [], flags: [] };
+  const earlier = previous?.at === content.at ? { report: previous, moves: old } : undefined;
+  const plan: MovePlan = { work, moves: [], flags: [] };
   if (!work) return plan;
   for (const move of wanted) {
     const id = content[`${move.slot}_container_id`];
@@ -75,7 +73,8 @@ export async function planMoves(
     const container =
       known ?? (await insertReportedContainer(write, { number, type_id: work.container_type_id }));
     const isKept = old.some((stored) => isSame(stored, move));
-    plan.moves.push({ ...move, container, isKept });
+    const at = await moveTime(write, container.id, content.at, earlier);
+    plan.moves.push({ ...move, container, at, isKept });
     if (isKept) continue;
     if (!touched.has(container.id)) {
       touched.set(container.id, { number, from: known ? whereaboutsOf(known) : null });
@@ -91,7 +90,7 @@ export async function planMoves(
 /** Stores a plan's moves under the report that makes them. The photos follow the number. */
 export async function makeMoves(
   write: Write,
-  { work, at, moves }: MovePlan,
+  { work, moves }: MovePlan,
   report: Pick<LoggedReport, 'id' | 'photo_ids'>,
   previous: LoggedReport | undefined,
 ): Promise<void> {
@@ -108,7 +107,7 @@ export async function makeMoves(
   }
   if (!work) return;
   const { site_id, type } = work;
-  for (const { container, state, isKept } of moves) {
+  for (const { container, state, at, isKept } of moves) {
     if (isKept) continue;
     await recordMove(write, container, { state, site_id, at, report: { id: report.id, type } });
   }
