@@ -40,9 +40,10 @@ const GUARD_TIME = 500;
 export async function withinGuardTime(page: Page, work: () => Promise<unknown>) {
   const release = await page.evaluateHandle((guardTime) => {
     const { setTimeout } = window;
-    const { promise, resolve } = Promise.withResolvers<void>();
+    let resolve: () => void;
+    const released = new Promise<void>((done) => (resolve = done));
     const holding = (run: () => void, delay?: number, ...rest: unknown[]) =>
-      setTimeout(delay === guardTime ? () => promise.then(run) : run, delay, ...rest);
+      setTimeout(delay === guardTime ? () => released.then(run) : run, delay, ...rest);
     Object.assign(window, { setTimeout: holding });
     return () => {
       Object.assign(window, { setTimeout });
