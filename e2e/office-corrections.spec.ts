@@ -64,6 +64,20 @@ test('a refused completion shows on the tab and in its row, and is accepted in 2
   await expect(office.getByRole('tab', { name: 'Orders', exact: true })).toBeVisible();
 });
 
+test('a screen without tabs has the count in its heading, which leads to those orders', async ({
+  office,
+  company,
+}) => {
+  const driver = await company.addDriver();
+  const job = await company.addJob(driver);
+  await company.addOrder();
+  await openOrder(office, 2);
+  await report(company, driver, job, { problem: 'Cracked kerb' });
+  await button(office, 'Show orders needing attention (1)').click();
+  await expect(office.getByRole('checkbox', { name: 'Needs attention (1)' })).toBeChecked();
+  await expect(button(office, /^#\d+ /)).toHaveText([/#1 .*Problem/]);
+});
+
 test('a report that is only marked handled changes nothing', async ({ office, company }) => {
   const driver = await company.addDriver();
   const job = await company.addJob(driver);

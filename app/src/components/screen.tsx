@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -39,12 +39,16 @@ export interface ScreenProps {
   children: ReactNode | ((scroll: ScrollProps) => ReactNode);
 }
 
+/** Stands in the heading of screens outside the tabs, in place of what the tab bar tells. */
+export const TabNews = createContext<ReactNode>(null);
+
 /** The frame of every screen behind the sign-in. Outside the tabs it has a back button. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, actions, banner, footer, onRefresh, width = 'form', children } = props;
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabNews = useContext(TabNews);
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh(): void {
@@ -81,7 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
             <IconAction icon="refresh" label="Refresh" disabled={refreshing} onPress={refresh} />
           )}
           {actions}
-          {isTab && <SunMoonSwitch />}
+          {isTab ? <SunMoonSwitch /> : tabNews}
         </View>
         {banner}
         {typeof children === 'function' ? (

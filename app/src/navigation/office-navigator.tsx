@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PathConfig } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { TabNews } from '../components/screen';
 import type { OfficeRoutes, OfficeTabs } from '../features/office/common/routes';
 import { useChangeFeed } from '../features/office/common/use-change-feed';
 import { useAttentionCount, useFollowAttention } from '../features/office/orders/orders-api';
@@ -16,6 +17,7 @@ import { OrderScreen } from '../screens/office/order-screen';
 import { OrdersScreen } from '../screens/office/orders-screen';
 import { PlanningScreen } from '../screens/office/planning-screen';
 import { TeamScreen } from '../screens/office/team-screen';
+import { AttentionLink } from './attention-link';
 import { TabBar, tabWith } from './tab-bar';
 
 export const officePaths: PathConfig<OfficeRoutes> = {
@@ -79,14 +81,16 @@ export function OfficeNavigator(): ReactElement {
   useChangeFeed();
   useLeftoverWork();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabScreens} />
-      <Stack.Screen name="NewOrder" component={NewOrderScreen} />
-      <Stack.Screen name="Order" component={OrderScreen} />
-      <Stack.Screen name="EditOrder" component={EditOrderScreen} />
-      <Stack.Screen name="Container" component={ContainerDetailScreen} />
-      <Stack.Screen name="Customer" component={CustomerScreen} />
-      <Stack.Screen name="Settings" component={OfficeSettingsScreen} />
-    </Stack.Navigator>
+    <TabNews value={<AttentionLink />}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabScreens} />
+        <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="EditOrder" component={EditOrderScreen} />
+        <Stack.Screen name="Container" component={ContainerDetailScreen} />
+        <Stack.Screen name="Customer" component={CustomerScreen} />
+        <Stack.Screen name="Settings" component={OfficeSettingsScreen} />
+      </Stack.Navigator>
+    </TabNews>
   );
 }
