@@ -28,16 +28,16 @@ describe.runIf(postgresUrl)('on PostgreSQL', { timeout: 240_000 }, () => {
     const { relay, complete, server, company, job, driver, health } = await yardBehindRelay();
     const other = await newCompany(server);
     const silent = relay.silenceAfter(/insert into "reports"/);
-    const first = complete();
-    await silent;
     let answered = 0;
+    const first = complete().finally(() => answered++);
+    await silent;
     const retries = Array.from({ length: 20 }, () => complete().finally(() => answered++));
 
     expect((await other.admin.post('/orders', {})).number).toBe(1);
     expect((await driver.get('/workday')).jobs).toHaveLength(1);
+    await eventually(async () => expect(await health()).toMatchObject(unhealthy));
     expect(answered).toBe(0);
     expectNoDatabase(await first);
-    expect(await health()).toMatchObject(unhealthy);
     await Promise.all(retries);
     expect((await complete()).status).toBe(200);
     expect((await company.readOrder(job)).reports).toHaveLength(1);

@@ -2,8 +2,10 @@ import { isoTime, SECOND, type Health, type ServerPart } from '@dispatch/domain'
 import type { Db } from '../db/schema';
 import { Outage, outageBehind } from './outages';
 import type { PhotoFiles } from './photo-files';
+import { longestTurn } from './turns';
 
-const PROBE_TIMEOUT = 5 * SECOND;
+/** A probe or a write that takes longer counts as stuck. */
+const PATIENCE = 5 * SECOND;
 
 /** Anyone may ask, and a probe writes to disk, so callers share one. */
 const PROBE_LIFETIME = SECOND;
@@ -11,7 +13,7 @@ const PROBE_LIFETIME = SECOND;
 /** A probe can pass while real work fails: one company's lock is stuck, or only a few bytes fit. */
 const FAILURE_MEMORY = 10 * SECOND;
 
-/** Knows which parts of the server are broken, from probes and from requests that just failed. */
+/** Knows which parts of the server are broken, from probes and from how real work fares. */
 export class HealthCheck {
   readonly #db: Db;
   readonly #photoFiles: PhotoFiles;
@@ -33,8 +35,9 @@ export class HealthCheck {
     const recent = [...this.#failedAt]
       .filter(([, at]) => performance.now() - at < FAILURE_MEMORY)
       .map(([part]) => part);
+    const stuck: ServerPart[] = longestTurn() > PATIENCE ? ['database'] : [];
     return Object.fromEntries(
-      [...probed, ...recent].map((part) => [part, new Outage(part).message]),
+      [...probed, ...recent, ...stuck].map((part) => [part, new Outage(part).message]),
     );
   }
 
@@ -55,7 +58,7 @@ export class HealthCheck {
 
 function brokenPart(part: ServerPart, probe: Promise<unknown>): Promise<ServerPart[]> {
   return new Promise((resolve) => {
-    setTimeout(resolve, PROBE_TIMEOUT, [part]).unref();
+    setTimeout(resolve, PATIENCE, [part]).unref();
     probe.then(
       () => resolve([]),
       (error: unknown) => resolve([outageBehind(error)?.part ?? part]),
