@@ -71,8 +71,8 @@ test.runIf(hasPrlimit)(
     await restart(withRoomFor(0));
     expectDiskFull(await admin.call('POST', '/orders', {}));
     spawnSync('prlimit', ['--pid', `${process().pid}`, '--fsize=unlimited']);
+    expect((await runCommand(['backup', await scratchFolder()], settings)).code).toBe(0);
     await eventually(async () => expect((await health()).status).toBe(200));
     expect((await admin.post('/orders', {})).number).toBe(2);
-    expect((await runCommand(['backup', await scratchFolder()], settings)).code).toBe(0);
   },
 );

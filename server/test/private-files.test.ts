@@ -35,6 +35,16 @@ test('data, backups and restored data are private, in folders that were made bef
   expect(await openToOthers(DATA_DIR)).toEqual([]);
 });
 
+test('a backup closes those that an earlier version left open beside it', async () => {
+  const { driver, job, settings } = await runningYard({ DATA_DIR: await scratchFolder() });
+  await driver.upload(job.id, randomUUID(), await uniqueJpeg());
+  const backups = await scratchFolder();
+  await runCommand(['backup', join(backups, 'monday')], settings);
+  execFileSync('chmod', ['-R', 'go+rX', backups]);
+  await runCommand(['backup', join(backups, 'tuesday')], settings);
+  expect(await openToOthers(backups)).toEqual(['.', 'monday']);
+});
+
 test('of a folder that holds other things too, only our part is closed', async () => {
   const DATA_DIR = await openFolder();
   await writeFile(join(DATA_DIR, 'notes.txt'), '');

@@ -7,17 +7,20 @@ import { PhotoFiles } from '../services/photo-files';
 import type { Settings } from '../settings';
 import { dataPaths, makeDataFolder } from './install';
 import { copyPhotos, type PhotoCounts } from './photo-copies';
+import { makePrivate } from './private-files';
 
 /** More than one, since the latest may be another install's, or lack a photo. */
 const BACKUPS_TO_SHARE_WITH = 7;
 
 /** Safe while the server runs. */
 export async function backUp(settings: Settings, folder: string): Promise<void> {
-  const { copied, shared } = await copyInstall(
-    sqliteFolder(settings),
-    folder,
-    backupsBeside(folder),
-  );
+  const earlier = backupsBeside(folder);
+  // 0.1.0 left its backups open to others, and the keys in them still work.
+  for (const path of earlier.flatMap((backup) => Object.values(dataPaths(backup)))) {
+    makePrivate(path);
+  }
+  const latest = earlier.slice(0, BACKUPS_TO_SHARE_WITH);
+  const { copied, shared } = await copyInstall(sqliteFolder(settings), folder, latest);
   console.log(`Backed up the database and ${copied + shared} photos (${copied} new) to ${folder}`);
 }
 
@@ -26,7 +29,7 @@ export async function restore(settings: Settings, folder: string): Promise<void>
   console.log(`Restored the database and ${copied} photos to ${settings.DATA_DIR}`);
 }
 
-/** The latest finished ones, of this user's own. */
+/** This user's finished ones, the latest first. */
 function backupsBeside(folder: string): string[] {
   const parent = dirname(resolve(folder));
   return (existsSync(parent) ? readdirSync(parent) : [])
@@ -35,7 +38,6 @@ function backupsBeside(folder: string): string[] {
     .map((backup) => ({ backup, ...statSync(dataPaths(backup).database) }))
     .filter(({ uid }) => uid === (process.getuid?.() ?? uid))
     .sort((one, other) => other.mtimeMs - one.mtimeMs)
-    .slice(0, BACKUPS_TO_SHARE_WITH)
     .map(({ backup }) => backup);
 }
 

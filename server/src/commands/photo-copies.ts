@@ -2,7 +2,6 @@ import { linkSync, mkdirSync, statSync, type Stats } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { flush, writeDurably } from '../services/durable-files';
-import { makePrivate } from './private-files';
 
 export interface PhotoCounts {
   copied: number;
@@ -50,10 +49,9 @@ function share(earlier: string, target: string, original: Stats | undefined): bo
   if (isOriginal || (original && copy.size !== original.size)) return false;
   try {
     linkSync(earlier, target);
+    return true;
   } catch {
     // Not every file system has hard links.
     return false;
   }
-  makePrivate(target);
-  return true;
 }

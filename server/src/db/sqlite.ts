@@ -6,7 +6,9 @@ import { sqliteTypes } from './migrations/column-types';
 import type { Db, Tables } from './schema';
 
 const CACHED_STATEMENTS = 500;
-const RECONNECT_AFTER = 5 * SECOND;
+
+/** Less than a backup waits for a lock. */
+const EXCLUSIVE_FOR = 2 * SECOND;
 
 export function isSqliteDiskFault(error: unknown): boolean {
   return error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR)/.test(error.code);
@@ -25,7 +27,6 @@ class SqliteFile implements SqliteDatabase {
   /** Kysely prepares every query anew, which costs more than running most of them. */
   readonly #statements = new Map<string, Sqlite.Statement>();
   #sqlite: Sqlite.Database;
-  #exclusiveUntil = Infinity;
 
   constructor(file: string) {
     this.#file = file;
@@ -37,10 +38,7 @@ class SqliteFile implements SqliteDatabase {
   }
 
   prepare(query: string): Sqlite.Statement {
-    if (performance.now() > this.#exclusiveUntil && !this.inTransaction) {
-      this.close();
-      this.#sqlite = this.#connect();
-    }
+    if (!this.#sqlite.open) this.#sqlite = this.#connect();
     if (this.#statements.size >= CACHED_STATEMENTS) this.#statements.clear();
     const statement = this.#statements.get(query) ?? this.#sqlite.prepare(query);
     this.#statements.set(query, statement);
@@ -58,13 +56,16 @@ class SqliteFile implements SqliteDatabase {
    */
   #connect(): Sqlite.Database {
     try {
-      const shared = connect(this.#file, 'NORMAL');
-      this.#exclusiveUntil = Infinity;
-      return shared;
+      return connect(this.#file, 'NORMAL');
     } catch (error) {
       if (!isSqliteDiskFault(error)) throw error;
-      this.#exclusiveUntil = performance.now() + RECONNECT_AFTER;
-      return connect(this.#file, 'EXCLUSIVE');
+      const exclusive = connect(this.#file, 'EXCLUSIVE');
+      const release = setInterval(() => {
+        if (this.inTransaction) return;
+        clearInterval(release);
+        this.close();
+      }, EXCLUSIVE_FOR).unref();
+      return exclusive;
     }
   }
 }
