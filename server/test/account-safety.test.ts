@@ -54,6 +54,19 @@ test('a promotion ends the sessions and sign-in links of the account', async () 
   }
 });
 
+test('whoever is deactivated or demoted cannot come back by a link that they made', async () => {
+  const { company, admin, post } = await runningYard();
+  const anothers = await admin.post('/invitations', { email: uniqueEmail() });
+  for (const change of [{ status: 'deactivated' }, { role: 'staff' }]) {
+    const leaver = await company.addMember('admin', 'Fay');
+    const { link } = await leaver.post('/invitations', { email: uniqueEmail(), role: 'admin' });
+    await admin.patch(`/users/${leaver.id}`, change);
+    const acceptance = { token: tokenOf(link), name: 'Fay', password: PASSWORD };
+    expectRefusal(await post('/auth/accept-invite', acceptance), 'expired');
+  }
+  expect((await post('/auth/invitation', { token: tokenOf(anothers.link) })).status).toBe(200);
+});
+
 test('a lost phone stays signed out after its driver is reactivated', async () => {
   const { admin, driver: lostPhone, job, company, post, signIn } = await runningYard();
   await admin.patch(`/users/${lostPhone.id}`, { status: 'deactivated' });

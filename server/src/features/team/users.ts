@@ -52,19 +52,23 @@ export async function updateUser(write: Write, id: string, wanted: UserChanges):
   }
   if (leavesPost && user.role === 'driver') await releaseJobsOf(write, user.id);
   const promoted = changes.role !== undefined && isPromotion(user.role, changes.role);
-  if (promoted) await voidInvitation(write, user.id);
+  if (promoted) await voidInvitations(write, { user_id: user.id });
+  else if (leavesPost) await voidInvitations(write, { invited_by: user.id });
   // A deactivated user's sessions are kept until now only so that their devices can be told why.
   const returns = user.status === 'deactivated' && changes.status !== undefined;
   if (promoted || returns) await closeAllSessions(write.db, user.id);
   return updateRecord(write, 'users', user, changes);
 }
 
-/** Whoever invited them has seen the link, so it must never come to open more than it did. */
-async function voidInvitation({ db, now }: Write, userId: string): Promise<void> {
+/** Whoever invites has seen the link, so it must never open more than they may now hand out. */
+async function voidInvitations(
+  { db, now }: Write,
+  whose: { user_id: string } | { invited_by: string },
+): Promise<void> {
   await db
     .updateTable('invitations')
     .set({ state: 'voided', expires_at: isoTime(now) })
-    .where('user_id', '=', userId)
+    .where((eb) => eb.and(whose))
     .where('accepted_at', 'is', null)
     .execute();
 }

@@ -21,6 +21,7 @@ import { useWrite } from '../../../components/use-write';
 import { WriteDialog } from '../../../components/write-dialog';
 import { useSignedIn } from '../../account/use-account';
 import { useDialogs } from '../common/use-dialogs';
+import { useSaveOnce } from '../common/use-save-once';
 import { statusOf } from './member-status';
 import { ReactivateButton } from './reactivate-button';
 import { useChangeUserMutation, useInviteMutation, useRemoveInvitationMutation } from './team-api';
@@ -63,7 +64,7 @@ export function MemberDialog({ member, invitation, onResent, onClose }: Props): 
         title={`Deactivate ${name}?`}
         message={
           role === 'driver'
-            ? `They are signed out on every device, and their open orders go back to Scheduled. ${lastInTouch}: work that their phone has not sent waits there until you reactivate them and they sign in again.`
+            ? `They are signed out on every device, and their open orders go back to Scheduled.\n\n${lastInTouch}. Work that their phone has not sent waits there until you reactivate them and they sign in again.`
             : 'They are signed out on every device, and can no longer sign in. You can undo this.'
         }
         confirmLabel="Deactivate"
@@ -118,10 +119,10 @@ export function MemberDialog({ member, invitation, onResent, onClose }: Props): 
 
 function RoleDialog({ member, onClose }: Omit<Props, 'onResent'>): ReactElement {
   const form = useCheckedForm(userChangesSchema, { role: member.role });
-  const [changeUser] = useChangeUserMutation();
+  const saveUser = useSaveOnce(member, useChangeUserMutation()[0]);
 
   async function save(body: UserChanges): Promise<void> {
-    await changeUser({ id: member.id, body }).unwrap();
+    await saveUser(body);
     toast.done('Role changed');
   }
 

@@ -41,7 +41,7 @@ const troubles: Partial<Record<InvitationState, MemberStatus>> = {
   voided: {
     label: 'Invite voided',
     tone: 'danger',
-    reason: 'Its link stopped working when the role changed.',
+    reason: 'Its link stopped working: the role was raised, or its sender left their post.',
     advice: 'Resend the invitation for a new one.',
   },
 };
