@@ -4,6 +4,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { invalid, Refusal } from './refusal';
+import { withSmallHeap } from './small-heap';
 
 // Each photo is decoded once, so a cache would only hold memory. Requests supply the parallelism.
 sharp.cache(false);
@@ -23,7 +24,10 @@ const LIGHT_BYTES = 4 * limits.photoLongEdge ** 2;
 // A heavy image can take 400 MB and seconds, so those go one by one, and hold up only each other.
 // Node has four threads for all decoding, files and passwords.
 const run = (decoder: Sharp): Promise<Buffer> => decoder.toBuffer();
-const lanes = { light: fastq.promise(run, 3), heavy: fastq.promise(run, 1) };
+const lanes = {
+  light: fastq.promise(run, 3),
+  heavy: fastq.promise((decoder: Sharp) => withSmallHeap(() => run(decoder)), 1),
+};
 
 const open = (file: string): Sharp => sharp(file, { failOn: 'error', limitInputPixels: false });
 
