@@ -1,7 +1,8 @@
 import { DAY, messages } from '@dispatch/domain';
 import { newCompany, PASSWORD } from '../server/test/support/company';
 import { button, dialog, field, fill, openTab, shown } from './support/controls';
-import { expect, phone, signIn, tablet, test } from './support/fixtures';
+import { completeJob, goOfflineWith, test } from './support/driver';
+import { expect, phone, signIn, tablet } from './support/fixtures';
 
 test('when the reply to Accept invitation is lost, a second tap signs in', async ({
   company,
@@ -23,7 +24,7 @@ test('when the reply to Accept invitation is lost, a second tap signs in', async
   await other.goto(link);
   await expect(shown(other, messages.invitationExpired)).toBeVisible();
   await expect(shown(other, /If that was you, sign in/)).toBeVisible();
-  await button(other, 'Sign in').click();
+  await button(other, 'Go to sign-in').click();
   await signIn(other, email);
 });
 
@@ -77,6 +78,27 @@ test("inviting a former driver's address offers to reactivate them", async ({
   await expect(dialog(office)).toContainText('Reactivate it instead');
   await button(office, 'Reactivate').click();
   await expect(button(office, /^Dana Driver/)).toContainText('Active');
+});
+
+test('a phone that was away while its driver was deactivated signs in again, and then sends its work', async ({
+  cab,
+  driver,
+  company,
+}) => {
+  const job = await company.addJob(driver);
+  await goOfflineWith(cab, job);
+  await completeJob(cab, job);
+  for (const status of ['deactivated', 'active']) {
+    await company.admin.patch(`/users/${driver.id}`, { status });
+  }
+  await cab.context().setOffline(false);
+  await expect(shown(cab, messages.signInAgain)).toBeVisible();
+  expect((await company.readOrder(job)).reports).toEqual([]);
+
+  await signIn(cab, driver.user.email);
+  await expect
+    .poll(() => company.readOrder(job))
+    .toMatchObject({ reports: [{ by_user: driver.id }], photos: [{ uploaded: true }] });
 });
 
 test('Settings saves only the fields that were changed', async ({ office, company: { admin } }) => {

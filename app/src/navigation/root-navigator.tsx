@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { guardLastTap } from '../components/tap-guard';
 import { useAppTheme } from '../components/theme';
-import { linkPaths } from '../features/access/link-frame';
+import { linkPaths } from '../features/access/link-paths';
 import { SignedInContext, useAccount } from '../features/account/use-account';
 import type { OfficeRoutes } from '../features/office/common/routes';
 import { InvitationScreen } from '../screens/access/invitation-screen';

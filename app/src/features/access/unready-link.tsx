@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { Banner } from '../../components/banner';
-import { MainButton } from '../../components/buttons';
 import { ErrorState, WaitingState } from '../../components/states';
 import { failureOf } from '../../services/failure';
-import { useAccount } from '../account/use-account';
-import { useLeaveLink } from './use-leave-link';
+import { LeaveLinkButton } from './link-exits';
 
 interface Props {
   error?: unknown;
@@ -14,21 +12,22 @@ interface Props {
 
 /** Stands in for a link's form until the server has said that the link is good. */
 export function UnreadyLink({ error, refetch }: Props): ReactElement {
-  const { signedIn } = useAccount();
-  const leave = useLeaveLink();
-  if (!error) return <WaitingState />;
-
-  const { code, message, fields } = failureOf(error);
-  if (code !== 'expired' && code !== 'deactivated') {
-    return <ErrorState message={message} onRetry={refetch} />;
+  const failure = error ? failureOf(error) : undefined;
+  if (failure?.code !== 'expired' && failure?.code !== 'deactivated') {
+    return (
+      <>
+        {failure ? <ErrorState message={failure.message} onRetry={refetch} /> : <WaitingState />}
+        <LeaveLinkButton />
+      </>
+    );
   }
   // The server says this of an invitation that has been accepted.
-  const advice = fields?.token;
+  const advice = failure.fields?.token;
   return (
     <>
-      <Banner tone={advice ? 'warning' : 'danger'} message={message} />
+      <Banner tone={advice ? 'warning' : 'danger'} message={failure.message} />
       {advice && <Text variant="bodyLarge">{advice}</Text>}
-      {advice && !signedIn && <MainButton label="Sign in" onPress={leave} />}
+      <LeaveLinkButton main />
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   useInvitationPreviewQuery,
   type MailLink,
 } from '../../features/access/access-api';
+import { LinkExits } from '../../features/access/link-exits';
 import { LinkFrame } from '../../features/access/link-frame';
 import { NewPasswordField } from '../../features/access/new-password-field';
 import { UnreadyLink } from '../../features/access/unready-link';
@@ -40,6 +41,7 @@ function InvitationForm(link: MailLink): ReactElement {
       <FormText {...field} {...inputKinds.phone} name="phone" label="Phone (optional)" />
       <FormFailure control={control} />
       <MainButton label="Accept invitation" busy={formState.isSubmitting} onPress={submit} />
+      <LinkExits {...link} />
     </>
   );
 }

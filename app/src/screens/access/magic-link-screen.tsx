@@ -8,6 +8,7 @@ import {
   useMagicLinkPreviewQuery,
   type MailLink,
 } from '../../features/access/access-api';
+import { LinkExits } from '../../features/access/link-exits';
 import { LinkFrame } from '../../features/access/link-frame';
 import { NewPasswordField } from '../../features/access/new-password-field';
 import { UnreadyLink } from '../../features/access/unready-link';
@@ -46,6 +47,7 @@ function RedeemForm(link: MailLink): ReactElement {
       />
       <FormFailure control={control} />
       <MainButton label="Sign in" busy={formState.isSubmitting} onPress={submit} />
+      <LinkExits {...link} />
     </>
   );
 }

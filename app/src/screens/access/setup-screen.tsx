@@ -9,6 +9,7 @@ import {
   useSetupLinkPreviewQuery,
   type MailLink,
 } from '../../features/access/access-api';
+import { LinkExits } from '../../features/access/link-exits';
 import { LinkFrame } from '../../features/access/link-frame';
 import { NewPasswordField } from '../../features/access/new-password-field';
 import { UnreadyLink } from '../../features/access/unready-link';
@@ -41,6 +42,7 @@ function SetupForm(link: MailLink): ReactElement {
       <NewPasswordField {...field} name="password" label="Password" />
       <FormFailure control={control} />
       <MainButton label="Create company" busy={formState.isSubmitting} onPress={submit} />
+      <LinkExits {...link} />
     </>
   );
 }
