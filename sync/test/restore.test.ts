@@ -216,3 +216,18 @@ test.each([
     expect([phone.app.job(order.id).unsent, phone.files.size]).toEqual([[], 0]);
   },
 );
+
+test('a completion shows as done although the restore took the order back to a lower version', async () => {
+  const { phone, yard, order, restore, pass, refresh } = await backedUp();
+  for (const notes of ['One', 'Two', 'Three']) await yard.editOrder(order, { notes });
+  phone.goOffline();
+  await doJob(phone.app, phone, order, { submit: false });
+  phone.goOnline();
+  await refresh();
+  await restore();
+  await phone.app.actions.complete(order.id);
+  const returns = timesToDo(phone, order);
+  await pass(SECOND);
+  expect((await yard.readOrder(order)).status).toBe('completed');
+  expect(returns).toEqual([]);
+});

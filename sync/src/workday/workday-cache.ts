@@ -80,7 +80,9 @@ export function takeInOrder(
   const cached = jobs.find(({ id }) => id === (order ?? asSent)?.id);
   if (!cached) return;
   const job = jobSchema.safeParse(order).data;
-  if (job ? job.version < cached.version : cached.version !== asSent?.version) return;
+  // A lower version alone does not make an answer late, since a restore takes versions back.
+  const listHasChanged = cached.version !== asSent?.version;
+  if (listHasChanged && (!job || job.version < cached.version)) return;
   replaceJobs(
     cache,
     jobs.flatMap((each) => (each === cached ? (job ?? []) : each)),
