@@ -223,7 +223,8 @@ test('a job of a later day starts only after a question', async ({ cab, company,
   await button(cab, 'Start').click();
   await expect(dialog(cab)).toContainText('Delivery #1 is planned for');
   await button(dialog(cab), 'Cancel').click();
-  await expect(shown(cab, 'Assigned')).toBeVisible();
+  await expect(dialog(cab)).toBeHidden();
+  expect((await company.readOrder(job)).status).toBe('assigned');
 
   await button(cab, 'Start').click();
   await button(dialog(cab), 'Start today').click();
