@@ -1,10 +1,11 @@
 import { limits } from '@dispatch/domain';
 import fastq from 'fastq';
 import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { firstPassOf } from './interlaced-png';
 import { invalid, Refusal } from './refusal';
-import { withSmallHeap } from './small-heap';
 
 // Each photo is decoded once, so a cache would only hold memory. Requests supply the parallelism.
 sharp.cache(false);
@@ -21,15 +22,16 @@ const SERVERS_TROUBLE = /memory|allocat|thread|unable to open|file is missing|(s
 /** The pixels of any photo that the app sends fit in this. */
 const LIGHT_BYTES = 4 * limits.photoLongEdge ** 2;
 
+/** From here on, an eighth of an image is still larger than its thumbnail. */
+const VAST_BYTES = 8 * LIGHT_BYTES;
+
 // A heavy image can take 400 MB and seconds, so those go one by one, and hold up only each other.
 // Node has four threads for all decoding, files and passwords.
-const run = (decoder: Sharp): Promise<Buffer> => decoder.toBuffer();
-const lanes = {
-  light: fastq.promise(run, 3),
-  heavy: fastq.promise((decoder: Sharp) => withSmallHeap(() => run(decoder)), 1),
-};
+const run = (decode: () => Promise<Buffer>): Promise<Buffer> => decode();
+const lanes = { light: fastq.promise(run, 3), heavy: fastq.promise(run, 1) };
 
-const open = (file: string): Sharp => sharp(file, { failOn: 'error', limitInputPixels: false });
+const open = (image: string | Buffer): Sharp =>
+  sharp(image, { failOn: 'error', limitInputPixels: false });
 
 /** The format of an image that decodes to its last row. Anything else is refused. */
 export async function checkWholeImage(file: string): Promise<ImageFormat> {
@@ -40,7 +42,8 @@ export async function checkWholeImage(file: string): Promise<ImageFormat> {
   }
   // Shrinking lets the decoder skip most of its work while it still reads every byte.
   await shrink(file, 16, (image) => image.raw()).catch((error: Error) => {
-    if (error instanceof Refusal || SERVERS_TROUBLE.test(error.message)) throw error;
+    const isServersTrouble = 'syscall' in error || SERVERS_TROUBLE.test(error.message);
+    if (error instanceof Refusal || isServersTrouble) throw error;
     throw invalid({ file: 'The image is damaged or incomplete' });
   });
   return format;
@@ -60,11 +63,13 @@ async function shrink(
 ): Promise<Buffer> {
   const metadata = await open(file).metadata();
   requireSizeInLimits(metadata);
-  const lane = laneOf(metadata);
-  // Smoothing needs a further 60 MB for the heaviest.
-  const kernel = lane === 'heavy' && metadata.format === 'png' ? 'nearest' : 'lanczos3';
-  const small = open(file).resize(edge, edge, { fit: 'inside', withoutEnlargement: true, kernel });
-  return lanes[lane].push(finish(small));
+  const { format, isProgressive } = metadata;
+  const held = bytesToHold(metadata);
+  return lanes[held <= LIGHT_BYTES ? 'light' : 'heavy'].push(async () => {
+    const isVastPng = format === 'png' && isProgressive && held > VAST_BYTES;
+    const image = open(isVastPng ? await firstPassOf(await readFile(file)) : file);
+    return finish(image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true })).toBuffer();
+  });
 }
 
 function requireSizeInLimits({ width, height }: Metadata): void {
@@ -75,9 +80,7 @@ function requireSizeInLimits({ width, height }: Metadata): void {
 }
 
 /** A plain JPEG is decoded a few rows at a time. Any other image may have to be held whole. */
-function laneOf(metadata: Metadata): keyof typeof lanes {
-  const { format, isProgressive, width, height, channels, depth } = metadata;
-  if (format === 'jpeg' && !isProgressive) return 'light';
-  const bytes = width * height * channels * (depth === 'uchar' ? 1 : 2);
-  return bytes <= LIGHT_BYTES ? 'light' : 'heavy';
+function bytesToHold({ format, isProgressive, width, height, channels, depth }: Metadata): number {
+  if (format === 'jpeg' && !isProgressive) return 0;
+  return width * height * channels * (depth === 'uchar' ? 1 : 2);
 }

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 const fiftyMegapixels = (channels: 3 | 4) =>
   sharp({ create: { width: 8160, height: 6120, channels, background: '#c8641480' } });
 
-/** Within every limit, yet a decoder has to hold all of it: 300 and 400 MB. */
+/** Within every limit, yet a decoder would hold all of it: 300 and 400 MB. */
 export const heavyImages = {
   'progressive JPEG': () =>
     fiftyMegapixels(3).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
