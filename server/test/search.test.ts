@@ -141,6 +141,17 @@ describe('the best match comes first', () => {
   });
 });
 
+test.each(['Ash OR Elm', 'NEAR(ash) *elm^', 'Ash "Elm', 'Ash\0elm', '🌳🌳 木', '\uFFFDash\uFFFF'])(
+  'the name %j is plain text to a search, and is gone once it is changed',
+  async (name) => {
+    const { id } = await yard.admin.post('/customers', { name });
+    await yard.admin.post('/customers', { name: 'Elm' });
+    expect(await customers(name)).toHaveLength(1);
+    await yard.admin.patch(`/customers/${id}`, { name: 'Oak' });
+    expect(await customers(name)).toEqual([]);
+  },
+);
+
 test('a customer is listed with the address that was searched for', async () => {
   const { customer_id } = await yard.company.addSite('Two Sites', 'Abbey Road');
   await yard.admin.post('/sites', { customer_id, address: 'Zoo Lane' });

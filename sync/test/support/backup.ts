@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 
 /** Copies every row of an SQLite database, and resolves with a function that puts them all back. */
 export async function backUp(db) {
-  const { rows: tables } = await sql`select name from sqlite_master where type = 'table'`.execute(
-    db,
-  );
+  // The search indexes are left out, since triggers fill them.
+  const { rows: tables } = await sql`select name from pragma_table_list
+    where type = 'table' and name not like 'sqlite%'`.execute(db);
   const copy = [];
   for (const { name } of tables) copy.push([name, await db.selectFrom(name).selectAll().execute()]);
 

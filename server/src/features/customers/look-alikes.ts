@@ -7,9 +7,10 @@ import {
   type LookAlike,
   type LookAlikeQuery,
 } from '@dispatch/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../../services/scope';
-import { anyOf, hasTerms, selectKeys } from '../../services/search';
+import { FOUND_TEXT, foundIn, hasTerms, selectKeys } from '../../services/search';
+import { textsOf } from '../../services/search-texts';
 import { selectListed } from './customer-list';
 
 const MOST_SHOWN = 5;
@@ -20,6 +21,7 @@ const SHORTEST_PHONE = 6;
 const FIRST_LETTERS = 3;
 
 type Field = keyof LookAlikeQuery;
+type Candidate = Pick<LookAlike, 'id' | 'name'>;
 
 /** The customers, archived ones too, whom a new one may be. Those alike in most ways come first. */
 export async function findLookAlikes(scope: Scope, typed: LookAlikeQuery): Promise<LookAlike[]> {
@@ -41,36 +43,39 @@ export async function findLookAlikes(scope: Scope, typed: LookAlikeQuery): Promi
   );
 }
 
-const customersOf = ({ db, company }: Scope) =>
-  db.selectFrom('customers').select('id').where('company_id', '=', company.id).limit(MOST_COMPARED);
+/** The customers whose keys a search finds first. */
+function customersIn({ db }: Scope, found: RawBuilder<unknown>): Promise<Candidate[]> {
+  const keys = sql<string>`(select found.key from ${found} limit ${sql.lit(MOST_COMPARED)})`;
+  return db.selectFrom('customers').select(['id', 'name']).where('id', 'in', keys).execute();
+}
 
-const FINDERS: Record<Field, (scope: Scope, typed: string) => Promise<{ id: string }[]>> = {
-  email: (scope, email) => customersOf(scope).where('email', '=', email).execute(),
+const FINDERS: Record<Field, (scope: Scope, typed: string) => Promise<Candidate[]>> = {
+  email: ({ db, company }, email) =>
+    db
+      .selectFrom('customers')
+      .select(['id', 'name'])
+      .where('company_id', '=', company.id)
+      .where('email', '=', email)
+      .limit(MOST_COMPARED)
+      .execute(),
 
   async phone(scope, phone) {
     const number = nationalNumber(phone);
     if (number.length < SHORTEST_PHONE) return [];
-    return customersOf(scope)
-      .where(hasTerms('search_text', [[number]]))
-      .execute();
+    return customersIn(scope, foundIn(textsOf(scope, 'customers'), [[number]]));
   },
 
   async name(scope, name) {
     const words = tellingWords(name).slice(0, MOST_WORDS);
     if (words.length === 0) return [];
-    const starts = words.map((word) =>
-      hasTerms('search_text', [[[...word].slice(0, FIRST_LETTERS).join('')]], 'start'),
-    );
-    const wholes = words.map((word) => hasTerms('search_text', [[word]], 'word'));
-    const points = [...starts, ...wholes].map((test) => sql`cast(${test} as integer)`);
-    const closest = customersOf(scope)
-      .where(anyOf(starts))
-      .orderBy(sql`(${sql.join(points, sql` + `)})`, 'desc');
-    const candidates = await scope.db
-      .selectFrom('customers')
-      .select(['id', 'name'])
-      .where('id', 'in', closest)
-      .execute();
+    const starts = words.map((word) => [...word].slice(0, FIRST_LETTERS).join(''));
+    const points = [
+      ...starts.map((start) => hasTerms(FOUND_TEXT, [[start]], 'start')),
+      ...words.map((word) => hasTerms(FOUND_TEXT, [[word]], 'word')),
+    ].map((test) => sql`cast(${test} as integer)`);
+    const closest = sql`${foundIn(textsOf(scope, 'customers'), [starts], 'start')}
+      order by (${sql.join(points, sql` + `)}) desc`;
+    const candidates = await customersIn(scope, closest);
     const distance = (other: string): number => Math.abs(other.length - name.length);
     return candidates
       .filter((customer) => namesLookAlike(customer.name, name))
@@ -78,15 +83,9 @@ const FINDERS: Record<Field, (scope: Scope, typed: string) => Promise<{ id: stri
   },
 
   /** Without a house number, an address is shared by too many to mean anything. */
-  async address({ db, company }, address) {
+  async address(scope, address) {
     if (wordsOf(address).length < 2 || !/\d/.test(address)) return [];
-    const sites = await db
-      .selectFrom('sites')
-      .select('customer_id')
-      .where('company_id', '=', company.id)
-      .where(hasTerms('search_text', searchTermsOf(address), 'word'))
-      .limit(MOST_COMPARED)
-      .execute();
-    return [...new Set(sites.map(({ customer_id }) => customer_id))].map((id) => ({ id }));
+    const sites = textsOf(scope, 'sites', 'customer_id');
+    return customersIn(scope, foundIn(sites, searchTermsOf(address), 'word'));
   },
 };

@@ -9,6 +9,7 @@ import {
   tiersOf,
   type Source,
   type Test,
+  type Texts,
   type Tiers,
 } from '../../services/search';
 import { textsOf } from '../../services/search-texts';
@@ -51,7 +52,7 @@ const among = (listKeys: RawBuilder<unknown>[]): Test =>
 const listKeysWith = (column: string, keys: Expression<unknown>): RawBuilder<unknown> =>
   sql`select list_key from ${keys} as found cross join orders where ${sql.ref(column)} = found.key`;
 
-function byColumn(column: string, texts: Expression<unknown>): Source {
+function byColumn(column: string, texts: Texts): Source {
   return { ...sourceAt(column, texts), gather: (keys) => among([listKeysWith(column, keys)]) };
 }
 
@@ -62,8 +63,10 @@ const mayCollect: Test = sql`orders.site_id = standing.current_site_id
   and orders.expected_container_id is null`;
 
 /** A refused report may name a number that never became a container. */
-const unknownNumbers = ({ company }: Scope): Expression<unknown> =>
-  sql`(select order_id as key, ' ' || search_key || ' ' as search_text from reported_numbers
+const unknownNumbers =
+  ({ company }: Scope): Texts =>
+  () =>
+    sql`(select order_id as key, ' ' || search_key || ' ' as search_text from reported_numbers
     where container_id is null and company_id = ${company.id})`;
 
 function byContainer(scope: Scope): Source {
