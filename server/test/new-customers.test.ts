@@ -14,9 +14,9 @@ test('a customer and their first site are saved once, or not at all', async () =
   }
   expect((await admin.get('/customers')).items).toEqual([]);
 
-  for (const _ of ['lost reply', 'again']) {
-    await admin.post('/customers', { ...customer, site: { address: 'Mill Lane' } });
-  }
+  const save = () => admin.post('/customers', { ...customer, site: { address: 'Mill Lane' } });
+  await save();
+  await save();
   expect((await admin.get(`/customers/${customer.id}`)).sites).toMatchObject([
     { address: 'Mill Lane' },
   ]);

@@ -117,7 +117,7 @@ describe('the best match comes first', () => {
   });
 
   test('also among more matches than can be gathered', async () => {
-    const { site } = await addCaller('Zed Berg', '', 'High Street', 'Z');
+    await addCaller('Zed Berg', '', 'High Street', 'Z');
     const company_id = yard.admin.user.company_id;
     const crowd = Array.from({ length: 1100 }, (_, index) => {
       const customer = { id: randomUUID(), company_id, name: `Bergmann ${index}` };
@@ -130,7 +130,7 @@ describe('the best match comes first', () => {
     });
     await insertRows(yard.server.db, 'customers', crowd);
     await insertRows(yard.server.db, 'sites', sites);
-    await yard.company.addOrder({ site: sites[1099] as typeof site });
+    await yard.company.addOrder({ site: sites[1099] });
     await addCaller('Amberg', '', 'High Street', 'A');
 
     const names = (await everyPage(yard.admin, '/customers?q=berg&limit=200')).map((c) => c.name);

@@ -37,7 +37,7 @@ interface Definition<Item, Filter> {
 }
 
 /** The endpoint of a list that the server hands out a page at a time. Each filter has its pages. */
-export function pagedList<Item, Filter>(
+export function pagedList<Item, Filter = void>(
   item: z.ZodType<Item>,
   call: (filter: Filter) => { url: string; params?: object },
   pageSize: number = limits.pageSize,

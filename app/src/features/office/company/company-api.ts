@@ -16,7 +16,7 @@ const companyApi = api.injectEndpoints({
       query: ({ body }) => ({ method: 'PATCH', url: '/company', body }),
     }),
     containerTypes: build.query(
-      pagedList(containerTypeSchema, (_: void) => ({ url: '/container-types' })),
+      pagedList(containerTypeSchema, () => ({ url: '/container-types' })),
     ),
     saveContainerType: build.mutation<ContainerType, Saving<ContainerTypeChanges>>({
       query: saveCall('container-types'),

@@ -22,7 +22,7 @@ const teamApi = api.injectEndpoints({
     changeUser: build.mutation<Pick<User, 'id' | 'name' | 'phone'>, Saving<UserChanges>>({
       query: saveCall('users'),
     }),
-    invitations: build.query(pagedList(invitationSchema, (_: void) => ({ url: '/invitations' }))),
+    invitations: build.query(pagedList(invitationSchema, () => ({ url: '/invitations' }))),
     removeInvitation: build.mutation<unknown, string>({ query: deleteCall('invitations') }),
     invite: build.mutation<SentInvitation, NewInvitation>({
       query: (body) => ({
