@@ -82,7 +82,7 @@ const SENTENCES: Record<FlagReason, (flag: ReportFlag) => string> = {
   photo_reused: ({ from }) =>
     `A photo was first sent with a report from ${from ?? 'another site'}.`,
   old_photo: () => 'A photo from the gallery was taken over a day before the work.',
-  time_adjusted: () => "The phone's time was impossible, so the nearest possible time is used.",
+  time_adjusted: () => 'The reported time was impossible, so the nearest possible time is used.',
 };
 
 export function describeFlag(flag: ReportFlag): string {

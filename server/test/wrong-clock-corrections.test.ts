@@ -3,7 +3,7 @@ import { cancellation, recordKeeping } from './support/record';
 import { yardForEachTest } from './support/yard';
 
 const yard = yardForEachTest();
-const { accept, at, complete, container, correct, places } = recordKeeping(yard);
+const { accept, at, complete, container, correct, lastReport, places } = recordKeeping(yard);
 
 /** A delivery is reported while the server's clock is hours ahead. The clock is then put right. */
 async function deliveredInTheFuture(placed_number: string, change = {}) {
@@ -35,10 +35,11 @@ test.each([
   expect(await places()).toEqual({ 'AB-12': place });
 });
 
-test('accepting it does not undo later work', async () => {
+test('accepting it does not undo later work, and flags its time', async () => {
   const job = await deliveredInTheFuture('AB-12', cancellation);
   await collect();
   at(2);
   await accept(job);
   expect(await places()).toEqual({ 'AB-12': 'in_yard' });
+  expect(await lastReport(job)).toMatchObject({ time_adjusted: true, needs_attention: true });
 });

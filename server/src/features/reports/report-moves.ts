@@ -76,6 +76,7 @@ export async function planMoves(
     const at = await moveTime(write, container.id, content.at, earlier);
     plan.moves.push({ ...move, container, at, isKept });
     if (isKept) continue;
+    if (Date.parse(content.at) > write.now) plan.flags.push({ reason: 'time_adjusted' });
     if (!touched.has(container.id)) {
       touched.set(container.id, { number, from: known ? whereaboutsOf(known) : null });
     }
