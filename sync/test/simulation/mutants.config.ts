@@ -43,7 +43,7 @@ const mutants = {
         '',
       ],
     ],
-    caughtBy: 'a container is not where it physically stands',
+    caughtBy: 'the inventory has other containers than the yard',
   },
   'the phone sends nothing again after a restore': {
     file: 'sync/src/sent/catch-up.ts',

@@ -110,7 +110,7 @@ export async function checkRecord(day) {
 
   const { items } = await yard.admin.get('/containers');
   const knowable = items.filter(({ number }) =>
-    isKnowable(truth.moves.get(number) ?? [], standing),
+    isKnowable(truth.moves.get(number) ?? [], standing, orders),
   );
   for (const { number, state, current_site_id: site_id } of knowable) {
     assert.deepEqual(
@@ -136,7 +136,15 @@ function isOnTime(at, deed) {
  * But a move that still lay in the future when the last one arrived must have given way, unless
  * the last one's own time had to be corrected.
  */
-function isKnowable(moves, standing) {
+function isKnowable(moves, standing, orders) {
+  // An addition keeps its completion's moves, which may have arrived while the clock was ahead.
+  const latestArrival = ({ original_id }) =>
+    Math.max(
+      ...orders
+        .flatMap(({ reports }) => reports)
+        .filter((report) => report.original_id === original_id)
+        .map(({ received_at }) => Date.parse(received_at)),
+    );
   const stamped = moves.map(({ deed, time }) => {
     const [report] = standing.get(deed) ?? [];
     return report
@@ -144,13 +152,14 @@ function isKnowable(moves, standing) {
           isRight: isOnTime(report.at, deed),
           at: Date.parse(report.at),
           arrival: Date.parse(report.received_at),
+          latestArrival: latestArrival(report),
           isRetimed: report.corrected.includes('at'),
         }
-      : { isRight: true, at: time, arrival: time };
+      : { isRight: true, at: time, arrival: time, latestArrival: time };
   });
   const last = stamped.pop();
   if (!last) return true;
   const gaveWay = ({ at, arrival }) =>
-    !last.isRetimed && at > last.arrival && arrival - at < STAMP_TOLERANCE;
+    !last.isRetimed && at > last.latestArrival && arrival - at < STAMP_TOLERANCE;
   return last.isRight && stamped.every((move) => move.at < last.at || gaveWay(move));
 }
