@@ -84,6 +84,7 @@ test('a photo reaches the native layer as a multipart form that names its file',
   expect(body.formData).toMatchObject([
     { fieldName: 'id', string: name.replace('.jpg', '') },
     { fieldName: 'taken_at' },
+    { fieldName: 'source', string: 'camera' },
     { fieldName: 'file', uri, name, type: 'image/jpeg' },
   ]);
 });
