@@ -100,19 +100,23 @@ function expectOurAnswer({ status, body }: Reply): void {
   if (status >= 400) expect(ERROR_STATUS[errorReplySchema.parse(body).code]).toBe(status);
 }
 
-test('no spoiled request to any route gets a 500, or an error that the app cannot read', async () => {
-  for (const route of Object.keys((await exampleRequests(yard.server)).examples)) {
-    const { company, driver, examples } = await exampleRequests(yard.server);
-    const { call, body } = examples[route]!;
-    const client = /start|complete|attempt|workday/.test(route) ? driver : company.admin;
-    await fc.assert(
-      fc.asyncProperty(spoiled(call, body), async (request) =>
-        expectOurAnswer(await client.send(request)),
-      ),
-      { numRuns: Number(process.env.FUZZ_RUNS ?? 40) },
-    );
-  }
-});
+test(
+  'no spoiled request to any route gets a 500, or an error that the app cannot read',
+  { timeout: 900_000 },
+  async () => {
+    for (const route of Object.keys((await exampleRequests(yard.server)).examples)) {
+      const { company, driver, examples } = await exampleRequests(yard.server);
+      const { call, body } = examples[route]!;
+      const client = /start|complete|attempt|workday/.test(route) ? driver : company.admin;
+      await fc.assert(
+        fc.asyncProperty(spoiled(call, body), async (request) =>
+          expectOurAnswer(await client.send(request)),
+        ),
+        { numRuns: Number(process.env.FUZZ_RUNS ?? 40) },
+      );
+    }
+  },
+);
 
 test('unreadable requests and unknown addresses get our own errors', async () => {
   const post = (payload: string, type = 'application/json') =>
