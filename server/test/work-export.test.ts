@@ -97,6 +97,19 @@ test('a wasted trip and a refused report are marked, and accepting one keeps its
   expect(await work()).toMatchObject([{}, { Status: 'Done', 'Job ID': before[1]!['Job ID'] }]);
 });
 
+test('a wasted trip to an order that was cancelled meanwhile counts once it is handled', async () => {
+  const job = await yard.company.addJob(yard.driver);
+  await yard.company.editOrder(job, cancellation);
+  await attempt(job);
+  await send(job, 'complete', yard.company.completionOf(job));
+  expect((await work()).map((row) => row.Status)).toEqual(Array(2).fill('Refused, not settled'));
+
+  for (const { id } of (await yard.company.readOrder(job)).reports) {
+    await yard.admin.patch(`/reports/${id}`, { handled: true });
+  }
+  expect(await work()).toMatchObject([{ Result: 'Wasted trip', Status: 'Done' }]);
+});
+
 test('"changed since" gives what was entered, corrected or voided after an export', async () => {
   const [corrected, voided, repriced] = [await complete(), await complete(), await complete()];
   await complete();

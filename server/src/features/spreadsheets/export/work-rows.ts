@@ -31,15 +31,15 @@ export async function readWork(scope: Scope, query: WorkQuery): Promise<AsyncIte
   });
 }
 
-const STATUS_COLUMNS = ['kind', 'state', 'resent', 'flagged', 'handled_at'] as const;
+const STATUS_COLUMNS = ['kind', 'state', 'refusal', 'flagged', 'handled_at'] as const;
 
 export function statusOf(
   report: Pick<Row<'reports'>, (typeof STATUS_COLUMNS)[number]>,
 ): WorkStatus {
   if (report.state !== 'refused') return report.state === 'standing' ? 'done' : 'void';
   if (report.flagged && !report.handled_at) return 'unsettled';
-  // A wasted trip that was sent again after a restore has nothing to accept, and still happened.
-  return report.kind === 'attempt' && report.resent ? 'done' : 'void';
+  // A wasted trip was made, whatever became of its order. An invalid report of one is sent anew.
+  return report.kind === 'attempt' && report.refusal !== 'invalid' ? 'done' : 'void';
 }
 
 /** Scripts write 0001-01-01 and 9999-12-31 for an open end, which no time zone can place. */
