@@ -263,6 +263,23 @@ test('History keeps all that was entered, after the job is reopened and the site
   }
 });
 
+test('History says so when the office has taken the work back', async ({
+  cab,
+  company,
+  driver,
+}) => {
+  const job = await company.addJob(driver);
+  await fillInJob(cab, job, { 'Container placed': 'ab-12' });
+  await button(cab, 'Complete').click();
+  await expect(jobCard(cab, job)).toContainText('all sent');
+  await company.editOrder(job, { status: 'scheduled', work_happened: false });
+
+  await openTab(cab, 'History');
+  await expect(jobCard(cab, job)).toContainText('Does not count');
+  await jobCard(cab, job).click();
+  await expect(cab.getByText('The office has taken this report back')).toBeVisible();
+});
+
 test('a job that the server does not know is said to be so, and stays readable', async ({
   server,
   cab,

@@ -79,6 +79,42 @@ test('a job that is reopened for the same driver is to do, and in History once f
   expect(history()).toMatchObject([{ fate: 'applied' }, { fate: 'applied' }]);
 });
 
+test('work that the office takes back no longer counts, until it is accepted again', async () => {
+  const { phone, yard, orders, pass, refresh, history, agenda } = await begin();
+  const [order] = orders;
+  await doJob(phone.app, phone, order);
+  await pass(SECOND);
+  await phone.app.actions.addToJob(order.id, { weight_note: '2 t' });
+  await pass(SECOND);
+  await yard.editOrder(order, { status: 'scheduled', work_happened: false });
+  await refresh();
+  await phone.restart();
+  expect(history()).toMatchObject([{ fate: 'retracted', weight_note: '2 t' }]);
+  expect(Object.values(agenda()).flat()).toEqual([]);
+
+  const { reports } = await yard.readOrder(order);
+  await yard.record(order, { report_id: reports.find(({ state }) => state === 'retracted').id });
+  await refresh();
+  expect(history()).toMatchObject([{ fate: 'applied', weight_note: '2 t' }]);
+});
+
+test('a refused report that became a further order can be taken back there', async () => {
+  const { phone, yard, orders, refresh, history } = await begin();
+  const [order] = orders;
+  phone.goOffline();
+  await doJob(phone.app, phone, order);
+  await yard.editOrder(order, { driver_id: (await yard.addDriver()).id });
+  phone.goOnline();
+  await refresh();
+  const [refused] = (await yard.readOrder(order)).reports;
+  const further = await yard.record(order, { report_id: refused.id, as_well: true });
+  await yard.editOrder(further, { status: 'scheduled', work_happened: false });
+  await refresh();
+
+  expect(history()).toMatchObject([{ fate: 'retracted', refusal: null }]);
+  expect(phone.app.job(order.id).notice).toBeNull();
+});
+
 test('what was refused can still be read after its notice is dismissed', async () => {
   const { phone, yard, orders, pass, refresh, history, agenda } = await begin({ jobs: 2 });
   for (const order of orders) await yard.editOrder(order, { driver_id: null });

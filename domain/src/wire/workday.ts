@@ -29,14 +29,20 @@ export const stockGroupSchema = z.object({
 });
 export type StockGroup = z.infer<typeof stockGroupSchema>;
 
+/** What the office made of a completion. Handled is a refused one that it did not accept. */
+const decisionSchema = z.object({
+  action_id: z.string(),
+  outcome: z.enum(['accepted', 'handled', 'retracted']),
+});
+export type Decision = z.infer<typeof decisionSchema>;
+
 /** What the server has of the driver's recent reports, so that a phone notices a restore. */
 export const reportStatusSchema = z.object({
   /** The action ids of completions, attempts and additions. */
   known_ids: z.array(z.string()),
   /** Declared, and neither arrived nor given up. */
   awaited_photo_ids: z.array(z.string()),
-  /** Completions that were not applied, and that the office has accepted or marked handled. */
-  decisions: z.array(z.object({ action_id: z.string(), accepted: z.boolean() })),
+  decisions: z.array(decisionSchema),
 });
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 

@@ -131,7 +131,7 @@ export function closeAcceptedRefusals(
   { decisions }: ReportStatus,
 ): void {
   const isAccepted = (id: string | null | undefined): boolean =>
-    decisions.some(({ action_id, accepted }) => accepted && action_id === id);
+    decisions.some(({ action_id, outcome }) => action_id === id && outcome !== 'handled');
   for (const { job, reports } of sent) {
     const local = outbox.jobs[job.id];
     if (!local) continue;

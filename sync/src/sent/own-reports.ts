@@ -2,7 +2,7 @@ import { workChangedSince } from '@dispatch/domain';
 import { isAdditionTo, isReport, type PendingAction, type ReportStep } from '../stored/actions';
 import { basisOf, type Basis, type Job } from '../stored/job';
 import type { SentReport } from '../stored/sent';
-import type { ReportStatus } from '../stored/workday';
+import type { Decision } from '../stored/workday';
 import { isKeptForOffice } from './kept-refusals';
 
 export interface Findings {
@@ -21,8 +21,11 @@ export interface OwnReport extends Findings {
   /** The facts of its day. */
   work: Basis;
   photoCount: number;
-  /** Resent is a report that the server had forgotten, and that the office has yet to accept. */
-  fate: 'pending' | 'applied' | 'refused' | 'resent' | 'unknown_order';
+  /**
+   * Resent is a report that the server had forgotten, and that the office has yet to accept.
+   * Retracted is one that the office has taken back.
+   */
+  fate: 'pending' | 'applied' | 'retracted' | 'refused' | 'resent' | 'unknown_order';
   refusal: string | null;
   canAdd: boolean;
 }
@@ -67,11 +70,18 @@ function filedReports(sent: SentReport[], unsent: readonly PendingAction[]): Fil
   return [...filed.values()];
 }
 
-function fateOf({ step, refusal, isQueued }: FiledReport, isAccepted: boolean): OwnReport['fate'] {
-  if (isAccepted) return 'applied';
+function fateOf(report: FiledReport, job: Job, decisions: Decision[]): OwnReport['fate'] {
+  const { step, refusal, isQueued } = report;
+  const outcome = decisions.find(({ action_id }) => action_id === step.id)?.outcome;
+  if (outcome === 'retracted') return 'retracted';
+  if (outcome === 'accepted' || (step.id === job.completion_id && !isQueued)) return 'applied';
   if (step.resent && isKeptForOffice(refusal)) return 'resent';
   if (refusal) return refusal.code === 'not_found' ? 'unknown_order' : 'refused';
   return isQueued ? 'pending' : 'applied';
+}
+
+export function wasApplied(fate: OwnReport['fate'] | undefined): boolean {
+  return fate === 'applied' || fate === 'retracted';
 }
 
 /** All that the driver sent or queued for a job, oldest first, whatever became of it. */
@@ -79,7 +89,7 @@ export function ownReports(
   job: Job,
   sent: SentReport[],
   unsent: readonly PendingAction[],
-  decisions: ReportStatus['decisions'],
+  decisions: Decision[],
 ): OwnReport[] {
   const filed = filedReports(sent, unsent);
   const isFolded = ({ step, refusal }: FiledReport): boolean =>
@@ -90,10 +100,7 @@ export function ownReports(
     .map((report): OwnReport => {
       const { step, refusal } = report;
       const parts = [step, ...folded.filter((other) => isAdditionTo(step.id, other))];
-      const isAccepted =
-        (step.id === job.completion_id && !report.isQueued) ||
-        decisions.some(({ action_id, accepted }) => accepted && action_id === step.id);
-      const fate = fateOf(report, isAccepted);
+      const fate = fateOf(report, job, decisions);
       return {
         ...mergeFindings(...parts.map(({ payload }) => payload)),
         key: step.id,
@@ -102,7 +109,7 @@ export function ownReports(
         work: step.basis,
         photoCount: countPhotos(parts),
         fate,
-        refusal: refusal && !isAccepted ? refusal.reason : null,
+        refusal: refusal && !wasApplied(fate) ? refusal.reason : null,
         canAdd: step.kind === 'complete' && fate !== 'unknown_order',
       };
     });

@@ -21,12 +21,18 @@ const ownMoveSchema = alikeSchema.extend({
 });
 export type OwnMove = z.infer<typeof ownMoveSchema>;
 
+/** What the office made of a completion that was refused, or that it took back. */
+const decisionSchema = z.object({
+  action_id: z.string(),
+  outcome: z.enum(['accepted', 'handled', 'retracted']),
+});
+export type Decision = z.infer<typeof decisionSchema>;
+
 /** What the server has of this driver's reports. */
 const reportStatusSchema = z.object({
   known_ids: z.array(z.string()),
   awaited_photo_ids: z.array(z.string()),
-  /** What the office made of completions that were not applied. */
-  decisions: z.array(z.object({ action_id: z.string(), accepted: z.boolean() })),
+  decisions: z.array(decisionSchema),
 });
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 

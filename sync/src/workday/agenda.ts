@@ -1,5 +1,5 @@
 import { companyDay, compareStops, historyStart, isOverdue } from '@dispatch/domain';
-import type { OwnReport } from '../sent/own-reports';
+import { wasApplied, type OwnReport } from '../sent/own-reports';
 import { isPhoto } from '../stored/actions';
 import type { JobView } from './job-view';
 
@@ -26,7 +26,7 @@ function sectionOf(view: JobView, today: string, timeZone: string): keyof Agenda
   if (holdsWork || news) return job.completed_at ? 'today' : 'withdrawn';
   if (!job.completed_at) return !withdrawn && job.date === today ? 'done' : null;
   // It was reopened, or its report now stands as a further order. History keeps it.
-  if (view.listing === 'unlisted' && completion?.fate === 'applied') return null;
+  if (view.listing === 'unlisted' && wasApplied(completion?.fate)) return null;
   if (job.date !== today && companyDay(Date.parse(job.completed_at), timeZone) !== today)
     return null;
   return receipt?.state === 'sent' && completion?.fate !== 'refused' ? 'done' : 'today';

@@ -12,7 +12,7 @@ import { isPhoto, isStep, type PendingAction, type PendingPhoto } from '../store
 import type { Basis, Job } from '../stored/job';
 import type { FormKind, Forms, LocalJob, Notice, ReportForm } from '../stored/outbox';
 import type { SentJob } from '../stored/sent';
-import type { ReportStatus } from '../stored/workday';
+import type { Decision } from '../stored/workday';
 import { newsOf, type News } from './news';
 
 /** How much of a job's work the office has. Incomplete is all that will ever come. */
@@ -86,13 +86,14 @@ function finishesJob(
   job: Job,
   listing: Listing,
   { first_ordered, forms }: Partial<LocalJob>,
-  decisions: ReportStatus['decisions'],
+  decisions: Decision[],
 ): boolean {
   const isUndecided = !decisions.some(({ action_id }) => action_id === key);
   switch (fate) {
     case 'pending':
       return true;
     case 'applied':
+    case 'retracted':
       return listing === 'listed' ? job.status === 'completed' : work.version >= job.work_version;
     case 'resent':
       if (forms?.completion) return false;
@@ -148,7 +149,7 @@ export const viewOf = weakMapMemoize(
     local: LocalJob | undefined,
     sent: SentJob | undefined,
     seen: Job | null | undefined,
-    decisions: ReportStatus['decisions'],
+    decisions: Decision[],
     ...unsent: PendingAction[]
   ): JobView => {
     const own = ownReports(stored, sent?.reports ?? [], unsent, decisions);

@@ -1,4 +1,13 @@
-import { companyInstant, DAY, historyStart, isoTime, limits, type Order } from '@dispatch/domain';
+import {
+  companyInstant,
+  DAY,
+  historyStart,
+  isoTime,
+  limits,
+  type Decision,
+  type Order,
+  type Report,
+} from '@dispatch/domain';
 import { today, type Scope } from '../../services/scope';
 import { orderWhere as where, selectOrders } from '../orders/order-views';
 import { readLatestReport } from './report-log';
@@ -17,27 +26,34 @@ export async function knownActionIds(scope: Scope): Promise<string[]> {
   return reports.map(({ action_id }) => action_id);
 }
 
-export interface Decision {
-  action_id: string;
-  /** False if the office marked it handled without accepting it. */
-  accepted: boolean;
-}
-
-/** What the office has made of this driver's completions that were not applied. */
+/** Of this driver's completions, the refused ones that are settled, and those taken back. */
 export async function decisions(scope: Scope): Promise<Decision[]> {
-  const unapplied = await sentLately(scope)
+  const questioned = await sentLately(scope)
     .select(['id', 'action_id'])
     .where('kind', '=', 'completion')
-    .where('origin', '=', 'driver')
-    .where('refusal', 'is not', null)
+    .where('origin', 'in', ['driver', 'confirmation'])
+    .where((eb) => {
+      const retraction = eb
+        .selectFrom('reports as latest')
+        .select('latest.id')
+        .whereRef('latest.order_id', '=', 'reports.order_id')
+        .whereRef('latest.original_id', '=', 'reports.original_id')
+        .where('latest.state', '=', 'retracted');
+      const isTakenBack = eb('state', '=', 'superseded').and(eb.exists(retraction));
+      return eb('refusal', 'is not', null).or(isTakenBack);
+    })
     .execute();
   const decided: Decision[] = [];
-  for (const { id, action_id } of unapplied) {
-    const { state, needs_attention } = await readLatestReport(scope, id);
-    const accepted = state !== 'refused';
-    if (accepted || !needs_attention) decided.push({ action_id, accepted });
+  for (const { id, action_id } of questioned) {
+    const outcome = outcomeOf(await readLatestReport(scope, id));
+    if (outcome) decided.push({ action_id, outcome });
   }
   return decided;
+}
+
+function outcomeOf({ state, needs_attention }: Report): Decision['outcome'] | null {
+  if (state === 'refused') return needs_attention ? null : 'handled';
+  return state === 'retracted' ? 'retracted' : 'accepted';
 }
 
 /** This driver's photos that were declared, and have neither arrived nor been given up. */

@@ -7,7 +7,8 @@ import { countOf } from '../../../utils/format';
 
 const COULD_NOT_DO = { tone: 'warning', label: "Couldn't do" } as const;
 
-const NOT_APPLIED: Partial<Record<OwnReport['fate'], ComponentProps<typeof Pill>>> = {
+const NOT_COUNTED: Partial<Record<OwnReport['fate'], ComponentProps<typeof Pill>>> = {
+  retracted: { tone: 'neutral', label: 'Does not count' },
   refused: { tone: 'danger', label: 'Refused' },
   resent: { tone: 'warning', label: 'Sent again' },
   unknown_order: { tone: 'danger', label: 'Not received' },
@@ -15,7 +16,7 @@ const NOT_APPLIED: Partial<Record<OwnReport['fate'], ComponentProps<typeof Pill>
 
 /** What became of one of the driver's reports. */
 export function FatePill({ report }: { report: OwnReport }): ReactElement {
-  const pill = NOT_APPLIED[report.fate] ?? (report.kind === 'attempt' && COULD_NOT_DO);
+  const pill = NOT_COUNTED[report.fate] ?? (report.kind === 'attempt' && COULD_NOT_DO);
   return pill ? <Pill {...pill} /> : <OrderStatusPill status="completed" />;
 }
 

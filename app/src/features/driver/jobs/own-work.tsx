@@ -51,6 +51,9 @@ function ReportFacts({ report }: { report: OwnReport }): ReactElement {
   const { work, kind, photoCount } = report;
   return (
     <>
+      {report.fate === 'retracted' && (
+        <QuietText>The office has taken this report back. Call them if that is wrong.</QuietText>
+      )}
       <Fact label={kind === 'completion' ? 'Completed' : 'Reported'}>
         {formatInstant(report.at, time_zone)}
       </Fact>
