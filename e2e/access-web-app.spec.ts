@@ -42,7 +42,13 @@ test('a new web version replaces the old one, and keeps the sign-in and unsent w
   await completeJob(cab, job);
 
   await releaseNewVersion(webRoot);
-  await cab.reload();
+  // The app comes back to the front, and is busy with the server while the new version takes over.
+  await cab.evaluate(() => {
+    const askAgain = () =>
+      fetch('/health?checks=false').then((reply) => reply.text().then(askAgain));
+    void navigator.serviceWorker.ready.then((worker) => (worker.onupdatefound = askAgain));
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
   await button(cab, 'Restart').click();
   await expect(cab).toHaveTitle('Next version');
   await expect(jobCard(cab, job)).toContainText('pending sync');

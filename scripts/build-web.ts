@@ -62,7 +62,7 @@ async function writeServiceWorker(): Promise<void> {
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     navigateFallback: 'index.html',
-    importScripts: ['notification-tap.js'],
+    importScripts: ['direct-calls.js', 'notification-tap.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,
