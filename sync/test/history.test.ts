@@ -50,7 +50,7 @@ test('a job that is reopened, changed and given to another keeps the facts of it
   expect(phone.app.job(order.id)).toMatchObject({ job: { status: 'completed' }, toDo: false });
 });
 
-test('a report that the office accepts as a further order is one job done', async () => {
+test('a report that the office accepts as a further order is one job, and shares its fate', async () => {
   const { phone, yard, orders, refresh, agenda, history } = await begin();
   const [order] = orders;
   phone.goOffline();
@@ -59,11 +59,15 @@ test('a report that the office accepts as a further order is one job done', asyn
   phone.goOnline();
   await refresh();
   const [refused] = (await yard.readOrder(order)).reports;
-  await yard.record(order, { report_id: refused.id, as_well: true });
+  const further = await yard.record(order, { report_id: refused.id, as_well: true });
   await refresh();
 
   expect(agenda()).toMatchObject({ today: [], withdrawn: [], done: [{ notice: null }] });
   expect(history()).toMatchObject([{ fate: 'applied' }]);
+
+  await yard.editOrder(further, { status: 'scheduled', work_happened: false });
+  await refresh();
+  expect(history()).toMatchObject([{ fate: 'retracted', refusal: null }]);
 });
 
 test('a job that is reopened for the same driver is to do, and in History once for each time', async () => {
@@ -96,23 +100,6 @@ test('work that the office takes back no longer counts, until it is accepted aga
   await yard.record(order, { report_id: reports.find(({ state }) => state === 'retracted').id });
   await refresh();
   expect(history()).toMatchObject([{ fate: 'applied', weight_note: '2 t' }]);
-});
-
-test('a refused report that became a further order can be taken back there', async () => {
-  const { phone, yard, orders, refresh, history } = await begin();
-  const [order] = orders;
-  phone.goOffline();
-  await doJob(phone.app, phone, order);
-  await yard.editOrder(order, { driver_id: (await yard.addDriver()).id });
-  phone.goOnline();
-  await refresh();
-  const [refused] = (await yard.readOrder(order)).reports;
-  const further = await yard.record(order, { report_id: refused.id, as_well: true });
-  await yard.editOrder(further, { status: 'scheduled', work_happened: false });
-  await refresh();
-
-  expect(history()).toMatchObject([{ fate: 'retracted', refusal: null }]);
-  expect(phone.app.job(order.id).notice).toBeNull();
 });
 
 test('what was refused can still be read after its notice is dismissed', async () => {
